@@ -1,0 +1,117 @@
+const { readdirSync } = require('node:fs');
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+const typescriptEslint = require('typescript-eslint');
+
+const testFiles = ['**/*.test.{ts,tsx}'];
+
+// What each directory of src/ may import, besides itself.
+const allowedImports = {
+  navigation: ['screens', 'components', 'redux', 'services', 'utils'],
+  screens: ['components', 'redux', 'services', 'utils', 'navigation/routes'],
+  components: ['utils'],
+  redux: ['services', 'utils'],
+  services: ['utils'],
+  utils: [],
+};
+
+const layerZones = Object.entries(allowedImports).map(([layer, allowed]) => ({
+  target: `./src/${layer}`,
+  from: './src',
+  except: [layer, ...allowed].map((directory) => `./${directory}`),
+  message: `src/${layer} may import only itself and [${allowed.join(', ')}].`,
+}));
+
+const screenZones = readdirSync(`${__dirname}/src/screens`).map((screen) => ({
+  target: `./src/screens/${screen}`,
+  from: './src/screens',
+  except: [`./${screen}`],
+  message: 'A screen never imports another screen.',
+}));
+
+const shippedCodeZone = {
+  target: ['./src', './index.ts'],
+  from: ['./dev', './test', './bench'],
+  message: 'Shipped code never imports dev/, test/ or bench/.',
+};
+
+const nativeDirectoryPattern = {
+  group: ['**/native/*'],
+  message: 'Only entry points import a native/ directory.',
+};
+
+// The globals that Hermes and React Native provide, besides those of ECMAScript.
+const phoneGlobals = ['AbortController', 'clearTimeout', 'setTimeout', 'TextEncoder', 'WebSocket'];
+const missingGlobals = Object.keys({ ...globals.browser, ...globals.node }).filter(
+  (name) => !phoneGlobals.includes(name) && !(name in globals.es2021),
+);
+
+function restrictImports(...patterns) {
+  const nodeModulePattern = { group: ['node:*'], message: 'A phone has no Node modules.' };
+  return {
+    '@typescript-eslint/no-restricted-imports': [
+      'error',
+      { patterns: [nativeDirectoryPattern, nodeModulePattern, ...patterns] },
+    ],
+  };
+}
+
+module.exports = defineConfig([
+  globalIgnores(['android', 'ios', 'server', '**/dist', '**/.expo', 'src/services/generated']),
+  expoConfig,
+  {
+    // TypeScript checks these already, and they take most of the lint time.
+    rules: {
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'no-nested-ternary': 'error',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+  },
+  {
+    files: ['src/**/*.{ts,tsx}', 'index.ts'],
+    ignores: testFiles,
+    languageOptions: {
+      parser: typescriptEslint.parser,
+      parserOptions: { projectService: true, tsconfigRootDir: __dirname },
+    },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: __dirname, zones: [...layerZones, ...screenZones, shippedCodeZone] },
+      ],
+      'no-restricted-globals': ['error', ...missingGlobals],
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['src/**'], ignores: testFiles, rules: restrictImports() },
+  {
+    files: ['src/redux/**'],
+    ignores: testFiles,
+    rules: restrictImports({
+      group: ['**/services/**'],
+      allowTypeImports: true,
+      message: 'Thunks get the services as their extra argument.',
+    }),
+  },
+  {
+    files: ['src/utils/**'],
+    ignores: testFiles,
+    rules: restrictImports({
+      group: ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'],
+      message: 'src/utils holds no React and no React Native.',
+    }),
+  },
+]);
