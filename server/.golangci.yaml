@@ -18,6 +18,10 @@ linters:
     - unparam
     - usestdlibvars
     - usetesting
+  settings:
+    testifylint:
+      # It demands require in goroutines, where only assert may be called.
+      disable: [require-error]
   exclusions:
     presets:
       # Close on a file that was only read, and printing to the standard streams.

@@ -32,7 +32,10 @@ func (h *handlers) GetManualFile(c *echo.Context, id uuid.UUID) error {
 
 	writer := &downloadWriter{Response: response, chunkTimeout: h.DownloadChunkTimeout}
 	http.ServeContent(writer, c.Request(), "", time.Time{}, file)
-	return writer.refusal
+	if writer.errorStatus != 0 {
+		return echo.NewHTTPError(writer.errorStatus, http.StatusText(writer.errorStatus))
+	}
+	return nil
 }
 
 func (h *handlers) HeadManualFile(c *echo.Context, id uuid.UUID) error {

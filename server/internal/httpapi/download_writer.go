@@ -10,26 +10,26 @@ import (
 
 const downloadChunkBytes = 1 << 20
 
-// downloadWriter adapts http.ServeContent to this API. It turns ServeContent's
-// plain-text error responses into errors, and replaces the server's total write
+// downloadWriter adapts http.ServeContent to this API. It withholds ServeContent's
+// plain-text error responses, and replaces the server's total write
 // timeout with one per chunk, since a slow phone needs minutes for a file.
 type downloadWriter struct {
 	*echo.Response
 	chunkTimeout time.Duration
-	// refusal is set, and nothing is sent, if ServeContent chose an error status.
-	refusal error
+	// errorStatus is set, and nothing is sent, if ServeContent refused the request.
+	errorStatus int
 }
 
 func (w *downloadWriter) WriteHeader(status int) {
 	if status >= http.StatusBadRequest {
-		w.refusal = echo.NewHTTPError(status, http.StatusText(status))
+		w.errorStatus = status
 		return
 	}
 	w.Response.WriteHeader(status)
 }
 
 func (w *downloadWriter) Write(data []byte) (int, error) {
-	if w.refusal != nil {
+	if w.errorStatus != 0 {
 		return len(data), nil
 	}
 	return w.Response.Write(data)

@@ -56,10 +56,7 @@ func Create(ctx context.Context) (*Database, error) {
 			"to a server and a role with CREATEDB (default %s): %w", defaultServerURL, err)
 	}
 
-	// A dbname parameter would take precedence over the path.
-	query := databaseURL.Query()
-	query.Del("dbname")
-	databaseURL.RawQuery = query.Encode()
+	deleteParameters(databaseURL, "dbname")
 	databaseURL.Path = "/" + name
 	return &Database{URL: databaseURL.String(), name: name, serverURL: serverURL}, nil
 }
@@ -67,17 +64,6 @@ func Create(ctx context.Context) (*Database, error) {
 // Execute runs SQL statements in the database.
 func (d *Database) Execute(ctx context.Context, statements string) error {
 	return executeSQL(ctx, d.URL, statements)
-}
-
-// Connect returns a connection that is closed when the test ends.
-func (d *Database) Connect(t *testing.T) *pgx.Conn {
-	t.Helper()
-	connection, err := pgx.Connect(t.Context(), d.URL)
-	if err != nil {
-		t.Fatal(err)
-	}
-	t.Cleanup(func() { _ = connection.Close(context.Background()) })
-	return connection
 }
 
 // Drop removes the database and closes any connection to it.
@@ -95,4 +81,15 @@ func executeSQL(ctx context.Context, databaseURL, statements string) error {
 	}
 	_, err = connection.Exec(ctx, statements)
 	return errors.Join(err, connection.Close(ctx))
+}
+
+// deleteParameters removes query parameters, which take precedence over the
+// URL's host and path.
+func deleteParameters(databaseURL *url.URL, names ...string) {
+	query := databaseURL.Query()
+	for _, name := range names {
+		query.Del(name)
+	}
+	// PostgreSQL URLs do not decode "+" as a space.
+	databaseURL.RawQuery = strings.ReplaceAll(query.Encode(), "+", "%20")
 }
