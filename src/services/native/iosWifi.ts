@@ -1,0 +1,63 @@
+import type WifiManager from 'react-native-wifi-reborn';
+
+import type { Clock } from '../../utils/clock';
+import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
+import { getErrorCode, ignoreFailure, resolveWithin } from './nativeCalls';
+
+export type IosWifiLibrary = Pick<
+  typeof WifiManager,
+  'connectToProtectedSSIDPrefix' | 'connectToProtectedWifiSSID' | 'disconnectFromSSID'
+>;
+
+const prefixJoinTimeoutMs = 60_000;
+
+/** `unableToConnect` covers a wrong password, "already associated" and a slow join alike. */
+function classifyJoinError(error: unknown): JoinOutcome {
+  return getErrorCode(error) === 'unableToConnect' ? 'uncertain' : 'failed';
+}
+
+export function createIosWifi(library: IosWifiLibrary, clock: Clock): WifiAdapter {
+  // The hotspot configurations that the app has applied, by SSID or SSID prefix.
+  const passwordByConfiguration = new Map<string, string>();
+
+  async function removeConfiguration(name: string): Promise<void> {
+    passwordByConfiguration.delete(name);
+    await ignoreFailure(library.disconnectFromSSID(name));
+  }
+
+  async function applyConfiguration(
+    name: string,
+    password: string,
+    timeoutMs: number,
+    startJoin: () => Promise<void>,
+  ): Promise<JoinOutcome> {
+    // While the phone is on that SSID, the library resolves without storing the new password.
+    const appliedPassword = passwordByConfiguration.get(name) ?? password;
+    if (appliedPassword !== password) await removeConfiguration(name);
+
+    passwordByConfiguration.set(name, password);
+    const join = startJoin().then((): JoinOutcome => 'joined', classifyJoinError);
+    // The library ignores its `timeout` option on iOS.
+    const outcome = await resolveWithin(clock, timeoutMs, join, 'uncertain');
+    if (outcome === 'failed') await removeConfiguration(name);
+    return outcome;
+  }
+
+  return {
+    discovery: 'prefixJoin',
+    scanNetworks: () => Promise.reject(new Error('iOS has no Wi-Fi scan API')),
+    joinNetwork: ({ ssid, password }, timeoutMs) =>
+      applyConfiguration(ssid, password, timeoutMs, () =>
+        library.connectToProtectedWifiSSID({ ssid, password }),
+      ),
+    joinNetworkByPrefix: (ssidPrefix, password) =>
+      applyConfiguration(ssidPrefix, password, prefixJoinTimeoutMs, () =>
+        library.connectToProtectedSSIDPrefix(ssidPrefix, password, false),
+      ),
+    // iOS routes the module's subnet over Wi-Fi by itself.
+    bindToCurrentNetwork: () => Promise.resolve(),
+    async releaseNetwork() {
+      await Promise.all([...passwordByConfiguration.keys()].map(removeConfiguration));
+    },
+  };
+}
