@@ -1,0 +1,76 @@
+import { formatNumber } from './numberFormat';
+
+export type UnitSystem = 'metric' | 'imperial';
+
+export interface FormattedMeasurement {
+  figure: string;
+  unit: string;
+  /** The figure and the unit, joined. */
+  text: string;
+}
+
+const KILOGRAMS_PER_POUND = 0.45359237;
+const KILOWATTS_PER_HORSEPOWER = 0.745699872;
+
+// One decimal at most, so that "10,000" and "10.000" are refused and never read as 10.
+const MASS_INPUT_PATTERN = /^\d{1,9}([.,]\d)?$/;
+
+const imperialConversions = new Map([
+  ['kg', { unit: 'lb', convert: (massKg: number) => massKg / KILOGRAMS_PER_POUND }],
+  ['°C', { unit: '°F', convert: (temperatureC: number) => temperatureC * 1.8 + 32 }],
+  ['kW', { unit: 'hp', convert: (powerKw: number) => powerKw / KILOWATTS_PER_HORSEPOWER }],
+]);
+
+/** Formats without conversion. A drive parameter is always shown in the drive's own unit. */
+export function formatQuantity(value: number, unit: string, decimals = 0): FormattedMeasurement {
+  const figure = formatNumber(value, decimals);
+  const separator = unit === '' || unit === '%' ? '' : ' ';
+  return { figure, unit, text: `${figure}${separator}${unit}` };
+}
+
+/** Each function takes metric values and units, and returns those of `unitSystem`. */
+export function createMeasurementFormat(unitSystem: UnitSystem) {
+  function findConversion(unit: string) {
+    return unitSystem === 'imperial' ? imperialConversions.get(unit) : undefined;
+  }
+
+  function convertUnit(unit: string): string {
+    return findConversion(unit)?.unit ?? unit;
+  }
+
+  function convertValue(value: number, unit: string): number {
+    return findConversion(unit)?.convert(value) ?? value;
+  }
+
+  function formatMeasurement(value: number, unit: string, decimals = 0): FormattedMeasurement {
+    return formatQuantity(convertValue(value, unit), convertUnit(unit), decimals);
+  }
+
+  function formatMassInput(massKg: number): string {
+    return String(Number(convertValue(massKg, 'kg').toFixed(1)));
+  }
+
+  /**
+   * Returns kilograms, or null when `text` is not a mass. Text that still shows `initialMassKg`
+   * returns exactly that value, so that rounding never changes a mass that was not edited.
+   */
+  function parseMassInput(text: string, initialMassKg?: number | null): number | null {
+    const trimmedText = text.trim();
+    if (!MASS_INPUT_PATTERN.test(trimmedText)) return null;
+    const mass = Number(trimmedText.replace(',', '.'));
+    if (typeof initialMassKg === 'number' && mass === Number(formatMassInput(initialMassKg))) {
+      return initialMassKg;
+    }
+    return unitSystem === 'imperial' ? Number((mass * KILOGRAMS_PER_POUND).toFixed(2)) : mass;
+  }
+
+  return {
+    massUnit: convertUnit('kg'),
+    convertUnit,
+    convertValue,
+    formatMeasurement,
+    formatMass: (massKg: number) => formatMeasurement(massKg, 'kg'),
+    formatMassInput,
+    parseMassInput,
+  };
+}
