@@ -1,0 +1,85 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { IconTile } from './IconTile';
+import { Row, type RowProps } from './Row';
+import { Text } from './Text';
+import { TextSlot } from './TextSlot';
+import type { ColorName } from './theme/colors';
+import { spacing } from './theme/metrics';
+import type { Tone } from './theme/tones';
+
+export interface ListRowProps extends Omit<RowProps, 'children'> {
+  title: string;
+  titleColor?: ColorName;
+  /** A string, or text with nested `Text` spans. */
+  subtitle?: ReactNode;
+  subtitleColor?: ColorName;
+  icon?: LucideIcon;
+  /** The tone of the icon's tile. */
+  tone?: Tone;
+  leading?: ReactNode;
+  /** A string or a view. It moves below the title when the two do not fit side by side. */
+  trailing?: ReactNode;
+  /** Shown on a pressable row unless this is false. */
+  hasChevron?: boolean;
+}
+
+const MIN_TITLE_WIDTH = 100;
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  subtitleColor = 'textMuted',
+  icon,
+  tone,
+  leading,
+  trailing,
+  hasChevron = true,
+  ...rowProps
+}: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <Row {...rowProps}>
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      <View style={styles.body}>
+        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <Text weight="semibold" color={titleColor}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color={subtitleColor}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <TextSlot variant="caption" color="textMuted" isTabular>
+          {trailing}
+        </TextSlot>
+      </View>
+      {rowProps.onPress && hasChevron && (
+        <View style={styles.chevron}>
+          <Icon icon={ChevronRight} color="textMuted" />
+        </View>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  chevron: { marginHorizontal: -spacing.xs },
+});

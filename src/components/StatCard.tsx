@@ -1,0 +1,18 @@
+import { StyleSheet } from 'react-native';
+
+import { Card, type CardProps } from './Card';
+import { Reading, type ReadingProps } from './Reading';
+
+type StatCardProps = ReadingProps & Pick<CardProps, 'onPress' | 'children'>;
+
+/** One reading in a card, above its children. Put several side by side with `Columns`. */
+export function StatCard({ onPress, children, ...readingProps }: StatCardProps) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Reading {...readingProps} />
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });
