@@ -18,9 +18,7 @@ export function createModuleTransport(
     openSocket(url, token, handlers) {
       // A header, because the iOS socket provider drops subprotocols.
       const socket = new Socket(url, undefined, { headers: { Authorization: `Bearer ${token}` } });
-      let isOpen = false;
 
-      socket.onopen = () => (isOpen = true);
       socket.onmessage = ({ data }) => {
         if (typeof data === 'string') handlers.onMessage(data);
       };
@@ -33,7 +31,7 @@ export function createModuleTransport(
           socket.onclose = null;
           // Android ignores a close before the socket has opened.
           socket.onopen = () => socket.close();
-          if (isOpen) socket.close();
+          socket.close();
         },
       };
     },
