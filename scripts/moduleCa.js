@@ -4,7 +4,7 @@ const { resolve } = require('node:path');
 
 const developmentCaPath = '.local/certificates/ca.pem';
 // Recognises the development CA of any machine, wherever its file was copied to.
-const developmentSubjectPattern = /Hoistline development/i;
+const developmentSubjectPattern = /\bdevelopment\b/i;
 
 function parseCertificate(path) {
   const content = readFileSync(path);

@@ -12,7 +12,7 @@ const parser = new XMLParser({
   attributeNamePrefix: '',
   removeNSPrefix: true,
   parseTagValue: false,
-  isArray: (name) => listTags.includes(name),
+  isArray: (name, _path, _isLeaf, isAttribute) => !isAttribute && listTags.includes(name),
 });
 
 const parseSourceFile = (path) => parser.parse(readProjectFile(`android/app/src/${path}`));

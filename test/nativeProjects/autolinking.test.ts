@@ -22,7 +22,9 @@ it.each([
 ])('links every dependency with native code on %s', (platform, expoPlatform) => {
   const reactNativeModules = runAutolinking('react-native-config', platform).dependencies;
   const linkedNames = [
-    ...Object.keys(reactNativeModules).filter((name) => reactNativeModules[name].platforms[platform]),
+    ...Object.keys(reactNativeModules).filter(
+      (name) => reactNativeModules[name].platforms[platform],
+    ),
     ...runAutolinking('resolve', expoPlatform).modules.map(({ packageName }) => packageName),
   ];
   const nativeNames = Object.keys(dependencies).filter(hasNativeCode);

@@ -45,7 +45,9 @@ it('resolves when the user cancels the sheet', async () => {
 
 it('leaves no file when sharing fails', async () => {
   const { adapter, files } = createFixture('failed');
-  await expect(adapter.sharePdf({ fileName: 'a.pdf', html: '', paperSize: 'A4' })).rejects.toThrow();
+  await expect(
+    adapter.sharePdf({ fileName: 'a.pdf', html: '', paperSize: 'A4' }),
+  ).rejects.toThrow();
   expect(files.size).toBe(0);
 });
 

@@ -10,7 +10,10 @@ export interface SystemLibraries {
   accessibilityInfo: Pick<typeof AccessibilityInfo, 'announceForAccessibility'>;
   appState: Pick<typeof AppState, 'currentState' | 'addEventListener'>;
   clipboard: Pick<typeof Clipboard, 'setStringAsync'>;
-  haptics: Pick<typeof Haptics, 'selectionAsync' | 'notificationAsync' | 'NotificationFeedbackType'>;
+  haptics: Pick<
+    typeof Haptics,
+    'selectionAsync' | 'notificationAsync' | 'NotificationFeedbackType'
+  >;
   keepAwake: Pick<typeof KeepAwake, 'activateKeepAwakeAsync' | 'deactivateKeepAwake'>;
   linking: Pick<typeof Linking, 'openURL'>;
   createUuid(): string;
