@@ -7,6 +7,7 @@ import type { FieldProps } from './FieldFrame';
 import { useFormatter } from './FormatterContext';
 import { useNativeViews } from './NativeViewsContext';
 import { PickerField } from './PickerField';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface DateFieldProps extends FieldProps {
   value: CalendarDate | null;
@@ -33,6 +34,7 @@ export function DateField({
 }: DateFieldProps) {
   const { DatePicker } = useNativeViews();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowWindow();
   const [isOpen, setIsOpen] = useState(false);
 
   function confirmDate(date: CalendarDate) {
@@ -44,7 +46,7 @@ export function DateField({
     <View>
       <PickerField
         {...fieldProps}
-        icon={Calendar}
+        icon={isNarrow && value ? undefined : Calendar}
         valueText={value ? formatter.formatCalendarDate(value, 'short') : null}
         placeholder={placeholder}
         onPress={() => setIsOpen(true)}

@@ -22,14 +22,18 @@ interface HeaderProps {
 // The header does not scroll, so very large text would leave no room for the screen.
 const MAX_TEXT_SCALE = 1.3;
 
+// With less room than this for the title, `right` moves below it.
+const MIN_TITLE_WIDTH = 120;
+
 // A large title needs this much window width for each character, beside a badge.
 const WIDTH_PER_LARGE_CHARACTER = 22;
 
 export function Header({ title, subtitle, size = 'regular', onBack, left, right }: HeaderProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const isLarge = size === 'large' && title.length * WIDTH_PER_LARGE_CHARACTER <= width;
+  const minTitleWidth = MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE);
 
   return (
     <View style={{ backgroundColor: colors.background, paddingTop: insets.top }}>
@@ -40,31 +44,33 @@ export function Header({ title, subtitle, size = 'regular', onBack, left, right 
           </View>
         )}
         {left}
-        <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant={isLarge ? 'title' : 'heading'}
-            numberOfLines={3}
-            maxFontSizeMultiplier={MAX_TEXT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
+        <View style={styles.body}>
+          <View style={[styles.titles, { flexBasis: minTitleWidth }]}>
             <Text
-              variant="caption"
-              color="textMuted"
-              numberOfLines={2}
+              role="heading"
+              variant={isLarge ? 'title' : 'heading'}
+              numberOfLines={3}
               maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
-              {subtitle}
+              {title}
             </Text>
+            {subtitle ? (
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={3}
+                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {right ? (
+            <Stack direction="row" gap="sm">
+              {right}
+            </Stack>
           ) : null}
         </View>
-        {right ? (
-          <Stack direction="row" gap="sm">
-            {right}
-          </Stack>
-        ) : null}
       </View>
     </View>
   );
@@ -80,5 +86,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   back: { marginLeft: -spacing.md, marginRight: -spacing.sm },
-  titles: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

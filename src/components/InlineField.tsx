@@ -6,6 +6,7 @@ import { radius, spacing } from './theme/metrics';
 import { fontFamilies, textStyles } from './theme/typography';
 import { useTheme } from './theme/useTheme';
 import { useInputFocus } from './useInputFocus';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 interface InlineFieldProps extends Omit<InputProps, 'style'> {
   /** Read by screen readers. The row around the field shows the name and the error. */
@@ -16,11 +17,18 @@ interface InlineFieldProps extends Omit<InputProps, 'style'> {
 }
 
 const FIELD_WIDTH = 124;
+const NARROW_FIELD_WIDTH = 108;
+const CHARACTER_WIDTH = 11;
+const HORIZONTAL_INSETS = 24;
 
 /** A compact number field for the end of a `ListRow`. */
 export function InlineField({ label, unit, status, disabled, ...inputProps }: InlineFieldProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const minWidth = useIsNarrowWindow() ? NARROW_FIELD_WIDTH : FIELD_WIDTH;
+  // The field grows with its text, because a clipped digit would show a wrong value.
+  const characterCount = (inputProps.value?.length ?? 0) + (unit?.length ?? 0);
+  const width = Math.max(minWidth, characterCount * CHARACTER_WIDTH + HORIZONTAL_INSETS);
   const { isFocused, focusHandlers } = useInputFocus(inputProps);
   const validBorderColor = isFocused || status === 'changed' ? colors.accent : colors.border;
 
@@ -28,7 +36,7 @@ export function InlineField({ label, unit, status, disabled, ...inputProps }: In
     <View
       style={[
         styles.frame,
-        { width: FIELD_WIDTH * fontScale },
+        { width: width * fontScale },
         !disabled && {
           backgroundColor: colors.background,
           borderColor: status === 'invalid' ? colors.fault : validBorderColor,

@@ -30,6 +30,9 @@ export interface ListRowProps extends Omit<RowProps, 'children'> {
 
 const MIN_TITLE_WIDTH = 100;
 
+// Above this scale the leading view can move above the title, so that long words stay whole.
+const LARGE_TEXT_SCALE = 1.5;
+
 export function ListRow({
   title,
   titleColor,
@@ -43,11 +46,14 @@ export function ListRow({
   ...rowProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
+  const isLargeText = fontScale > LARGE_TEXT_SCALE;
+  const leadingView = icon ? <IconTile icon={icon} tone={tone} /> : leading;
 
   return (
     <Row {...rowProps}>
-      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
+      {!isLargeText && leadingView}
       <View style={styles.body}>
+        {isLargeText && leadingView}
         <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text weight="semibold" color={titleColor}>
             {title}
@@ -58,9 +64,13 @@ export function ListRow({
             </Text>
           ) : null}
         </View>
-        <TextSlot variant="caption" color="textMuted" isTabular>
-          {trailing}
-        </TextSlot>
+        {trailing ? (
+          <View style={styles.trailing}>
+            <TextSlot variant="caption" color="textMuted" isTabular>
+              {trailing}
+            </TextSlot>
+          </View>
+        ) : null}
       </View>
       {rowProps.onPress && hasChevron && (
         <View style={styles.chevron}>
@@ -78,8 +88,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.md,
-    rowGap: spacing.sm,
+    rowGap: 6,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  // The texts take the free space of a shared line; a wrapped trailing view fills its own line.
+  texts: { flexGrow: 1000, flexShrink: 1 },
+  trailing: { flexGrow: 1, maxWidth: '100%' },
   chevron: { marginHorizontal: -spacing.xs },
 });

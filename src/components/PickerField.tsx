@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 interface PickerFieldProps extends FieldProps {
   valueText: string | null;
   placeholder: string;
-  icon: LucideIcon;
+  icon?: LucideIcon;
   onPress(): void;
   onClear?(): void;
 }
@@ -50,7 +50,7 @@ export function PickerField({
             {valueText ?? placeholder}
           </Text>
         </View>
-        {!isClearable && <Icon icon={icon} size={18} color="textMuted" />}
+        {icon && !isClearable && <Icon icon={icon} size={18} color="textMuted" />}
       </Touchable>
       {isClearable && (
         <IconButton

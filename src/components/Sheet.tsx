@@ -100,7 +100,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  backdrop: { flexGrow: 1 },
+  backdrop: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
   sheet: { flexShrink: 1, borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
   header: {
     flexDirection: 'row',

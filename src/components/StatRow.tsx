@@ -4,11 +4,17 @@ import { Reading, type ReadingProps } from './Reading';
 
 type Stat = Pick<ReadingProps, 'label' | 'figure' | 'unit' | 'color'>;
 
+const MIN_COLUMN_WIDTH = 72;
+const DIGIT_WIDTH = 17;
+
 /** Two or three figures side by side in one card. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
+  // The columns wrap before a figure would break across lines.
+  const figureWidths = stats.map((stat) => (stat.figure?.length ?? 0) * DIGIT_WIDTH);
+
   return (
     <Card>
-      <Columns minColumnWidth={72}>
+      <Columns minColumnWidth={Math.max(MIN_COLUMN_WIDTH, ...figureWidths)}>
         {stats.map((stat) => (
           <Reading key={stat.label} {...stat} isCentered />
         ))}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
@@ -7,6 +7,7 @@ import { Text } from './Text';
 import { sizes, spacing } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useIsNarrowWindow } from './useIsNarrowWindow';
 
 export interface TabBarItem {
   label: string;
@@ -15,14 +16,11 @@ export interface TabBarItem {
   onPress(): void;
 }
 
-const NARROW_WINDOW_WIDTH = 360;
-
 /** Labels keep their size, as in the system's tab bar; iOS enlarges one on a long press. */
 export function TabBar({ items }: { items: readonly TabBarItem[] }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
-  const labelStyle = { fontSize: width < NARROW_WINDOW_WIDTH ? 11 : 12, letterSpacing: -0.1 };
+  const labelStyle = { fontSize: useIsNarrowWindow() ? 11 : 12, letterSpacing: -0.1 };
 
   return (
     <View

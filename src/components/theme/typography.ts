@@ -24,5 +24,5 @@ export const textStyles: Record<TextVariant, TextStyleToken> = {
   heading: { fontSize: 18, lineHeight: 24, letterSpacing: -0.2, weight: 'semibold', maxScale: 2 },
   body: { fontSize: 16, lineHeight: 22, letterSpacing: -0.1, weight: 'regular', maxScale: 2 },
   label: { fontSize: 14, lineHeight: 20, weight: 'medium', maxScale: 2 },
-  caption: { fontSize: 13, lineHeight: 18, weight: 'medium', maxScale: 2 },
+  caption: { fontSize: 13, lineHeight: 18, letterSpacing: -0.15, weight: 'medium', maxScale: 2 },
 };
