@@ -60,12 +60,7 @@ export function createCrane({ clock, ...options }: { clock: Clock } & CraneOptio
     },
     raiseFault: drive.raiseFault,
     setFaultPersistent: drive.setFaultPersistent,
-    /** Resets the active fault, as the button on the drive does. */
-    clearFault(): void {
-      const { fault } = drive.getActiveFaults();
-      drive.setFaultPersistent(false);
-      if (fault) drive.resetFault(fault.code);
-    },
+    clearFault: drive.clearFault,
     raiseAlarm: drive.raiseAlarm,
     clearAlarm: drive.clearAlarm,
     setSignal: drive.setSignal,

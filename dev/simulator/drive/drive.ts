@@ -149,6 +149,11 @@ export function createDrive({ clock, getModuleTimeMs, parameters, logs }: DriveD
     /** Ends the run and replaces an active fault. A persistent fault returns 1.5 s after a reset. */
     raiseFault,
     resetFault,
+    /** Removes the active fault and its cause, without the checks of a reset. */
+    clearFault(): void {
+      cancelFaultReturn?.();
+      logs.faults.closeEntries(getModuleTimeMs());
+    },
     /** False removes the cause of the fault, so that it does not return after a reset. */
     setFaultPersistent(isPersistent: boolean): void {
       isFaultPersistent = isPersistent;

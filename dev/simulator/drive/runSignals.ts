@@ -18,7 +18,7 @@ const NOISE_HZ = 50;
 /** Torques are fractions of the rated torque. */
 const FRICTION_TORQUE = 0.08;
 const INERTIA_TORQUE = 0.2;
-const PROVING_TORQUE = 1;
+const MIN_PROVING_TORQUE = 0.7;
 /** How long before a trip its cause shows in the signals. */
 const TRIP_ONSET_S = 0.4;
 
@@ -56,9 +56,10 @@ function calculateTorque(profile: RunProfile, timeS: number): number {
   const load = profile.loadPct / 100;
   if (timeS < profile.brakeOpenAtS) {
     // The torque rises to the proving level, stays there, then settles at the load.
+    const provingTorque = MIN_PROVING_TORQUE + (1 - MIN_PROVING_TORQUE) * load;
     const progress = timeS / profile.brakeOpenAtS;
-    if (progress < 0.6) return PROVING_TORQUE * Math.min(1, progress / 0.4);
-    return PROVING_TORQUE + ((load - PROVING_TORQUE) * (progress - 0.6)) / 0.4;
+    if (progress < 0.6) return provingTorque * Math.min(1, progress / 0.4);
+    return provingTorque + ((load - provingTorque) * (progress - 0.6)) / 0.4;
   }
   const frequencyHz = calculateFrequency(profile, timeS);
   if (frequencyHz === 0) return load;
