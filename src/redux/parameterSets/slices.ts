@@ -1,0 +1,3 @@
+import type { LoadableSlice } from '../recordSlice';
+
+export const parameterSetSlices: LoadableSlice[] = [];

@@ -1,0 +1,52 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import {
+  createSavedModule,
+  maxPinnedSignalCount,
+  savedModuleSchema,
+  type ModuleStatus,
+} from '../utils/savedModule';
+import { createRecordSlice } from './recordSlice';
+import { storageHealthSlice } from './storageHealth';
+import type { AppThunk } from './store';
+
+export const savedModules = createRecordSlice({
+  name: 'savedModules',
+  version: 1,
+  schema: savedModuleSchema,
+});
+
+/** The most recently connected first. */
+export const selectSavedModules = createSelector([savedModules.selectAll], (modulesBySerial) =>
+  Object.values(modulesBySerial).sort((left, right) =>
+    right.lastConnectedAt.localeCompare(left.lastConnectedAt),
+  ),
+);
+
+/** Unlike other records, this one enters the state first: a full disk must not stop a connection. */
+export function rememberModule(status: ModuleStatus, connectedAt: string): AppThunk<void> {
+  return (dispatch, getState) => {
+    const current = savedModules.selectAll(getState())[status.serial];
+    const value = createSavedModule(status, connectedAt, current?.pinnedSignals);
+    const isUnchanged = JSON.stringify(value) === JSON.stringify(current);
+    if (isUnchanged && !getState().storageHealth.isCraneUnsaved) return;
+    dispatch(savedModules.recordChanged({ id: status.serial, value }));
+
+    const finishSave = (isSaved: boolean) =>
+      dispatch(storageHealthSlice.actions.craneSaveFinished({ isSaved }));
+    dispatch(savedModules.update(status.serial, (module) => module && { ...module })).then(
+      () => finishSave(true),
+      () => finishSave(false),
+    );
+  };
+}
+
+export function togglePinnedSignal(serial: string, signalId: string) {
+  return savedModules.update(serial, (module) => {
+    if (!module) return null;
+    const pinnedSignals = module.pinnedSignals.includes(signalId)
+      ? module.pinnedSignals.filter((id) => id !== signalId)
+      : [...module.pinnedSignals, signalId].slice(0, maxPinnedSignalCount);
+    return { ...module, pinnedSignals };
+  });
+}

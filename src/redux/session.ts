@@ -1,0 +1,12 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { idleSessionState, type SessionState } from '../utils/sessionState';
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: idleSessionState,
+  reducers: {
+    sessionChanged: (state, { payload }: PayloadAction<SessionState>) =>
+      void Object.assign(state, payload),
+  },
+});

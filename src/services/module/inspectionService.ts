@@ -1,0 +1,5 @@
+import type { CoreServices } from '../coreServices';
+
+export function createInspectionService(_core: CoreServices) {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { CoreServices } from '../coreServices';
+
+export function createParameterService(_core: CoreServices) {
+  return {};
+}
