@@ -1,0 +1,44 @@
+import type { ComponentProps } from 'react';
+
+import { ConnectionBadge } from '../components/ConnectionBadge';
+import { Header } from '../components/Header';
+import { selectOpenCrane, useAppSelector } from '../redux/hooks';
+import { roleLabels } from '../utils/sessionState';
+import { ConnectionBanner } from './ConnectionBanner';
+import { FaultBanner } from './FaultBanner';
+import { IncompleteWriteBanner } from './IncompleteWriteBanner';
+
+interface ScreenHeaderProps extends Omit<ComponentProps<typeof Header>, 'subtitle'> {
+  routeName: string;
+}
+
+// These screens show the banner's subject themselves.
+const routesWithoutConnectionBanner = ['Dashboard', 'Join'];
+const routesWithoutFaultBanner = ['Dashboard', 'Faults', 'Join'];
+const routesWithoutWriteBanner = ['IncompleteWrite', 'WriteSet'];
+
+/** The header of every screen. With a crane open it adds the crane's name and the banners. */
+export function ScreenHeader({ routeName, ...headerProps }: ScreenHeaderProps) {
+  const crane = useAppSelector(selectOpenCrane);
+  if (!crane) return <Header {...headerProps} />;
+
+  const { craneName, driveModel, firmware, role } = crane;
+  const identity = [driveModel, `Firmware ${firmware}`, role && roleLabels[role]];
+  const titles =
+    routeName === 'Dashboard'
+      ? { title: craneName, subtitle: identity.filter(Boolean).join(' · ') }
+      : { subtitle: craneName };
+
+  return (
+    <>
+      <Header
+        {...headerProps}
+        {...titles}
+        right={headerProps.right ?? <ConnectionBadge state={crane.connectionState} />}
+      />
+      {!routesWithoutConnectionBanner.includes(routeName) && <ConnectionBanner />}
+      {!routesWithoutWriteBanner.includes(routeName) && <IncompleteWriteBanner />}
+      {!routesWithoutFaultBanner.includes(routeName) && <FaultBanner />}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+export type HistoryTabParams = undefined;
+
+export type HistoryRoutes = {
+  Usage: undefined;
+};

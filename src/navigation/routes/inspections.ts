@@ -1,0 +1,3 @@
+export type InspectionRoutes = {
+  Inspections: undefined;
+};

@@ -1,0 +1,4 @@
+export type ManualRoutes = {
+  /** Without `driveModel` the user chooses one. */
+  Manuals: { driveModel: string } | undefined;
+};

@@ -1,0 +1,4 @@
+export type ParameterSetRoutes = {
+  ParameterSets: undefined;
+  IncompleteWrite: undefined;
+};

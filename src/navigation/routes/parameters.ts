@@ -1,0 +1,3 @@
+export type ParameterRoutes = {
+  ParameterDetail: { code: string };
+};

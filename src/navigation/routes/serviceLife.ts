@@ -1,0 +1,3 @@
+export type ServiceLifeRoutes = {
+  ServiceLife: undefined;
+};

@@ -1,0 +1,5 @@
+export type SettingsRoutes = {
+  Setup: undefined;
+  Settings: undefined;
+  Support: undefined;
+};

@@ -1,0 +1,3 @@
+export type TrendRoutes = {
+  Trend: { trendId: number };
+};

@@ -1,0 +1,3 @@
+export function renderHistoryScreens() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function renderInspectionScreens() {
+  return null;
+}

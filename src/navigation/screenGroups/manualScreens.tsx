@@ -1,0 +1,3 @@
+export function renderManualScreens() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function renderParameterScreens() {
+  return null;
+}

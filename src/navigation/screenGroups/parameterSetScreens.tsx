@@ -1,0 +1,3 @@
+export function renderParameterSetScreens(_isCraneOpen: boolean) {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function renderServiceLifeScreens() {
+  return null;
+}

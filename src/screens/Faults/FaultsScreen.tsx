@@ -1,0 +1,85 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+
+import { CopyNotice } from '../../components/CopyNotice';
+import { QueryErrorView } from '../../components/QueryErrorView';
+import { Screen } from '../../components/Screen';
+import { Skeleton } from '../../components/Skeleton';
+import { StateView } from '../../components/StateView';
+import { useOpenCrane } from '../../redux/hooks';
+import { useActiveFaults, useCurrentFaults } from '../../services/queries/activeFaults';
+import { useFaultReset } from '../../services/queries/faultReset';
+import { ActiveFaultView } from './ActiveFaultView';
+import { ReferenceLinks } from './ReferenceLinks';
+import { ResetButton } from './ResetButton';
+import { ResetResultNotice } from './ResetResultNotice';
+
+/** What to show while there is no fault or alarm to describe. */
+function NoFaultView({ moduleSerial }: { moduleSerial: string }) {
+  const { data, error, refetch } = useActiveFaults(moduleSerial);
+  const { hasFault, hasAlarm, isLive } = useCurrentFaults(moduleSerial);
+
+  if (hasFault || hasAlarm || !data) {
+    if (!error) return <Skeleton layout="card" label="Reading the faults" />;
+    return <QueryErrorView variant="card" subject="the faults" error={error} onRetry={refetch} />;
+  }
+  return isLive ? (
+    <StateView variant="card" icon={CircleCheck} tone="neutral" title="No faults or alarms" />
+  ) : (
+    <StateView
+      variant="card"
+      icon={CircleHelp}
+      tone="neutral"
+      title="Current state unknown"
+      message="The drive had no faults or alarms when the phone last read it."
+    />
+  );
+}
+
+export function FaultsScreen() {
+  const { serial, isConnected } = useOpenCrane();
+  const query = useActiveFaults(serial);
+  const { fault: currentFault, alarms, isLive } = useCurrentFaults(serial);
+  const reset = useFaultReset(serial);
+
+  // The drive clears a fault for a moment even when its cause persists.
+  const fault = reset.isPending ? reset.variables : currentFault;
+  const result = reset.error ? ({ outcome: 'refused', error: reset.error } as const) : reset.data;
+  const hasNewFault = fault !== null && fault.index !== reset.variables?.index;
+  const isResultOutdated =
+    (result?.outcome === 'cleared' && hasNewFault) ||
+    (result?.outcome === 'stillPresent' && !fault);
+  const entries = [...(fault ? [fault] : []), ...alarms];
+
+  return (
+    <Screen
+      toolbar={
+        result &&
+        reset.variables &&
+        !isResultOutdated && <ResetResultNotice result={result} code={reset.variables.code} />
+      }
+      footer={
+        fault && (
+          <ResetButton
+            fault={fault}
+            isLive={isLive}
+            isResetting={reset.isPending}
+            onReset={reset.mutate}
+          />
+        )
+      }
+    >
+      <CopyNotice isConnected={isConnected} query={query} />
+      {entries.length === 0 && <NoFaultView moduleSerial={serial} />}
+      {entries.map((entry) => (
+        <ActiveFaultView
+          key={entry.kind + entry.code}
+          moduleSerial={serial}
+          fault={entry}
+          isLive={isLive}
+        />
+      ))}
+      <ReferenceLinks moduleSerial={serial} hasActiveFault={fault !== null} />
+    </Screen>
+  );
+}

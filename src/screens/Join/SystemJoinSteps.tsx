@@ -1,0 +1,50 @@
+import Settings from 'lucide-react-native/icons/settings';
+
+import { Button } from '../../components/Button';
+import { Hero } from '../../components/Hero';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { StepList } from '../../components/StepList';
+import { useServices } from '../../services/ServicesContext';
+
+interface SystemJoinStepsProps {
+  ssid: string;
+  isJoining: boolean;
+  failureText: { title: string; message: string } | null;
+  onContinue(): void;
+  onOpenOffline?(): void;
+}
+
+/** For a phone that does not let the app join a network. */
+export function SystemJoinSteps(props: SystemJoinStepsProps) {
+  const { ssid, isJoining, failureText, onContinue, onOpenOffline } = props;
+  const { permissions } = useServices().adapters;
+  const steps = [
+    `In the Wi-Fi settings, join ${ssid || 'the crane’s network'}.`,
+    'If the phone warns that there is no internet, stay connected.',
+    'Come back here and continue.',
+  ];
+
+  return (
+    <Screen footer={<Button label="Continue" isBusy={isJoining} onPress={onContinue} />}>
+      <Hero
+        icon={Settings}
+        size="regular"
+        title="Join in the phone’s settings"
+        message="Without location access, Hoistline cannot join the network for you."
+      />
+      {failureText && !isJoining && (
+        <Notice tone="fault" title={failureText.title} text={failureText.message} />
+      )}
+      <StepList steps={steps.map((text) => ({ text }))} />
+      <Button
+        label="Open Wi-Fi settings"
+        variant="secondary"
+        onPress={() => void permissions.openWifiSettings()}
+      />
+      {onOpenOffline && (
+        <Button label="Open without connecting" variant="secondary" onPress={onOpenOffline} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import Minus from 'lucide-react-native/icons/minus';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { Card } from '../../components/Card';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { isBitSet } from '../../utils/driveStatus';
+import type { SignalDefinition } from '../../utils/signals';
+
+interface BitsCardProps {
+  signal: SignalDefinition;
+  /** Undefined while the signal is stale. */
+  bits: number | undefined;
+  isPaused: boolean;
+}
+
+const bitIcons = { on: CircleDot, off: Circle, 'no reading': Minus };
+
+function getBitState(bits: number | undefined, bitIndex: number) {
+  if (bits === undefined) return 'no reading';
+  return isBitSet(bits, bitIndex) ? 'on' : 'off';
+}
+
+export const BitsCard = memo(function BitsCard({ signal, bits, isPaused }: BitsCardProps) {
+  return (
+    <Card>
+      <Text variant="caption" color="textMuted">
+        {signal.name}
+      </Text>
+      <Stack direction="row" gap="sm" isWrapping>
+        {signal.bitLabels?.map((label, bitIndex) => {
+          const state = getBitState(bits, bitIndex);
+          return (
+            <View key={label} accessible role="group" aria-label={`${label}: ${state}`}>
+              <Badge
+                label={label}
+                icon={bitIcons[state]}
+                tone={state === 'on' && !isPaused ? 'accent' : 'neutral'}
+                variant={state === 'on' ? 'tinted' : 'muted'}
+              />
+            </View>
+          );
+        })}
+      </Stack>
+    </Card>
+  );
+});

@@ -1,0 +1,54 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { Button } from '../../components/Button';
+import { CheckRow } from '../../components/CheckRow';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { Sheet } from '../../components/Sheet';
+import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
+import { togglePinnedSignal } from '../../redux/savedModules';
+import { describeError } from '../../utils/errorText';
+import { maxPinnedSignalCount } from '../../utils/savedModule';
+import type { SignalDefinition } from '../../utils/signals';
+
+interface SignalPickerProps {
+  isVisible: boolean;
+  signals: readonly SignalDefinition[];
+  onClose(): void;
+}
+
+export function SignalPicker({ isVisible, signals, onClose }: SignalPickerProps) {
+  const dispatch = useAppDispatch();
+  const { serial, pinnedSignals } = useOpenCrane();
+  const toggle = useMutation({
+    mutationFn: (signalId: string) => dispatch(togglePinnedSignal(serial, signalId)),
+  });
+  const isFull = pinnedSignals.length >= maxPinnedSignalCount;
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={`Pin up to ${maxPinnedSignalCount} signals`}
+      onClose={onClose}
+      footer={
+        <>
+          {toggle.error && <Notice tone="fault" text={describeError(toggle.error)} />}
+          {isFull && <Notice text="All are in use. Unpin one to choose another." />}
+          <Button label="Done" onPress={onClose} />
+        </>
+      }
+    >
+      <Section>
+        {signals.map(({ id, name }) => (
+          <CheckRow
+            key={id}
+            title={name}
+            isChecked={pinnedSignals.includes(id)}
+            disabled={isFull && !pinnedSignals.includes(id)}
+            onPress={() => toggle.mutate(id)}
+          />
+        ))}
+      </Section>
+    </Sheet>
+  );
+}
