@@ -1,0 +1,39 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { SimulatedCrane } from '../../../dev/simulator';
+import { testLogins } from '../../../dev/testLogins';
+import type { Role } from '../../../src/utils/sessionState';
+
+/** What a user does in the preview. Screens that another one covers are ignored. */
+export function createPreviewUser(page: Page) {
+  const getText = (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last();
+
+  /** A string must be the whole name. A sheet is rendered after the screen that it covers. */
+  const press = (name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button') =>
+    page.getByRole(role, { name, exact: true }).last().click();
+
+  const type = (label: string | RegExp, text: string) =>
+    page.getByLabel(label, { exact: true }).filter({ visible: true }).last().fill(text);
+
+  async function enterCode(code: string) {
+    for (const digit of code) await press(digit);
+  }
+
+  return {
+    press,
+    type,
+    enterCode,
+    openTab: (name: string) => press(name, 'tab'),
+    expectText: (text: string | RegExp, timeout?: number) =>
+      expect(getText(text)).toBeVisible({ timeout }),
+
+    /** From Connect to the open crane, for a crane that is not saved yet. */
+    async connect(crane: SimulatedCrane, role: Role) {
+      await press(new RegExp(crane.getStatus().ssid));
+      await type('Wi-Fi password', testLogins.wifiPassword);
+      await press('Join');
+      await enterCode(role === 'operator' ? testLogins.operatorCode : testLogins.technicianCode);
+      await expect(page.getByText('Enter the 4-digit code')).toBeHidden();
+    },
+  };
+}

@@ -1,0 +1,86 @@
+import type { PhoneLink } from '../../dev/simulator';
+import { createFilesStandIn } from '../../dev/standIns/files';
+import { createStorageStandIn, type BackingStore } from '../../dev/standIns/storage';
+import { sampleSupportContact } from '../../dev/standIns/supportContact';
+import { createRuntime } from '../../src/createRuntime';
+import type { DeviceAdapters, WifiAdapter } from '../../src/services/deviceAdapters';
+import type { Clock } from '../../src/utils/clock';
+import { createNodeHttp, createNodeTransport } from './nodeTransport';
+import { assertDiskHasSpace, createSystemStandIns, type TestDevice } from './testDevice';
+
+interface AppProcessOptions {
+  clock: Clock;
+  link: PhoneLink;
+  device: TestDevice;
+  wifi: WifiAdapter;
+  catalogOrigin: string;
+}
+
+export type AppProcess = ReturnType<typeof startAppProcess>;
+
+/** One launch of the app's real services and store. After `kill` it affects nothing any more. */
+export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: AppProcessOptions) {
+  const transport = createNodeTransport(link);
+  const catalogHttp = createNodeHttp();
+  let isKilled = false;
+
+  async function runIfAlive<Result>(action: () => Result | Promise<Result>): Promise<Result> {
+    return isKilled ? new Promise<never>(() => undefined) : action();
+  }
+
+  function createStore<Value>(entries: Map<string, Value>): BackingStore<Value> {
+    return {
+      get: (key) => runIfAlive(() => entries.get(key)),
+      keys: () => runIfAlive(() => [...entries.keys()]),
+      delete: (key) => runIfAlive(() => void entries.delete(key)),
+      set: (key, value) =>
+        runIfAlive(() => {
+          assertDiskHasSpace(device);
+          entries.set(key, value);
+        }),
+    };
+  }
+
+  const adapters: DeviceAdapters = {
+    ...createSystemStandIns(device),
+    config: {
+      appVersion: '1.0.0',
+      moduleOrigin: link.origin,
+      catalogOrigin,
+      support: sampleSupportContact,
+    },
+    clock: {
+      now: clock.now,
+      setTimeout: (callback, delayMs) => clock.setTimeout(() => isKilled || callback(), delayMs),
+    },
+    wifi: {
+      ...wifi,
+      joinNetwork: (...parameters) => runIfAlive(() => wifi.joinNetwork(...parameters)),
+      releaseNetwork: () => runIfAlive(() => wifi.releaseNetwork()),
+    },
+    moduleTransport: transport,
+    catalogHttp,
+    keyValueStorage: createStorageStandIn(createStore(device.records)),
+    secureStorage: createStorageStandIn(createStore(device.secrets)),
+    files: createFilesStandIn(createStore(device.files), catalogHttp),
+  };
+
+  const runtime = createRuntime(adapters);
+  // react-query's garbage collection uses real timers, which would keep the test process alive.
+  const { queries, mutations } = runtime.queryClient.getDefaultOptions();
+  runtime.queryClient.setDefaultOptions({
+    queries: { ...queries, gcTime: Infinity },
+    mutations: { ...mutations, gcTime: Infinity },
+  });
+
+  return {
+    ...runtime,
+    transport,
+    kill() {
+      isKilled = true;
+      device.foregroundListeners.clear();
+      transport.destroy();
+      link.leaveNetwork();
+    },
+  };
+}
