@@ -42,7 +42,14 @@ const nativeDirectoryPattern = {
 };
 
 // The globals that Hermes and React Native provide, besides those of ECMAScript.
-const phoneGlobals = ['AbortController', 'clearTimeout', 'setTimeout', 'TextEncoder', 'WebSocket'];
+const phoneGlobals = [
+  'AbortController',
+  'clearTimeout',
+  'setTimeout',
+  'TextDecoder',
+  'TextEncoder',
+  'WebSocket',
+];
 const missingGlobals = Object.keys({ ...globals.browser, ...globals.node }).filter(
   (name) => !phoneGlobals.includes(name) && !(name in globals.es2021),
 );
