@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { expoEnvironment } from '../expoEnvironment';
 import { findBundleViolations } from './inspectBundle';
 
 type Platform = 'android' | 'ios';
@@ -27,8 +28,7 @@ function exportBundles(): void {
       env: {
         EXPO_PUBLIC_CATALOG_ORIGIN: inspectionCatalogOrigin,
         ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
+        ...expoEnvironment,
       },
     },
   );

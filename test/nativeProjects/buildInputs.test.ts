@@ -1,34 +1,26 @@
 import { spawnSync } from 'node:child_process';
-import { generateKeyPairSync, X509Certificate } from 'node:crypto';
+import { X509Certificate } from 'node:crypto';
 import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
-import forge from 'node-forge';
-
+import {
+  createCertificateAuthority,
+  issueCertificate,
+  loadDevelopmentAuthority,
+} from '../../dev/simulator/link/certificates';
 import { assertCatalogOrigin } from '../../scripts/catalogOrigin';
 import { rootDirectory } from './projectFiles';
 
-const keyPair = generateKeyPairSync('rsa', {
-  modulusLength: 2048,
-  publicKeyEncoding: { type: 'spki', format: 'pem' },
-  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-});
-
-function createCertificate(commonName, { isCa = true, expiryYear = 2090 } = {}) {
-  const certificate = forge.pki.createCertificate();
-  const name = [{ name: 'commonName', value: commonName }];
-  certificate.publicKey = forge.pki.publicKeyFromPem(keyPair.publicKey);
-  certificate.validity = { notBefore: new Date(2000, 0), notAfter: new Date(expiryYear, 0) };
-  certificate.setSubject(name);
-  certificate.setIssuer(name);
-  certificate.setExtensions([{ name: 'basicConstraints', cA: isCa }]);
-  certificate.sign(forge.pki.privateKeyFromPem(keyPair.privateKey));
-  return forge.pki.certificateToPem(certificate);
+function createExpiredCa() {
+  jest.useFakeTimers({ now: new Date(2000, 0) });
+  const { certificate } = createCertificateAuthority('Module root CA');
+  jest.useRealTimers();
+  return certificate;
 }
 
-const makerCa = createCertificate('Module root CA');
-const developmentCa = createCertificate('Hoistline development CA');
+const makerCa = createCertificateAuthority('Module root CA').certificate;
+const developmentCa = loadDevelopmentAuthority().certificate;
 const convertToDer = (pem) => new X509Certificate(pem).raw;
 
 /** Runs the script as Gradle and Xcode do, in a project that holds only the given files. */
@@ -82,8 +74,8 @@ describe('the module CA', () => {
 
   it.each([
     ['is a development CA', developmentCa],
-    ['is not a CA certificate', createCertificate('Module', { isCa: false })],
-    ['expired on', createCertificate('Module root CA', { expiryYear: 2001 })],
+    ['is not a CA certificate', issueCertificate().certificate],
+    ['expired on', createExpiredCa()],
     ['holds several certificates', makerCa + developmentCa],
     ['is not a PEM or DER certificate', 'text'],
   ])('stops a release with the message "%s"', (message, content) => {

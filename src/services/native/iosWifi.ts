@@ -1,6 +1,6 @@
 import type WifiManager from 'react-native-wifi-reborn';
 
-import type { Clock } from '../../utils/clock';
+import { waitForDelay, type Clock } from '../../utils/clock';
 import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
 import { getErrorCode, ignoreFailure, resolveWithin } from './nativeCalls';
 
@@ -10,6 +10,8 @@ export type IosWifiLibrary = Pick<
 >;
 
 const prefixJoinTimeoutMs = 60_000;
+// iOS gives no signal when it has left a network whose configuration was removed.
+const disassociationDelayMs = 1000;
 
 /** `unableToConnect` covers a wrong password, "already associated" and a slow join alike. */
 function classifyJoinError(error: unknown): JoinOutcome {
@@ -19,10 +21,12 @@ function classifyJoinError(error: unknown): JoinOutcome {
 export function createIosWifi(library: IosWifiLibrary, clock: Clock): WifiAdapter {
   // The hotspot configurations that the app has applied, by SSID or SSID prefix.
   const passwordByConfiguration = new Map<string, string>();
+  let removedAtMs = -Infinity;
 
   async function removeConfiguration(name: string): Promise<void> {
     passwordByConfiguration.delete(name);
     await ignoreFailure(library.disconnectFromSSID(name));
+    removedAtMs = clock.now();
   }
 
   async function applyConfiguration(
@@ -31,9 +35,11 @@ export function createIosWifi(library: IosWifiLibrary, clock: Clock): WifiAdapte
     timeoutMs: number,
     startJoin: () => Promise<void>,
   ): Promise<JoinOutcome> {
-    // While the phone is on that SSID, the library resolves without storing the new password.
+    // While the phone is on that SSID, the library resolves without applying anything.
     const appliedPassword = passwordByConfiguration.get(name) ?? password;
     if (appliedPassword !== password) await removeConfiguration(name);
+    const wasJustRemoved = Math.abs(clock.now() - removedAtMs) < disassociationDelayMs;
+    if (wasJustRemoved) await waitForDelay(clock, disassociationDelayMs);
 
     passwordByConfiguration.set(name, password);
     const join = startJoin().then((): JoinOutcome => 'joined', classifyJoinError);

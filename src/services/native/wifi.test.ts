@@ -222,11 +222,26 @@ describe('on iOS', () => {
   });
 
   it('stores a new password although the phone is still on that SSID', async () => {
-    const { wifi, phone, accessPoint } = createFixture('ios');
+    const { wifi, phone, accessPoint, clock } = createFixture('ios');
     await wifi.joinNetwork(credentials, 60_000);
     accessPoint.password = 'battery staple';
-    await wifi.joinNetwork(accessPoint, 60_000);
+    const join = wifi.joinNetwork(accessPoint, 60_000);
+    await flushPromises();
+    clock.advanceBy(1000);
+    await join;
     expect(phone.hotspotConfigurations.get('CRANE-1042')).toBe('battery staple');
+  });
+
+  it('gives the phone time to leave a released network before it joins again', async () => {
+    const { wifi, phone, clock } = createFixture('ios');
+    await wifi.joinNetwork(credentials, 60_000);
+    await wifi.releaseNetwork();
+    const join = wifi.joinNetwork(credentials, 60_000);
+    await flushPromises();
+    expect(phone.joinRequests).toHaveLength(1);
+
+    clock.advanceBy(1000);
+    expect(await join).toBe('joined');
   });
 
   it('reports a join that outlasts its timeout as uncertain', async () => {

@@ -1,6 +1,7 @@
 import type { PlatformOSType } from 'react-native';
 
 import type { Clock } from '../../utils/clock';
+import { validateSsid, validateWifiPassword } from '../../utils/wifiRules';
 import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
 import { createAndroidWifi, type AndroidWifiLibrary } from './androidWifi';
 import { createIosWifi, type IosWifiLibrary } from './iosWifi';
@@ -20,9 +21,7 @@ const unavailableWifi: WifiAdapter = {
 
 /** Android throws outside the promise for other credentials, which ends the app. */
 function areCredentialsValid(ssid: string, password: string): boolean {
-  const ssidByteCount = new TextEncoder().encode(ssid).length;
-  const isPasswordValid = /^[ -~]{8,63}$/.test(password) && password.trim() !== '';
-  return ssidByteCount >= 1 && ssidByteCount <= 32 && isPasswordValid;
+  return !validateSsid(ssid) && !validateWifiPassword(password);
 }
 
 /**
