@@ -1,0 +1,75 @@
+import * as v from 'valibot';
+
+import { indexByCode, parameterSchema, type Parameter } from './parameter';
+import { listChanges, type ParameterChange } from './parameterChange';
+import { finiteNumberSchema } from './schemas';
+
+/** A value that changed while this phone was not connected. */
+const visitChangeSchema = v.object({
+  code: v.string(),
+  previousValue: finiteNumberSchema,
+  previousReadAtMs: finiteNumberSchema,
+  detectedAtMs: finiteNumberSchema,
+});
+
+export const parameterReadingSchema = v.object({
+  parameters: v.array(parameterSchema),
+  readAtMs: finiteNumberSchema,
+  visitChanges: v.array(visitChangeSchema),
+});
+
+export type ParameterReading = v.InferOutput<typeof parameterReadingSchema>;
+
+interface NewRead {
+  parameters: Parameter[];
+  readAtMs: number;
+  /** False for the first read over a connection. */
+  isSameVisit: boolean;
+}
+
+/** A visit change stays listed until its parameter changes again, so that none goes unseen. */
+export function createNextReading(
+  previous: ParameterReading | undefined,
+  { parameters, readAtMs, isSameVisit }: NewRead,
+): ParameterReading {
+  if (!previous) return { parameters, readAtMs, visitChanges: [] };
+  const differences = listChanges(previous.parameters, parameters).map(({ parameter }) => ({
+    code: parameter.code,
+    previousValue: parameter.value,
+    previousReadAtMs: previous.readAtMs,
+    detectedAtMs: readAtMs,
+  }));
+  const differencesByCode = indexByCode(differences);
+  const keptChanges = previous.visitChanges.filter(({ code }) => !differencesByCode.has(code));
+  const visitChanges = isSameVisit ? keptChanges : [...keptChanges, ...differences];
+  return { parameters, readAtMs, visitChanges };
+}
+
+export interface VisitSummary {
+  changes: ParameterChange[];
+  /** The read that the oldest change is compared with. */
+  sinceMs: number;
+  /** Identifies what the user has reviewed once they dismiss the summary. */
+  lastDetectedAtMs: number;
+}
+
+/** The visit changes detected after `reviewedUntilMs`, or null without any. */
+export function summarizeVisitChanges(
+  { parameters, visitChanges }: ParameterReading,
+  reviewedUntilMs: number,
+): VisitSummary | null {
+  const unreviewed = visitChanges.filter(({ detectedAtMs }) => detectedAtMs > reviewedUntilMs);
+  const unreviewedByCode = indexByCode(unreviewed);
+  const changes = parameters.flatMap((parameter) => {
+    const value = unreviewedByCode.get(parameter.code)?.previousValue;
+    return value === undefined
+      ? []
+      : [{ parameter: { ...parameter, value }, newValue: parameter.value }];
+  });
+  if (changes.length === 0) return null;
+  return {
+    changes,
+    sinceMs: Math.min(...unreviewed.map((change) => change.previousReadAtMs)),
+    lastDetectedAtMs: Math.max(...unreviewed.map((change) => change.detectedAtMs)),
+  };
+}
