@@ -4,6 +4,7 @@ import {
   cranePresets,
   createCrane,
   startPhoneLink,
+  type CertificateWithKey,
   type CraneOptions,
   type PhoneLink,
   type SimulatedCrane,
@@ -25,6 +26,8 @@ export interface PhoneOptions {
   createWifi?(link: PhoneLink): WifiAdapter;
   /** Default: the module's own address, where no catalogue answers. */
   catalogOrigin?: string;
+  /** What the module presents. Default: the development certificate. */
+  certificate?: CertificateWithKey;
 }
 
 export interface SiteOptions {
@@ -100,7 +103,7 @@ export function createTestSite({ cranes: craneOptions = [{}], runStep }: SiteOpt
   }
 
   async function addPhone(options: PhoneOptions = {}) {
-    const link = await startPhoneLink({ clock, cranes });
+    const link = await startPhoneLink({ clock, cranes, certificate: options.certificate });
     const device = createTestDevice();
     const wifi = options.createWifi?.(link) ?? createWifiStandIn(link, 'scan');
     const catalogOrigin = options.catalogOrigin ?? link.origin;

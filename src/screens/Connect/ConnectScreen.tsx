@@ -91,7 +91,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
           <ListRow
             icon={Files}
             title="Parameter sets"
-            subtitle="Import, compare and share without a crane"
+            subtitle="Import, compare and share"
             onPress={() => navigation.navigate('ParameterSets')}
           />
         </Section>

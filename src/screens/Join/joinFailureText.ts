@@ -3,8 +3,13 @@ import { noModuleAdvice } from '../../utils/connectionText';
 import { describeError } from '../../utils/errorText';
 import type { JoinFailure } from './useJoin';
 
-/** `hasLocalNetworkPrompt` is true on iOS, which blocks the module until the user allows it. */
-export function describeJoinFailure(failure: JoinFailure, hasLocalNetworkPrompt: boolean) {
+const wrongPasswordAdvice = `The password may be wrong. ${noModuleAdvice}.`;
+
+// iOS reports a join with a wrong password as possibly joined, and blocks the module until the
+// user allows the local network.
+const iosNoAnswerAdvice = `${wrongPasswordAdvice} Also check that Hoistline is on in Settings > Local Network.`;
+
+export function describeJoinFailure(failure: JoinFailure, isIos: boolean) {
   switch (failure.outcome) {
     case 'error': {
       const isOtherCrane = hasErrorCode(failure.error, 'SERIAL_MISMATCH');
@@ -14,16 +19,13 @@ export function describeJoinFailure(failure: JoinFailure, hasLocalNetworkPrompt:
     case 'passwordMissing':
       return { title: 'Password needed', message: 'This phone has no password for the crane.' };
     case 'noAnswer':
-    case 'unavailable': {
-      const promptAdvice = ' Also check that Hoistline is on in Settings > Local Network.';
-      const message = `${noModuleAdvice}.${hasLocalNetworkPrompt ? promptAdvice : ''}`;
-      return { title: 'The module did not answer', message };
-    }
-    case 'failed':
-      // The phone reports a wrong password and an absent module alike.
+    case 'unavailable':
       return {
-        title: 'Could not join the network',
-        message: `The password may be wrong. ${noModuleAdvice}.`,
+        title: 'The module did not answer',
+        message: isIos ? iosNoAnswerAdvice : `${noModuleAdvice}.`,
       };
+    case 'failed':
+      // Android reports a wrong password and an absent module alike.
+      return { title: 'Could not join the network', message: wrongPasswordAdvice };
   }
 }

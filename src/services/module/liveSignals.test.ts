@@ -1,0 +1,114 @@
+import { createManualClock } from '../../../dev/standIns/manualClock';
+import { createLiveSignals, maxTickCount } from './liveSignals';
+import { createMonitorStream } from './monitorStream';
+
+/** The real stream and buffer behind a socket whose messages the test writes. */
+function openStream() {
+  const clock = createManualClock(1_000_000);
+  const liveSignals = createLiveSignals(clock);
+  let handlers;
+  const moduleTransport = {
+    openSocket(_url, _token, socketHandlers) {
+      handlers = socketHandlers;
+      return { close: () => undefined };
+    },
+  };
+  const adapters = { clock, moduleTransport, config: { moduleOrigin: 'https://127.0.0.1' } };
+  createMonitorStream(adapters, liveSignals).open('token', jest.fn()).catch(jest.fn());
+
+  function sendTick(values, ts = clock.now()) {
+    for (const [signal, value] of Object.entries({ ...values, status: 0 })) {
+      handlers.onMessage(JSON.stringify({ signal, value, unit: '', ts }));
+    }
+    clock.advanceBy(250);
+  }
+  const getHistory = (signal) =>
+    liveSignals.getSnapshot().ticks.map((tick) => tick[signal] ?? null);
+  return { clock, liveSignals, sendTick, getHistory, sendText: (text) => handlers.onMessage(text) };
+}
+
+describe('the live signals', () => {
+  it('notify once for the samples of one tick', () => {
+    const { liveSignals, sendTick } = openStream();
+    const listener = jest.fn();
+    liveSignals.subscribe(listener);
+
+    sendTick({ load: 40, torque: 48, power: 9 });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('keep only the last 30 s', () => {
+    const { sendTick, getHistory } = openStream();
+
+    for (let load = 1; load <= 500; load += 1) sendTick({ load });
+
+    expect(getHistory('load')).toHaveLength(maxTickCount);
+    expect(getHistory('load').at(0)).toBe(381);
+  });
+
+  it('keep a bounded number of different signals', () => {
+    const { liveSignals, sendTick } = openStream();
+    sendTick({});
+
+    sendTick(Object.fromEntries(Array.from({ length: 500 }, (_, index) => [`signal${index}`, 1])));
+
+    expect(Object.keys(liveSignals.getSnapshot().values)).toHaveLength(64);
+  });
+
+  it('record ticks that never arrived as a gap', () => {
+    const { clock, sendTick, getHistory } = openStream();
+
+    sendTick({ load: 10 });
+    clock.advanceBy(500);
+    sendTick({ load: 40 });
+
+    expect(getHistory('load')).toEqual([10, null, null, 40]);
+  });
+
+  it('drop a signal that stops while the others continue', () => {
+    const { liveSignals, sendTick } = openStream();
+    sendTick({ load: 10, torque: 18 });
+
+    for (let tickIndex = 0; tickIndex < 3; tickIndex += 1) sendTick({ torque: 18 });
+
+    expect(liveSignals.getSnapshot().values).toEqual({ torque: 18, status: 0 });
+  });
+
+  it('drop samples that were held up for a second', () => {
+    const { clock, liveSignals, sendTick } = openStream();
+    sendTick({ load: 10 });
+    const sampledAtMs = clock.now();
+    clock.advanceBy(1000);
+
+    sendTick({ load: 20 }, sampledAtMs);
+
+    expect(liveSignals.getSnapshot().values).toEqual({});
+  });
+
+  it('continue when the module clock steps backwards', () => {
+    const { liveSignals, sendTick } = openStream();
+    sendTick({ load: 10 });
+
+    sendTick({ load: 20 }, 0);
+
+    expect(liveSignals.getSnapshot().values.load).toBe(20);
+  });
+
+  it.each([
+    '{"signal":',
+    'null',
+    '{"signal":"load","value":"72","unit":"%","ts":1000250}',
+    '{"signal":"load","value":null,"unit":"%","ts":1000250}',
+    '{"signal":"load","value":1e999,"unit":"%","ts":1000250}',
+    '{"signal":"status","value":1.5,"unit":"","ts":1000250}',
+  ])('ignore the malformed message %s', (text) => {
+    const { clock, liveSignals, sendTick, sendText } = openStream();
+    sendTick({ load: 10 });
+
+    sendText(text);
+    clock.advanceBy(100);
+
+    expect(liveSignals.getSnapshot().values).toEqual({ load: 10, status: 0 });
+  });
+});
