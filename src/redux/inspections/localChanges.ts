@@ -1,0 +1,138 @@
+import { AppError } from '../../utils/appError';
+import { toCalendarDate } from '../../utils/calendarDate';
+import type { Inspection, InspectionContent } from '../../utils/inspection';
+import {
+  createBlankValues,
+  toInspectionValues,
+  type InspectionDraft,
+} from '../../utils/inspectionDraft';
+import {
+  acceptRemoteVersion,
+  applyLocalEdit,
+  createEmptyRecord,
+  keepLocalVersion,
+  replaceContent,
+  type InspectionRecord,
+} from '../../utils/inspectionRecord';
+import { createInspectionContent, validateInspection } from '../../utils/inspectionRules';
+import type { AppThunk } from '../store';
+import { getRecordId, inspectionDrafts, inspectionRecords } from './records';
+import { localChangeStored } from './syncStatus';
+
+type InspectionKey = Pick<Inspection, 'moduleSerial' | 'id'>;
+
+/** A draft of a new inspection, or of an edit of `inspection`. It is not stored yet. */
+export function createDraft(
+  moduleSerial: string,
+  inspection?: Inspection,
+): AppThunk<InspectionDraft> {
+  return (_dispatch, _getState, { adapters: { clock, system } }) => ({
+    moduleSerial,
+    inspectionId: inspection?.id ?? system.createUuid(),
+    editId: system.createUuid(),
+    baseEditId: inspection?.editId ?? null,
+    values: inspection
+      ? toInspectionValues(inspection)
+      : createBlankValues('daily', toCalendarDate(clock.now())),
+  });
+}
+
+export const saveDraft = (draft: InspectionDraft) =>
+  inspectionDrafts.save(getRecordId(draft.moduleSerial, draft.inspectionId), draft);
+
+export const discardDraft = (moduleSerial: string, inspectionId: string) =>
+  inspectionDrafts.remove(getRecordId(moduleSerial, inspectionId));
+
+function changeRecord(
+  { moduleSerial, id }: InspectionKey,
+  getNext: (record: InspectionRecord | null) => InspectionRecord | null,
+): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(inspectionRecords.update(getRecordId(moduleSerial, id), getNext));
+    dispatch(localChangeStored());
+  };
+}
+
+/** Resolves when the inspection is on the phone. `syncInspections` sends it. */
+export function saveInspection(draft: InspectionDraft): AppThunk<Promise<void>> {
+  const { moduleSerial, inspectionId: id, editId, baseEditId, values } = draft;
+  return async (dispatch, _getState, { adapters: { clock } }) => {
+    const invalidFields = Object.keys(validateInspection(values, toCalendarDate(clock.now())));
+    if (invalidFields.length > 0) {
+      throw new AppError('INVALID_REQUEST', `Invalid draft.values: ${invalidFields.join(', ')}`);
+    }
+    await dispatch(
+      changeRecord({ moduleSerial, id }, (record) => {
+        const createdAt = record?.content?.createdAt ?? new Date(clock.now()).toISOString();
+        const content = createInspectionContent(values, { editId, createdAt });
+        return applyLocalEdit(record ?? createEmptyRecord(moduleSerial, id), content, baseEditId);
+      }),
+    );
+    // The save has succeeded either way: `selectDrafts` omits a draft that was saved.
+    await dispatch(discardDraft(moduleSerial, id)).catch(() => undefined);
+  };
+}
+
+/** Deletes the version that the user saw. If another has arrived since, that is a conflict. */
+export function deleteInspection(inspection: Inspection): AppThunk<Promise<void>> {
+  return async (dispatch) => {
+    await dispatch(
+      changeRecord(inspection, (record) => {
+        if (!record?.content) return record;
+        if (record.content.editId !== inspection.editId) {
+          return { ...record, content: null, conflict: { content: record.content } };
+        }
+        const conflict = record.conflict?.content ? record.conflict : null;
+        return { ...replaceContent(record, null), conflict };
+      }),
+    );
+    await dispatch(discardDraft(inspection.moduleSerial, inspection.id));
+  };
+}
+
+/** A tombstone is final, so the content needs a new id, which a repeated call derives again. */
+function restoreContent(
+  moduleSerial: string,
+  content: InspectionContent,
+  editId: string,
+): AppThunk<Promise<string>> {
+  const id = `restored-${content.editId}`.slice(0, 64);
+  const restored = { ...createEmptyRecord(moduleSerial, id), content: { ...content, editId } };
+  return async (dispatch) => {
+    await dispatch(changeRecord({ moduleSerial, id }, (record) => record ?? restored));
+    return id;
+  };
+}
+
+/**
+ * Keeps one version of `inspection.conflict`, and resolves to the id that the inspection then
+ * has. If another version has arrived since the user looked, the conflict remains.
+ */
+export function resolveConflict(
+  inspection: Inspection,
+  choice: 'local' | 'remote',
+): AppThunk<Promise<string>> {
+  const { moduleSerial, id, conflict } = inspection;
+  const applyChoice = (resolve: (record: InspectionRecord) => InspectionRecord) =>
+    changeRecord(inspection, (record) => {
+      const isUnchanged =
+        record?.content?.editId === conflict?.local?.editId &&
+        record?.conflict?.content?.editId === conflict?.remote?.editId;
+      return record && isUnchanged ? resolve(record) : record;
+    });
+
+  return async (dispatch, _getState, { adapters }) => {
+    const editId = adapters.system.createUuid();
+    if (choice === 'local' && conflict?.local && !conflict.remote) {
+      const restoredId = await dispatch(restoreContent(moduleSerial, conflict.local, editId));
+      await dispatch(applyChoice(acceptRemoteVersion));
+      return restoredId;
+    }
+    await dispatch(
+      applyChoice((record) =>
+        choice === 'local' ? keepLocalVersion(record, editId) : acceptRemoteVersion(record),
+      ),
+    );
+    return id;
+  };
+}
