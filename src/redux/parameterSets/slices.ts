@@ -1,3 +1,4 @@
 import type { LoadableSlice } from '../recordSlice';
+import { phoneSets } from './phoneSets';
 
-export const parameterSetSlices: LoadableSlice[] = [];
+export const parameterSetSlices: LoadableSlice[] = [phoneSets];
