@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, getStartOfDayMs, type CalendarDate } from './calendarDate';
+import { formatCalendarDate } from './dateFormat';
 
 /** Local days, both included. */
 export interface DateRange {
@@ -14,6 +15,17 @@ export function getTrailingRange(endDate: CalendarDate, dayCount: number): DateR
 export function listDates({ startDate, endDate }: DateRange): CalendarDate[] {
   const length = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length }, (_item, offset) => addDays(startDate, offset));
+}
+
+export function formatDateRange({ startDate, endDate }: DateRange): string {
+  const endText = formatCalendarDate(endDate, 'short');
+  if (startDate === endDate) return endText;
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${formatCalendarDate(startDate, isSameYear ? 'dayMonth' : 'short')} – ${endText}`;
+}
+
+export function isSameLocalDay(leftTimestamp: string, rightTimestamp: string): boolean {
+  return new Date(leftTimestamp).toDateString() === new Date(rightTimestamp).toDateString();
 }
 
 /** Tests every entry, because a module clock that stepped back leaves a log unsorted by time. */

@@ -54,3 +54,15 @@ export function mergeLogPage<Page extends EventLog<LogEntry>>(
   );
   return { ...page, entries: [...keptEntries, ...page.entries] };
 }
+
+export function findLogEntry<Entry extends LogEntry>(
+  log: EventLog<Entry>,
+  index: number,
+): Entry | undefined {
+  return log.entries.find((entry) => entry.index === index);
+}
+
+/** The trend log reaches its byte limit before its entry limit, which only `firstIndex` shows. */
+export function isLogFull({ entries, firstIndex, capacity }: EventLog<LogEntry>): boolean {
+  return firstIndex > 1 || entries.length >= capacity;
+}

@@ -1,0 +1,55 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+
+import { useOpenCrane } from '../../redux/hooks';
+import { useRunLog } from '../../services/queries/logs';
+import type { RunLogEntry } from '../../utils/eventLog';
+import { writeRunLogCsv } from '../../utils/logCsv';
+import { directionLabels } from '../../utils/runText';
+import { INCHING_LIMIT_S, isInching, isOverload, RATED_LOAD_PCT } from '../../utils/usageFigures';
+import { LogTab } from './LogTab';
+import type { PeriodProps } from './period';
+import { RunLogRow } from './RunLogRow';
+import { useLogFilter, type EntryType } from './useLogFilter';
+
+const getTimestamp = (run: RunLogEntry) => run.startAt;
+const getKey = (run: RunLogEntry) => String(run.index);
+
+const types: EntryType<RunLogEntry>[] = [
+  { value: 'hoisting', label: directionLabels.up, matchesEntry: (run) => run.direction === 'up' },
+  {
+    value: 'lowering',
+    label: directionLabels.down,
+    matchesEntry: (run) => run.direction === 'down',
+  },
+  {
+    value: 'overloads',
+    label: 'Overloads',
+    description: `Above ${RATED_LOAD_PCT}% of the rated load`,
+    matchesEntry: isOverload,
+  },
+  {
+    value: 'inching',
+    label: 'Inching',
+    description: `Shorter than ${INCHING_LIMIT_S} s`,
+    matchesEntry: isInching,
+  },
+];
+
+export function RunLogTab(periodProps: PeriodProps) {
+  const query = useRunLog(useOpenCrane().serial);
+  const { entries, logId = '' } = query.data?.value ?? {};
+  const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
+
+  return (
+    <LogTab
+      noun="run"
+      query={query}
+      filter={filter}
+      emptyIcon={ArrowDownUp}
+      emptyMessage="A run appears here as soon as the hoist stops."
+      getKey={getKey}
+      renderRow={(run) => <RunLogRow logId={logId} run={run} />}
+      writeCsv={writeRunLogCsv}
+    />
+  );
+}

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useMemo } from 'react';
+
+import { CodeTile } from '../../components/CodeTile';
+import { ListRow } from '../../components/ListRow';
+import { useOpenCrane } from '../../redux/hooks';
+import { useDownloadedTrends } from '../../services/queries/trendFiles';
+import { useTrendLog } from '../../services/queries/trendLog';
+import { formatTime } from '../../utils/dateFormat';
+import { writeTrendLogCsv } from '../../utils/logCsv';
+import { formatDuration, formatFileSize } from '../../utils/numberFormat';
+import { formatRunTitle } from '../../utils/runText';
+import type { TrendLogEntry } from '../../utils/trendEntry';
+import { getTrendRunDurationS, mergeDownloadedTrends } from '../../utils/trendListing';
+import { LogTab } from './LogTab';
+import type { PeriodProps } from './period';
+import { useLogFilter, type EntryType } from './useLogFilter';
+
+const getTimestamp = (trend: TrendLogEntry) => trend.startAt;
+const getKey = (trend: TrendLogEntry) => String(trend.id);
+
+function listTrendTypes(downloadedIds: ReadonlySet<number>): EntryType<TrendLogEntry>[] {
+  return [
+    {
+      value: 'tripped',
+      label: 'Tripped',
+      description: 'A fault ended the run',
+      matchesEntry: (trend) => trend.tripCode !== null,
+    },
+    {
+      value: 'downloaded',
+      label: 'Downloaded',
+      description: 'Opens without the crane',
+      matchesEntry: (trend) => downloadedIds.has(trend.id),
+    },
+  ];
+}
+
+export function TrendLogTab(periodProps: PeriodProps) {
+  const { navigate } = useNavigation();
+  const { serial } = useOpenCrane();
+  const query = useTrendLog(serial);
+  const loggedTrends = query.data?.value.entries;
+  const downloadedTrends = useDownloadedTrends(serial).data;
+  // Downloads stay reachable when the copy of the log is missing or corrupt.
+  const isListable = loggedTrends !== undefined || (query.isError && !!downloadedTrends?.length);
+
+  const entries = useMemo(
+    () =>
+      isListable ? mergeDownloadedTrends(loggedTrends ?? [], downloadedTrends ?? []) : undefined,
+    [isListable, loggedTrends, downloadedTrends],
+  );
+  const downloadedIds = useMemo(
+    () => new Set(downloadedTrends?.map((trend) => trend.id)),
+    [downloadedTrends],
+  );
+  const types = useMemo(() => listTrendTypes(downloadedIds), [downloadedIds]);
+  const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
+
+  function describeFile({ id, sizeBytes }: TrendLogEntry): string {
+    if (!downloadedIds.has(id)) return formatFileSize(sizeBytes);
+    const isOverwritten = loggedTrends && id < (loggedTrends[0]?.id ?? Infinity);
+    return isOverwritten ? 'Only on this phone' : 'Downloaded';
+  }
+
+  function renderRow(trend: TrendLogEntry) {
+    const isDownloaded = downloadedIds.has(trend.id);
+    const icon = isDownloaded ? Smartphone : ChartLine;
+    return (
+      <ListRow
+        icon={trend.tripCode === null ? icon : undefined}
+        tone={isDownloaded ? 'accent' : 'neutral'}
+        leading={trend.tripCode !== null && <CodeTile code={trend.tripCode} tone="fault" />}
+        title={formatRunTitle(trend.runIndex)}
+        subtitle={`${formatTime(trend.startAt, 'seconds')} · ${describeFile(trend)}`}
+        trailing={formatDuration(getTrendRunDurationS(trend))}
+        onPress={() => navigate('Trend', { trendId: trend.id })}
+      />
+    );
+  }
+
+  return (
+    <LogTab
+      noun="trend"
+      query={query}
+      filter={filter}
+      emptyIcon={ChartLine}
+      emptyMessage="The module records a trend before, during and after every run."
+      getKey={getKey}
+      renderRow={renderRow}
+      writeCsv={writeTrendLogCsv}
+    />
+  );
+}
