@@ -82,7 +82,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
               icon={Search}
               tone="accent"
               title="Find a new module"
-              subtitle="Joins a network whose name starts with CRANE-"
+              subtitle="Needs its Wi-Fi password"
               onPress={() => navigation.navigate('Join', { kind: 'prefix' })}
             />
           </Section>

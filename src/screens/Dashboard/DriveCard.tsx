@@ -8,7 +8,7 @@ import { useFormatter } from '../../components/FormatterContext';
 import { Reading } from '../../components/Reading';
 import { Stack } from '../../components/Stack';
 import { Touchable } from '../../components/Touchable';
-import { maxTickCount } from '../../services/module/liveSignals';
+import { getChartTickCount } from '../../services/module/liveSignals';
 import { useCurrentFaults } from '../../services/queries/activeFaults';
 import {
   useDriveStatus,
@@ -34,7 +34,7 @@ function FrequencyReading() {
       />
       <Sparkline
         values={history}
-        capacity={maxTickCount}
+        capacity={getChartTickCount(ticks)}
         min={0}
         max={Math.max(minScaleHz, ...history.map((value) => value ?? 0))}
         color={frequencyHz === undefined ? 'textMuted' : 'chart1'}

@@ -53,11 +53,8 @@ export function FaultsScreen() {
 
   return (
     <Screen
-      toolbar={
-        result &&
-        reset.variables &&
-        !isResultOutdated && <ResetResultNotice result={result} code={reset.variables.code} />
-      }
+      // A reset scrolls back to the top, where its result appears.
+      key={reset.submittedAt}
       footer={
         fault && (
           <ResetButton
@@ -69,6 +66,9 @@ export function FaultsScreen() {
         )
       }
     >
+      {result && reset.variables && !isResultOutdated && (
+        <ResetResultNotice result={result} code={reset.variables.code} />
+      )}
       <CopyNotice isConnected={isConnected} query={query} />
       {entries.length === 0 && <NoFaultView moduleSerial={serial} />}
       {entries.map((entry) => (

@@ -56,9 +56,9 @@ export function MonitorScreen() {
 
   const toolbar = (
     <>
-      <Stack direction="row" gap="none" justify="space-between" isWrapping>
+      <Stack direction="row" gap="xs" justify="space-between" isWrapping>
         <DriveStatusBadge status={driveStatus} />
-        <Stack direction="row" gap="sm" isWrapping>
+        <Stack direction="row" gap="xs" isWrapping>
           <Chip
             label={pausedSnapshot ? 'Resume' : 'Pause'}
             icon={pausedSnapshot ? Play : Pause}

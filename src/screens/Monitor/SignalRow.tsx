@@ -4,7 +4,7 @@ import { Reading } from '../../components/Reading';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import type { ColorName } from '../../components/theme/colors';
-import { maxTickCount, type LiveSnapshot } from '../../services/module/liveSignals';
+import { getChartTickCount, type LiveSnapshot } from '../../services/module/liveSignals';
 import type { SignalDefinition } from '../../utils/signals';
 
 interface SignalRowProps {
@@ -39,7 +39,11 @@ export function SignalRow({ signal, snapshot, color, isPaused }: SignalRowProps)
         />
       </Stack>
       <Stack isFlexible>
-        <Sparkline values={history} capacity={maxTickCount} color={isLive ? color : 'textMuted'} />
+        <Sparkline
+          values={history}
+          capacity={getChartTickCount(snapshot.ticks)}
+          color={isLive ? color : 'textMuted'}
+        />
       </Stack>
     </Row>
   );

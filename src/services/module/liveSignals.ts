@@ -31,6 +31,11 @@ export interface LiveSnapshot {
 
 export const emptySnapshot: LiveSnapshot = { values: {}, ticks: [], lastReadingAtMs: null };
 
+/** A chart spans 5 s at first and widens to the whole history, so that it fills quickly. */
+export function getChartTickCount(ticks: LiveSnapshot['ticks']): number {
+  return Math.max(ticks.length, 5000 / tickIntervalMs);
+}
+
 export type LiveSignals = ReturnType<typeof createLiveSignals>;
 
 /** The bounded buffer of 4 Hz samples, read with `useSyncExternalStore`. */

@@ -1,6 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, test, type Page } from '@playwright/test';
 
+import { scaleText } from './scaleText';
+
 const regularSize = { width: 390, height: 844 };
 const smallSize = { width: 320, height: 568 };
 
@@ -68,10 +70,19 @@ async function waitForStableLayout() {
     await new Promise(requestAnimationFrame);
 }
 
+async function inspectWithLargeText(page: Page, label: string, isSaving: boolean) {
+  const scaledText = await page.evaluateHandle(scaleText, 2);
+  await page.evaluate(waitForStableLayout);
+  if (isSaving) await page.screenshot({ path: `screenshots/${label}.png` });
+  expect.soft(await page.evaluate(findLayoutProblems), label).toEqual([]);
+  await scaledText.evaluate((restoreText) => restoreText());
+}
+
 /** Audits what is on screen. In the `screenshots` project it also saves it as `name`. */
 export async function inspectScreen(page: Page, name: string): Promise<void> {
   const isSaving = test.info().project.name === 'screenshots';
   await page.mouse.move(0, 0);
+  await inspectWithLargeText(page, `${name}-390-large-text`, isSaving);
   for (const variant of isSaving ? screenshotVariants : auditedVariants) {
     const { colorScheme, size } = variant;
     const label = `${name}-${size.width}-${colorScheme}`;
