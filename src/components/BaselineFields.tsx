@@ -7,8 +7,7 @@ import {
   type BaselineFormValues,
 } from '../utils/baselineForm';
 import { baselineKinds, type BaselineKind } from '../utils/duty';
-import { baselineKindLabels } from '../utils/dutyText';
-import { formatNumber } from '../utils/numberFormat';
+import { baselineKindLabels, formatFullLoadHours } from '../utils/dutyText';
 import { LoadSpectrumField } from './LoadSpectrumField';
 import { Notice } from './Notice';
 import { SelectField } from './SelectField';
@@ -61,7 +60,7 @@ function EstimateFields({ values, errors, onChange, disabled }: BaselineFieldsPr
       {fullLoadH !== null && (
         <Notice
           icon={Calculator}
-          text={`Counts as ${formatNumber(fullLoadH, 1)} full-load hours, including the factor of ${estimateFactor} for estimates.`}
+          text={`Counts as ${formatFullLoadHours(fullLoadH)}, including the factor of ${estimateFactor} for estimates.`}
         />
       )}
     </>

@@ -1,5 +1,6 @@
 import type { BaselineKind, DutyRating, HoistClass, LoadSpectrum } from './duty';
 import { formatQuantity } from './measurementFormat';
+import { formatNumber } from './numberFormat';
 
 const femGroupNames: Record<HoistClass, string> = {
   M3: '1Bm',
@@ -42,4 +43,9 @@ export function formatClassAndSpectrum({ hoistClass, designSpectrum }: DutyRatin
 /** "6,300 h" */
 export function formatHours(hours: number, decimals = 0): string {
   return formatQuantity(hours, 'h', decimals).text;
+}
+
+/** "425.7 full-load hours" */
+export function formatFullLoadHours(hours: number): string {
+  return `${formatNumber(hours, Number.isInteger(hours) ? 0 : 1)} full-load hours`;
 }

@@ -1,3 +1,6 @@
 export type ServiceLifeRoutes = {
-  ServiceLife: undefined;
+  /** `savedChange` confirms the form from which the user returns. */
+  ServiceLife: { savedChange: 'dutyData' | 'baseline' } | undefined;
+  DutyData: undefined;
+  AddBaseline: undefined;
 };

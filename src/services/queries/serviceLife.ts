@@ -21,6 +21,7 @@ export function useServiceLife(moduleSerial: string) {
   );
   return {
     assessment,
+    dutyRevision: dutyQuery.data?.value.revision ?? 0,
     error,
     isLoading: !error && (dutyQuery.isPending || usageQuery.isPending),
     refetch: () => Promise.all([dutyQuery.refetch(), usageQuery.refetch()]),

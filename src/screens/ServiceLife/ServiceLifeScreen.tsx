@@ -1,0 +1,91 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useLayoutEffect } from 'react';
+
+import { Chip } from '../../components/Chip';
+import { CopyNotice } from '../../components/CopyNotice';
+import { Footnote } from '../../components/Footnote';
+import { useFormatter } from '../../components/FormatterContext';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { ValueRow } from '../../components/ValueRow';
+import type { ScreenProps } from '../../navigation/routes';
+import { useOpenCrane } from '../../redux/hooks';
+import { formatClassAndSpectrum, formatHours } from '../../utils/dutyText';
+import type { ServiceLifeAssessment } from '../../utils/serviceLifeAssessment';
+import {
+  describeForecast,
+  describeLifeWarning,
+  estimateDisclaimer,
+  levelTones,
+} from '../../utils/serviceLifeText';
+import { BaselineSection } from './BaselineSection';
+import { LifeRingCard } from './LifeRingCard';
+import { LoadBandsCard } from './LoadBandsCard';
+import { ServiceLifeLoader } from './ServiceLifeLoader';
+import { ShareReportButton } from './ShareReportButton';
+
+const savedTexts = {
+  dutyData: 'Duty data saved on the crane.',
+  baseline: 'Baseline saved on the crane.',
+};
+
+function OutlookNotice({ assessment }: { assessment: ServiceLifeAssessment }) {
+  const warning = describeLifeWarning(assessment);
+  if (warning) return <Notice tone={levelTones[assessment.level]} {...warning} />;
+  const { forecast } = assessment;
+  const tone = forecast.kind === 'insufficientHistory' ? 'neutral' : 'accent';
+  return <Notice tone={tone} icon={Calendar} text={describeForecast(forecast)} />;
+}
+
+function InputSection({ assessment }: { assessment: ServiceLifeAssessment }) {
+  const { formatDateTime, formatMass, formatNumber } = useFormatter();
+  const { duty, usage, spectrumFactorKm, calculatedAtMs } = assessment;
+  return (
+    <Section>
+      <ValueRow label="Hoist class" value={formatClassAndSpectrum(duty)} />
+      <ValueRow label="Rated load" value={formatMass(duty.ratedLoadKg).text} />
+      <ValueRow label="Design life" value={formatHours(duty.designLifeH)} />
+      <ValueRow label="Run time" value={formatHours(usage.runSeconds / 3600, 1)} />
+      <ValueRow label="Load-spectrum factor" value={formatNumber(spectrumFactorKm, 3)} />
+      <ValueRow label="Calculated" value={formatDateTime(calculatedAtMs)} />
+    </Section>
+  );
+}
+
+export function ServiceLifeScreen({ navigation, route }: ScreenProps<'ServiceLife'>) {
+  const { isConnected } = useOpenCrane();
+  const savedChange = route.params?.savedChange;
+  const clearSavedChange = () => navigation.setParams({ savedChange: undefined });
+
+  useLayoutEffect(() => {
+    navigation.setOptions({
+      headerRight: () => (
+        <Chip label="Duty data" icon={Pencil} onPress={() => navigation.navigate('DutyData')} />
+      ),
+    });
+  }, [navigation]);
+
+  return (
+    <ServiceLifeLoader fallbackFooter={<ShareReportButton />}>
+      {(life) => (
+        <Screen
+          toolbar={savedChange && <Notice tone="run" text={savedTexts[savedChange]} />}
+          footer={<ShareReportButton />}
+        >
+          <CopyNotice
+            isConnected={isConnected}
+            query={{ ...life, data: { copiedAtMs: life.assessment.calculatedAtMs } }}
+          />
+          <LifeRingCard assessment={life.assessment} />
+          <OutlookNotice assessment={life.assessment} />
+          <LoadBandsCard loadBins={life.assessment.usage.loadBins} />
+          <InputSection assessment={life.assessment} />
+          <BaselineSection life={life} onRemove={clearSavedChange} />
+          <Footnote text={estimateDisclaimer} />
+        </Screen>
+      )}
+    </ServiceLifeLoader>
+  );
+}

@@ -1,0 +1,28 @@
+import type { LoadBin } from './serviceLife';
+
+export interface LoadBand {
+  /** The band's upper limit in percent of the rated load, or ">100". */
+  label: string;
+  runHours: number;
+  isOverload: boolean;
+}
+
+const BAND_WIDTH_PCT = 10;
+const OVERLOAD_BAND_INDEX = 100 / BAND_WIDTH_PCT;
+
+function getBandIndex(loadPct: number): number {
+  return Math.min(OVERLOAD_BAND_INDEX, Math.max(0, Math.ceil(loadPct / BAND_WIDTH_PCT) - 1));
+}
+
+/** Ten bands up to the rated load, and one for overloads if there were any. */
+export function groupLoadBins(loadBins: readonly LoadBin[]): LoadBand[] {
+  const bands = Array.from({ length: OVERLOAD_BAND_INDEX + 1 }, (_, index) => {
+    const runSeconds = loadBins
+      .filter((bin) => getBandIndex(bin.loadPct) === index)
+      .reduce((sum, bin) => sum + bin.runSeconds, 0);
+    const isOverload = index === OVERLOAD_BAND_INDEX;
+    const label = isOverload ? '>100' : String((index + 1) * BAND_WIDTH_PCT);
+    return { label, runHours: runSeconds / 3600, isOverload };
+  });
+  return bands.filter((band) => !band.isOverload || band.runHours > 0);
+}

@@ -1,0 +1,72 @@
+import { formatCalendarDate } from '../dateFormat';
+import {
+  formatInspectionTitle,
+  itemResultLabels,
+  listFailedLabels,
+  type Inspection,
+  type InspectionContent,
+  type InspectionItem,
+} from '../inspection';
+import { formatCount } from '../numberFormat';
+import { html, type HtmlValue } from './html';
+import { createReportDocument, type ReportContext, type ReportDocument } from './reportDocument';
+import { renderCallout, renderFacts, renderSection } from './reportParts';
+
+function renderItem({ label, result }: InspectionItem) {
+  return html`<li class="${result === 'fail' && 'fault'}">
+    <span>${label}</span><span class="result">${itemResultLabels[result]}</span>
+  </li>`;
+}
+
+function renderOutcome({ items }: InspectionContent): HtmlValue {
+  const failedCount = listFailedLabels(items).length;
+  if (failedCount === 0) return 'No item failed';
+  return html`<span class="fault">${formatCount(failedCount, 'item')} failed</span>`;
+}
+
+function renderVersion(content: InspectionContent): HtmlValue {
+  const { date, inspector, nextDue, items, notes } = content;
+  const facts = renderFacts([
+    ['Date', formatCalendarDate(date)],
+    ['Inspector', inspector],
+    ['Result', renderOutcome(content)],
+    ['Next due', nextDue ? formatCalendarDate(nextDue) : 'No due date'],
+  ]);
+  return [
+    facts,
+    html`<ul class="items">
+      ${items.map(renderItem)}
+    </ul>`,
+    notes.trim() !== '' && [
+      html`<div class="paragraph caption notes-label">Notes</div>`,
+      html`<p class="notes">${notes.trim()}</p>`,
+    ],
+  ];
+}
+
+/** An unresolved conflict prints both versions, so that the document omits neither. */
+function renderVersions(inspection: Inspection): HtmlValue {
+  const { conflict } = inspection;
+  if (!conflict) return renderVersion(inspection);
+  const renderSide = (phoneName: string, content: InspectionContent | null) =>
+    content
+      ? [
+          renderCallout('alarm', `Two phones changed this record. Version from ${phoneName}:`),
+          renderVersion(content),
+        ]
+      : renderCallout('alarm', `Two phones changed this record. It was deleted on ${phoneName}.`);
+  return [renderSide('this phone', conflict.local), renderSide('the other phone', conflict.remote)];
+}
+
+export function renderInspection(inspection: Inspection): HtmlValue {
+  const caption =
+    inspection.syncState === 'stored' ? 'Stored on the crane' : 'Not yet stored on the crane';
+  return renderSection(formatInspectionTitle(inspection), caption, renderVersions(inspection));
+}
+
+export function createInspectionReport(
+  context: ReportContext,
+  inspections: readonly Inspection[],
+): ReportDocument {
+  return createReportDocument(context, 'Inspection report', inspections.map(renderInspection));
+}
