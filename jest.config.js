@@ -30,7 +30,7 @@ function createProject(platform, testMatch) {
       '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')})/)`],
-    setupFiles: ['<rootDir>/test/setupGlobals.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupGlobals.ts'],
   };
 }
 

@@ -1,7 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
+import { AppError, hasErrorCode } from '../../utils/appError';
+import { loadTrend, type DownloadProgress } from '../module/trendLoader';
 import { useServices } from '../ServicesContext';
 import { createTrendStore } from '../storage/trendStore';
+import { createCopiedQueryOptions } from './copiedResource';
+import { refreshQueries } from './queryClient';
+import { trendLogResource } from './trendLog';
 
 const getDownloadedTrendsKey = (moduleSerial: string) => [moduleSerial, 'downloadedTrends'];
 
@@ -14,5 +20,64 @@ export function useDownloadedTrends(moduleSerial: string) {
   return useQuery({
     queryKey: getDownloadedTrendsKey(moduleSerial),
     queryFn: () => createTrendStore(services, moduleSerial).listEntries(),
+  });
+}
+
+export type TrendFileQuery = ReturnType<typeof useTrendFile>;
+
+/** Loads a trend's samples. Unmounting, or another `trendId`, cancels the download. */
+export function useTrendFile(moduleSerial: string, trendId: number | null) {
+  const services = useServices();
+  const [download, setDownload] = useState<{ trendId: number; progress: DownloadProgress }>();
+  const logOptions = createCopiedQueryOptions(services, moduleSerial, trendLogResource);
+
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: [moduleSerial, 'trendFile', trendId],
+    // The samples leave memory with their screen. The file is the cache.
+    gcTime: 0,
+    structuralSharing: false,
+    enabled: trendId !== null,
+    async queryFn({ client, signal }) {
+      if (trendId === null) return null;
+      try {
+        return await loadTrend(services, {
+          moduleSerial,
+          trendId,
+          signal,
+          onProgress: (progress) => setDownload({ trendId, progress }),
+          async findLogEntry() {
+            const log = await client.ensureQueryData(logOptions);
+            return log.value.entries.find(({ id }) => id === trendId);
+          },
+        });
+      } catch (loadError) {
+        if (hasErrorCode(loadError, 'TREND_OVERWRITTEN')) {
+          void refreshQueries(client, logOptions.queryKey);
+        }
+        throw loadError;
+      } finally {
+        void refreshQueries(client, getDownloadedTrendsKey(moduleSerial));
+      }
+    },
+  });
+
+  const progress = isFetching && download?.trendId === trendId ? download.progress : null;
+  return { data: data ?? undefined, error, progress, refetch };
+}
+
+/** Removes the phone's copy of a trend. The module's logs cannot be changed. */
+export function useTrendRemoval(moduleSerial: string) {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (trendId: number) =>
+      createTrendStore(services, moduleSerial)
+        .removeTrend(trendId)
+        .catch((cause: unknown) => {
+          throw new AppError('PHONE_STORAGE_FAILED', `Could not remove trend ${trendId}`, {
+            cause,
+          });
+        }),
+    onSettled: () => refreshQueries(queryClient, getDownloadedTrendsKey(moduleSerial)),
   });
 }

@@ -60,13 +60,15 @@ export function createTrendStore({ adapters, copies }: CoreServices, moduleSeria
       return { status: 'valid', entry, bytes, copiedAtMs: descriptor.copiedAtMs };
     },
 
-    async writeTrend(entry: TrendLogEntry, bytes: Uint8Array): Promise<void> {
+    /** Returns the time of the copy. */
+    async writeTrend(entry: TrendLogEntry, bytes: Uint8Array): Promise<number> {
       const path = getSamplesPath(entry.id);
       try {
         await files.writeBytes(path, bytes);
         const value = { entry, sha256: await files.calculateSha256(path) };
         const descriptor = { value, copiedAtMs: clock.now() };
         await copies.write(directory, getDescriptorKind(entry.id), descriptor);
+        return descriptor.copiedAtMs;
       } catch (cause) {
         await removeTrend(entry.id).catch(() => undefined);
         throw new AppError('PHONE_STORAGE_FAILED', `Could not write ${path}`, { cause });

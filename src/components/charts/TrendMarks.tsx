@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+
+import { getFractionAtTime, type TimeRange } from '../../utils/timeRange';
+import type { TrendLogEntry } from '../../utils/trendEntry';
+import { findTripTimeS, getRunDurationS, getTrendRange } from '../../utils/trendTime';
+import { Text } from '../Text';
+import { spacing } from '../theme/metrics';
+import { useTheme } from '../theme/useTheme';
+import { MAX_CHART_FONT_SCALE, type TrendChartLayout } from './trendChartLayout';
+
+interface TrendMarksProps {
+  entry: TrendLogEntry;
+  range: TimeRange;
+  layout: TrendChartLayout;
+}
+
+const PERIOD_LABEL_WIDTH = 44;
+const TRIP_LABEL_WIDTH = 72;
+
+const labelProps = {
+  variant: 'caption',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: MAX_CHART_FONT_SCALE,
+} as const;
+
+/** Behind the lines: the shaded periods before and after the run, and the trip. */
+export function TrendMarks({ entry, range, layout }: TrendMarksProps) {
+  const { colors } = useTheme();
+  const { plotWidth, markerRowHeight, lanesBottom, fontScale } = layout;
+  const getX = (timeS: number) => getFractionAtTime(range, timeS) * plotWidth;
+  const getClampedX = (timeS: number) => Math.max(0, Math.min(plotWidth, getX(timeS)));
+  const lanesStyle = { top: markerRowHeight, height: lanesBottom - markerRowHeight };
+
+  const { startS, endS } = getTrendRange(entry);
+  const tripTimeS = findTripTimeS(entry);
+  const tripX = tripTimeS === null ? -1 : getX(tripTimeS);
+  const isTripVisible = tripX >= 0 && tripX <= plotWidth;
+  const tripLabelWidth = TRIP_LABEL_WIDTH * fontScale;
+  const periodLabelWidth = PERIOD_LABEL_WIDTH * fontScale;
+  const getLabelLeft = (centerX: number, width: number) =>
+    Math.max(0, Math.min(plotWidth - width, centerX - width / 2));
+  const tripLabelLeft = getLabelLeft(tripX, tripLabelWidth);
+
+  const periods = [
+    { label: 'Before', left: getClampedX(startS), right: getClampedX(0) },
+    { label: 'After', left: getClampedX(getRunDurationS(entry)), right: getClampedX(endS) },
+  ].filter(({ left, right }) => right > left);
+
+  function renderPeriodLabel({ label, left, right }: (typeof periods)[number]) {
+    const labelLeft = getLabelLeft((left + right) / 2, periodLabelWidth);
+    const overlapsTripLabel =
+      labelLeft < tripLabelLeft + tripLabelWidth && tripLabelLeft < labelLeft + periodLabelWidth;
+    if (isTripVisible && overlapsTripLabel) return null;
+    const style = [styles.mark, { left: labelLeft, width: periodLabelWidth }];
+    return (
+      <Text key={label} {...labelProps} color="textMuted" align="center" style={style}>
+        {label}
+      </Text>
+    );
+  }
+
+  return (
+    <>
+      {periods.map(({ label, left, right }) => (
+        <View
+          key={label}
+          testID={`trend-period-${label}`}
+          style={[
+            styles.period,
+            lanesStyle,
+            { left, width: right - left, backgroundColor: colors.surfaceMuted },
+          ]}
+        />
+      ))}
+      {periods.map(renderPeriodLabel)}
+      {isTripVisible && (
+        <>
+          <View
+            testID="trend-trip-line"
+            style={[styles.tripLine, lanesStyle, { left: tripX, backgroundColor: colors.fault }]}
+          />
+          <View
+            style={[
+              styles.tripLabel,
+              { left: tripLabelLeft, width: tripLabelWidth, height: markerRowHeight },
+              { backgroundColor: colors.fault },
+            ]}
+          >
+            <Text {...labelProps} color="onFault" weight="semibold" align="center">
+              Trip {entry.tripCode}
+            </Text>
+          </View>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  mark: { position: 'absolute' },
+  period: { position: 'absolute', opacity: 0.7 },
+  tripLine: { position: 'absolute', width: 2, marginLeft: -1 },
+  tripLabel: { position: 'absolute', justifyContent: 'center', borderRadius: spacing.xs },
+});

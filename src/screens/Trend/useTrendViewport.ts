@@ -1,0 +1,95 @@
+import { useMemo, useState } from 'react';
+
+import type { TrendGestureHandlers } from '../../components/charts/trendGestures';
+import {
+  clampRange,
+  getDurationS,
+  getFractionAtTime,
+  getTimeAtFraction,
+  MIN_RANGE_DURATION_S,
+  revealTime,
+  shiftRange,
+  zoomRange,
+  type TimeRange,
+} from '../../utils/timeRange';
+import type { TrendLogEntry } from '../../utils/trendEntry';
+import { findTripTimeS, getRunDurationS, getTrendRange, snapToSample } from '../../utils/trendTime';
+
+const BUTTON_ZOOM_SCALE = 2;
+const CURSOR_STEPS_PER_RANGE = 40;
+
+interface ViewportState {
+  /** Null shows everything, also after a longer run is overlaid. */
+  zoomedRange: TimeRange | null;
+  requestedCursorS: number;
+}
+
+function resolveRange(zoomedRange: TimeRange | null, bounds: TimeRange): TimeRange {
+  return zoomedRange ? clampRange(zoomedRange, bounds) : bounds;
+}
+
+export type TrendViewport = ReturnType<typeof useTrendViewport>;
+
+/** The visible range and the cursor, which starts at the trip and always stays in view. */
+export function useTrendViewport(entry: TrendLogEntry, comparedEntry: TrendLogEntry = entry) {
+  const bounds = useMemo(() => {
+    const [first, second] = [getTrendRange(entry), getTrendRange(comparedEntry)];
+    return {
+      startS: Math.min(first.startS, second.startS),
+      endS: Math.max(first.endS, second.endS),
+    };
+  }, [entry, comparedEntry]);
+
+  const [{ zoomedRange, requestedCursorS }, setState] = useState<ViewportState>({
+    zoomedRange: null,
+    requestedCursorS: findTripTimeS(entry) ?? getRunDurationS(entry) / 2,
+  });
+  const range = useMemo(() => resolveRange(zoomedRange, bounds), [zoomedRange, bounds]);
+  const cursorS = snapToSample(entry, requestedCursorS, range);
+
+  // Several gesture events can arrive between two renders, so each builds on the pending state.
+  const gestureHandlers = useMemo((): TrendGestureHandlers => {
+    function changeRange(getNextRange: (current: TimeRange) => TimeRange) {
+      setState((state) => {
+        const nextRange = getNextRange(resolveRange(state.zoomedRange, bounds));
+        return { ...state, zoomedRange: nextRange === bounds ? null : nextRange };
+      });
+    }
+    return {
+      onZoom: (scale, anchorFraction) =>
+        changeRange((current) => zoomRange(current, { scale, anchorFraction }, bounds)),
+      onPan: (fraction) =>
+        changeRange((current) => shiftRange(current, -fraction * getDurationS(current), bounds)),
+      onCursorMove: (fraction) =>
+        setState((state) => ({
+          ...state,
+          requestedCursorS: getTimeAtFraction(resolveRange(state.zoomedRange, bounds), fraction),
+        })),
+    };
+  }, [bounds]);
+
+  function moveCursorTo(timeS: number) {
+    const nextCursorS = snapToSample(entry, timeS, bounds);
+    setState({
+      zoomedRange: zoomedRange && revealTime(range, nextCursorS, bounds),
+      requestedCursorS: nextCursorS,
+    });
+  }
+
+  const zoomAtCursor = (scale: number) =>
+    gestureHandlers.onZoom(scale, getFractionAtTime(range, cursorS));
+  const cursorStepS = Math.max(1 / entry.sampleHz, getDurationS(range) / CURSOR_STEPS_PER_RANGE);
+
+  return {
+    range,
+    cursorS,
+    gestureHandlers,
+    canZoomIn: getDurationS(range) > MIN_RANGE_DURATION_S * 1.01,
+    canZoomOut: range !== bounds,
+    zoomIn: () => zoomAtCursor(BUTTON_ZOOM_SCALE),
+    zoomOut: () => zoomAtCursor(1 / BUTTON_ZOOM_SCALE),
+    resetZoom: () => setState({ zoomedRange: null, requestedCursorS: cursorS }),
+    moveCursorTo,
+    stepCursor: (direction: -1 | 1) => moveCursorTo(cursorS + direction * cursorStepS),
+  };
+}
