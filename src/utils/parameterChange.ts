@@ -23,6 +23,16 @@ export interface WriteReport {
   stopCause: ErrorCode | null;
 }
 
+export interface SaveSummary {
+  results: WriteResult[];
+  /** Null when the drive could not be read after the save. */
+  sideEffects: ParameterChange[] | null;
+}
+
+export type SaveState =
+  | { phase: 'saving'; finishedCount: number; totalCount: number }
+  | ({ phase: 'finished' } & SaveSummary);
+
 /** The parameters of `before` whose value differs in `after`. */
 export function listChanges(
   before: readonly Parameter[],

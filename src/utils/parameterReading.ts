@@ -49,16 +49,21 @@ export interface VisitSummary {
   changes: ParameterChange[];
   /** The read that the oldest change is compared with. */
   sinceMs: number;
-  /** Identifies what the user has reviewed once they dismiss the summary. */
-  lastDetectedAtMs: number;
 }
 
-/** The visit changes detected after `reviewedUntilMs`, or null without any. */
+/** Identifies the visit changes by the reads that detected them. */
+export function listDetectionTimesMs({ visitChanges }: ParameterReading): number[] {
+  return [...new Set(visitChanges.map((change) => change.detectedAtMs))];
+}
+
+/** The visit changes that the user has not reviewed, or null without any. */
 export function summarizeVisitChanges(
   { parameters, visitChanges }: ParameterReading,
-  reviewedUntilMs: number,
+  reviewedDetectionTimesMs: readonly number[],
 ): VisitSummary | null {
-  const unreviewed = visitChanges.filter(({ detectedAtMs }) => detectedAtMs > reviewedUntilMs);
+  const unreviewed = visitChanges.filter(
+    ({ detectedAtMs }) => !reviewedDetectionTimesMs.includes(detectedAtMs),
+  );
   const unreviewedByCode = indexByCode(unreviewed);
   const changes = parameters.flatMap((parameter) => {
     const value = unreviewedByCode.get(parameter.code)?.previousValue;
@@ -67,9 +72,5 @@ export function summarizeVisitChanges(
       : [{ parameter: { ...parameter, value }, newValue: parameter.value }];
   });
   if (changes.length === 0) return null;
-  return {
-    changes,
-    sinceMs: Math.min(...unreviewed.map((change) => change.previousReadAtMs)),
-    lastDetectedAtMs: Math.max(...unreviewed.map((change) => change.detectedAtMs)),
-  };
+  return { changes, sinceMs: Math.min(...unreviewed.map((change) => change.previousReadAtMs)) };
 }

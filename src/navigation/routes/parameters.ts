@@ -1,3 +1,6 @@
 export type ParameterRoutes = {
+  QuickSettings: undefined;
+  AllParameters: undefined;
   ParameterDetail: { code: string };
+  Keypad: undefined;
 };

@@ -1,3 +1,4 @@
 import type { LoadableSlice } from '../recordSlice';
+import { parameterReviews } from './parameterReviews';
 
-export const parameterSlices: LoadableSlice[] = [];
+export const parameterSlices: LoadableSlice[] = [parameterReviews];

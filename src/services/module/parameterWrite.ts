@@ -39,7 +39,7 @@ function findInvalidCause(connection: ModuleConnection, change: ParameterChange)
 }
 
 /** `writeCause` is the failure of a write that got no response. */
-async function readBack(
+export async function readBack(
   connection: ModuleConnection,
   change: ParameterChange,
   writeCause: ErrorCode | null,
