@@ -2,9 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
+import { useFormatter } from '../../components/FormatterContext';
 import { ListRow } from '../../components/ListRow';
+import { StatusPhrases, type StatusPhrase } from '../../components/StatusPhrases';
+import { useAppSelector } from '../../redux/hooks';
+import { selectInspectionSummary } from '../../redux/inspections/selectors';
 import type { WifiNetwork } from '../../services/deviceAdapters';
+import { useServiceLife } from '../../services/queries/serviceLife';
 import type { SavedModule } from '../../utils/savedModule';
+import { describeRemainingLife } from '../../utils/serviceLifeText';
 import { getSignalDisplay } from './signalDisplay';
 
 interface SavedCraneRowProps {
@@ -22,14 +28,24 @@ function getRangeDisplay({ module, networks }: SavedCraneRowProps) {
 
 export function SavedCraneRow(props: SavedCraneRowProps) {
   const navigation = useNavigation();
-  const { serial, craneName } = props.module;
+  const { serial, craneName, incompleteWrite } = props.module;
   const { icon, label, tone } = getRangeDisplay(props);
+  const today = useFormatter().getToday();
+  const { assessment } = useServiceLife(serial);
+  const { alerts } = useAppSelector((state) => selectInspectionSummary(state, serial, today));
+  const phrases: StatusPhrase[] = [
+    ...(incompleteWrite ? [{ text: 'Parameter write not finished', tone: 'fault' } as const] : []),
+    { text: label, tone: 'neutral' },
+    ...(assessment ? [describeRemainingLife(assessment)] : []),
+    ...alerts,
+  ];
+
   return (
     <ListRow
       icon={icon}
       tone={tone}
       title={craneName}
-      subtitle={label}
+      subtitle={<StatusPhrases phrases={phrases} separator=" · " />}
       onPress={() => navigation.navigate('Join', { kind: 'saved', moduleSerial: serial })}
     />
   );

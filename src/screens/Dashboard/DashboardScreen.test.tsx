@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { cranePresets } from '../../../dev/simulator';
 import { renderApp } from '../../../test/support/renderApp';
 
 describe('the Dashboard', () => {
@@ -52,4 +53,37 @@ describe('the Dashboard', () => {
 
     expect(screen.getByText(/clock is more than 2 minutes off/)).toBeOnTheScreen();
   });
+});
+
+describe('a worn hoist with a failed and overdue inspection', () => {
+  const expectedPhrases = [
+    'Frequent inspection: Rope or chain wear and ends failed',
+    /^Frequent inspection overdue by \d+ days$/,
+  ];
+
+  it('shows both on the Dashboard, with the service life warning', async () => {
+    await renderApp({ role: 'operator', crane: cranePresets.faulted });
+
+    for (const phrase of [...expectedPhrases, 'Below 10%'])
+      expect(screen.getByText(phrase)).toBeOnTheScreen();
+  });
+
+  it('shows both on its row in Connect, with its remaining life', async () => {
+    const { restartApp } = await renderApp({ role: 'operator', crane: cranePresets.faulted });
+
+    await restartApp();
+
+    for (const phrase of [...expectedPhrases, /^\d% life left$/])
+      expect(screen.getByText(phrase)).toBeOnTheScreen();
+  });
+});
+
+it('sums the runs of today on the Dashboard', async () => {
+  const runs = [
+    { direction: 'up', loadPct: 80, durationS: 30 },
+    { direction: 'down', loadPct: 20, durationS: 90 },
+  ];
+  await renderApp({ role: 'operator', crane: { runs } });
+
+  expect(screen.getByText('2 runs · 2 min · 35% average load')).toBeOnTheScreen();
 });

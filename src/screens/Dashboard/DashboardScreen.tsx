@@ -14,6 +14,7 @@ import { DashboardNotices } from './DashboardNotices';
 import { DriveCard } from './DriveCard';
 import { FaultCards } from './FaultCards';
 import { LoadCards } from './LoadCards';
+import { MaintenanceCards } from './MaintenanceCards';
 
 export function DashboardScreen() {
   const { navigate } = useNavigation();
@@ -27,6 +28,7 @@ export function DashboardScreen() {
       {isConnected ? <DriveCard moduleSerial={serial} /> : <ConnectionCard moduleSerial={serial} />}
       <LoadCards module={crane} />
       <DashboardNotices />
+      <MaintenanceCards />
       <ChipRow justify="center">
         <Chip label="Manuals" icon={BookOpen} onPress={() => navigate('Manuals', { driveModel })} />
         <Chip label="Support" icon={LifeBuoy} onPress={() => navigate('Support')} />
