@@ -1,4 +1,9 @@
+import { AppError } from '../../utils/appError';
+import type { Parameter } from '../../utils/parameter';
+import { listChanges } from '../../utils/parameterChange';
 import type { CoreServices } from '../coreServices';
+import type { ModuleConnection } from './connection';
+import { updateIncompleteWrite, type IncompleteWrite } from './incompleteWrite';
 import {
   addModuleSet,
   deleteModuleSet,
@@ -6,7 +11,31 @@ import {
   readModuleSet,
   renameModuleSet,
 } from './moduleSets';
+import { createParameterService } from './parameterService';
+import { createSetWriter } from './setWrite';
 
-export function createParameterSetService(_core: CoreServices) {
-  return { listModuleSets, readModuleSet, addModuleSet, renameModuleSet, deleteModuleSet };
+export function createParameterSetService(core: CoreServices) {
+  const parameters = createParameterService(core);
+
+  /** Clears `write`, provided that the drive still has the values that the user reviewed. */
+  async function acceptIncompleteWrite(
+    connection: ModuleConnection,
+    write: IncompleteWrite,
+    reviewedParameters: readonly Parameter[],
+  ): Promise<void> {
+    const { length } = listChanges(reviewedParameters, await parameters.readAll(connection));
+    if (length > 0)
+      throw new AppError('VALUE_CHANGED', `${length} values changed since the review`);
+    await updateIncompleteWrite(core.session, connection, { expected: write, next: null });
+  }
+
+  return {
+    listModuleSets,
+    readModuleSet,
+    addModuleSet,
+    renameModuleSet,
+    deleteModuleSet,
+    acceptIncompleteWrite,
+    ...createSetWriter(core, parameters),
+  };
 }

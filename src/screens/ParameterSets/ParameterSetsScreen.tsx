@@ -1,0 +1,118 @@
+import FileSliders from 'lucide-react-native/icons/file-sliders';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState } from 'react';
+
+import { CopyNotice } from '../../components/CopyNotice';
+import { Notice } from '../../components/Notice';
+import { QueryErrorView } from '../../components/QueryErrorView';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { createSection, SectionedList } from '../../components/SectionedList';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { StateView } from '../../components/StateView';
+import type { ScreenProps } from '../../navigation/routes';
+import type { SetLocation } from '../../utils/parameterSet';
+import { NewSetActions } from './NewSetActions';
+import { SetRow } from './SetRow';
+import { locationTexts, type ActionResult } from './setText';
+import { useSetLists } from './useSetLists';
+
+/** Fewer sets fit on the screen. */
+const minSearchableSetCount = 8;
+
+export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>) {
+  const { crane, sets, moduleQuery } = useSetLists();
+  const [location, setLocation] = useState<SetLocation>('phone');
+  const [searchText, setSearchText] = useState('');
+  const [result, setResult] = useState<ActionResult | null>(null);
+
+  const searchKey = searchText.trim().toLowerCase();
+  const matches = sets[location].filter(({ name, driveModel }) =>
+    `${name} ${driveModel}`.toLowerCase().includes(searchKey),
+  );
+
+  function showResult(newResult: ActionResult | null) {
+    setResult(newResult);
+    if (newResult?.tone !== 'run') return;
+    setLocation('phone');
+    setSearchText('');
+  }
+
+  function openSet(id: string) {
+    setResult(null);
+    navigation.navigate('ParameterSet', { location, id });
+  }
+
+  function renderEmptyState() {
+    if (location === 'module' && !moduleQuery.data) {
+      const { error, refetch } = moduleQuery;
+      if (!error) return <Skeleton label="Reading the module’s sets" />;
+      return <QueryErrorView subject="the module’s sets" error={error} onRetry={refetch} />;
+    }
+    if (sets[location].length > 0) {
+      return (
+        <StateView
+          icon={SearchX}
+          tone="neutral"
+          title="No matching set"
+          message="Search by name or drive model."
+        />
+      );
+    }
+    return (
+      <StateView
+        icon={FileSliders}
+        title={`No sets on ${locationTexts[location]}`}
+        message={
+          crane
+            ? 'A set holds every parameter of a drive. Save one now, so that you can restore it later.'
+            : 'Connect to a crane to save its parameters, or import a file.'
+        }
+      />
+    );
+  }
+
+  const toolbar = (
+    <>
+      {crane && (
+        <SegmentedControl
+          label="Where the sets are stored"
+          options={[
+            { value: 'phone', label: `Phone (${sets.phone.length})` },
+            {
+              value: 'module',
+              label: moduleQuery.data ? `Module (${sets.module.length})` : 'Module',
+            },
+          ]}
+          value={location}
+          onChange={setLocation}
+        />
+      )}
+      {(sets[location].length >= minSearchableSetCount || searchText !== '') && (
+        <SearchField label="Search sets" value={searchText} onChangeText={setSearchText} />
+      )}
+      {result && <Notice {...result} />}
+      {location === 'module' && (
+        <CopyNotice isConnected={crane?.isConnected ?? false} query={moduleQuery} />
+      )}
+    </>
+  );
+  const rows = createSection(null, matches, (set) => (
+    <SetRow set={set} onPress={() => openSet(set.id)} />
+  ));
+
+  return (
+    <Screen
+      layout={matches.length === 0 ? 'scroll' : 'list'}
+      toolbar={toolbar}
+      footer={<NewSetActions crane={crane} sets={sets} onResult={showResult} />}
+    >
+      {matches.length === 0 ? (
+        renderEmptyState()
+      ) : (
+        <SectionedList key={location} sections={[rows]} hasFooter />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { useFormatter } from '../../components/FormatterContext';
+import { Section } from '../../components/Section';
+import { ValueRow } from '../../components/ValueRow';
+import { useAppSelector } from '../../redux/hooks';
+import { savedModules } from '../../redux/savedModules';
+import type { ParameterSet } from '../../utils/parameterSet';
+
+export function SetFacts({ set }: { set: ParameterSet }) {
+  const { formatFullDateTime, formatNumber } = useFormatter();
+  const { sourceSerial } = set;
+  const sourceName = useAppSelector(
+    (state) =>
+      Object.values(savedModules.selectAll(state)).find(({ serial }) => serial === sourceSerial)
+        ?.craneName,
+  );
+  return (
+    <Section>
+      <ValueRow label="Drive model" value={set.driveModel} />
+      {set.firmware !== null && <ValueRow label="Firmware" value={set.firmware} />}
+      {sourceSerial !== null && (
+        <ValueRow label="Read from" value={sourceName ?? `Serial ${sourceSerial}`} />
+      )}
+      <ValueRow label="Created" value={formatFullDateTime(set.createdAt)} />
+      <ValueRow label="Parameters" value={formatNumber(set.values.length)} />
+    </Section>
+  );
+}

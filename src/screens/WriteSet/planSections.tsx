@@ -1,0 +1,67 @@
+import { ListRow } from '../../components/ListRow';
+import { ParameterChangeRow } from '../../components/ParameterChangeList';
+import { createSection } from '../../components/SectionedList';
+import { errorTexts } from '../../utils/errorText';
+import {
+  findValueProblem,
+  formatParameterValue,
+  formatRange,
+  formatStep,
+} from '../../utils/parameter';
+import type { ParameterChange } from '../../utils/parameterChange';
+import type { SetWritePlan } from '../../utils/setWritePlan';
+
+function describeProblem({ parameter, newValue }: ParameterChange): string {
+  if (parameter.options) return 'Not one of its options';
+  const isOffStep = findValueProblem(parameter, newValue) === 'offStep';
+  return `Allowed: ${formatRange(parameter)}${isOffStep ? ` in steps of ${formatStep(parameter)}` : ''}`;
+}
+
+function renderBlockedRow({ parameter, newValue }: ParameterChange, reason: string) {
+  return (
+    <ListRow
+      title={parameter.name}
+      subtitle={`${parameter.code} · ${reason}`}
+      subtitleColor="fault"
+      trailing={formatParameterValue(parameter, newValue)}
+    />
+  );
+}
+
+export function listSkippedRows({ missingCodes, readOnlyChanges }: SetWritePlan) {
+  return [
+    ...missingCodes.map((code) => ({ code, title: code, subtitle: 'Not on this drive' })),
+    ...readOnlyChanges.map(({ parameter }) => ({
+      code: parameter.code,
+      title: parameter.name,
+      subtitle: `${parameter.code} · Read-only, stays ${formatParameterValue(parameter, parameter.value)}`,
+    })),
+  ];
+}
+
+/** What blocks the write comes first. */
+export function createPlanSections(plan: SetWritePlan, isRunning: boolean) {
+  const isBlocked = ({ parameter }: ParameterChange) =>
+    isRunning && !parameter.writableWhileRunning;
+  const allowedChanges = plan.changes.filter((change) => !isBlocked(change));
+  const safetyChanges = allowedChanges.filter(({ parameter }) => parameter.isSafetyRelevant);
+  const otherChanges = allowedChanges.filter(({ parameter }) => !parameter.isSafetyRelevant);
+  const renderChange = (change: ParameterChange) => <ParameterChangeRow {...change} />;
+  return [
+    createSection('Invalid values', plan.invalidChanges, (change) =>
+      renderBlockedRow(change, describeProblem(change)),
+    ),
+    createSection('Blocked while the hoist runs', plan.changes.filter(isBlocked), (change) =>
+      renderBlockedRow(change, errorTexts.DRIVE_RUNNING),
+    ),
+    createSection('Safety settings', safetyChanges, renderChange),
+    createSection(
+      safetyChanges.length > 0 ? 'Other changes' : 'Changes',
+      otherChanges,
+      renderChange,
+    ),
+    createSection('Skipped', listSkippedRows(plan), ({ title, subtitle }) => (
+      <ListRow title={title} subtitle={subtitle} />
+    )),
+  ];
+}
