@@ -76,7 +76,7 @@ export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>
   const toolbar = (
     <>
       {crane && (
-        <SegmentedControl
+        <SegmentedControl<SetLocation>
           label="Where the sets are stored"
           options={[
             { value: 'phone', label: `Phone (${sets.phone.length})` },
