@@ -1,14 +1,20 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import path from 'node:path';
-import { execa } from 'execa';
 
 import { systemClock } from '../src/utils/clock';
-import { expoEnvironment } from './expoEnvironment';
 import { startGateway } from './gateway/startGateway';
+import { getDatabaseUrl } from './manualServer/databases';
+import { startManualServer } from './manualServer/startManualServer';
 import { devPorts } from './ports';
 import { cranePresets, createCrane, startPhoneLink } from './simulator';
+import { startMetro } from './startMetro';
 import { testLogins } from './testLogins';
+
+function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
 
 async function assertPortIsFree(name: string, port: number) {
   const server = createServer().listen(port, '127.0.0.1');
@@ -22,43 +28,52 @@ async function assertPortIsFree(name: string, port: number) {
   await once(server.close(), 'close');
 }
 
-/** execa ends the child when this process exits. */
-function startMetro(projectName: string, port: number) {
-  const projectRoot = path.join(__dirname, projectName);
-  const metro = execa('expo', ['start', projectRoot, '--localhost', '--port', String(port)], {
-    preferLocal: true,
-    // Metro listens on `localhost`, which the gateway and `adb reverse` reach over IPv4.
-    env: { ...process.env, ...expoEnvironment, NODE_OPTIONS: '--dns-result-order=ipv4first' },
-    stdio: ['ignore', 'inherit', 'inherit'],
-  });
-  metro.catch(() => exitWithError(`Metro for dev/${projectName} stopped.`));
+function startMetroOrExit(projectName: string, port: number) {
+  return startMetro(projectName, port, () => exitWithError(`Metro for dev/${projectName} stopped.`));
 }
 
-function exitWithError(message: string): never {
-  console.error(message);
-  process.exit(1);
+/** The app and the simulator work without the catalogue, so its failure is only reported. */
+async function startCatalog(): Promise<{ origin: string | null; problem?: string }> {
+  try {
+    const { origin, exited } = await startManualServer({
+      databaseUrl: getDatabaseUrl(),
+      workingDirectory: path.resolve(__dirname, '../.local/manuals'),
+      port: devPorts.catalog,
+    });
+    void exited.then(() => console.error('The manual server stopped.'));
+    return { origin };
+  } catch (error) {
+    return { origin: null, problem: (error as Error).message };
+  }
 }
 
-async function startDevelopment() {
-  for (const [name, port] of Object.entries(devPorts)) await assertPortIsFree(name, port);
-  process.on('SIGINT', () => process.exit(0)).on('SIGTERM', () => process.exit(0));
-
+async function startSimulator() {
   const clock = systemClock;
   const { working, faulted, uncommissioned, otherModel } = cranePresets;
   const cranes = [working, faulted, uncommissioned, otherModel].map((preset) =>
     createCrane({ clock, ...preset }),
   );
   cranes[0]?.setAutomaticLifts(true);
-  const link = await startPhoneLink({ clock, cranes, port: devPorts.simulator });
+  return { cranes, link: await startPhoneLink({ clock, cranes, port: devPorts.simulator }) };
+}
 
-  startMetro('preview', devPorts.metroPreview);
-  startMetro('phone', devPorts.metroPhone);
+async function startDevelopment() {
+  for (const [name, port] of Object.entries(devPorts)) await assertPortIsFree(name, port);
+  process.on('SIGINT', () => process.exit(0)).on('SIGTERM', () => process.exit(0));
+  console.log('Starting. The first run compiles the manual server, which can take a minute.');
+
+  const [preview, phoneMetroOrigin, catalog, { cranes, link }] = await Promise.all([
+    startMetroOrExit('preview', devPorts.metroPreview),
+    startMetroOrExit('phone', devPorts.metroPhone),
+    startCatalog(),
+    startSimulator(),
+  ]);
   const gateway = await startGateway({
     port: devPorts.gateway,
     cranes,
     link,
-    getCatalogOrigin: () => `http://127.0.0.1:${devPorts.catalog}`,
-    preview: `http://127.0.0.1:${devPorts.metroPreview}`,
+    getCatalogOrigin: () => catalog.origin,
+    preview,
   });
 
   console.log(`
@@ -67,12 +82,14 @@ Hoistline is running. Ctrl-C stops everything.
   App in the browser   ${gateway.origin}/
   Simulator controls   ${gateway.origin}/control/
   Simulator            ${link.origin}
-  Metro for a phone    http://127.0.0.1:${devPorts.metroPhone}
+  Manual server        ${catalog.origin ?? 'not running'}
+  Metro for a phone    ${phoneMetroOrigin}
 
   Wi-Fi password       ${testLogins.wifiPassword}
   Operator code        ${testLogins.operatorCode}
   Technician code      ${testLogins.technicianCode}
 `);
+  if (catalog.problem) console.error(`Manuals cannot be downloaded. ${catalog.problem}\n`);
 }
 
 startDevelopment().catch((error: Error) => exitWithError(error.message));

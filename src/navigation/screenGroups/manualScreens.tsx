@@ -1,3 +1,16 @@
+import { ManualsScreen } from '../../screens/Manuals/ManualsScreen';
+import { ManualViewerScreen } from '../../screens/ManualViewer/ManualViewerScreen';
+import { RootStack } from '../RootStack';
+
 export function renderManualScreens() {
-  return null;
+  return (
+    <>
+      <RootStack.Screen name="Manuals" component={ManualsScreen} options={{ title: 'Manuals' }} />
+      <RootStack.Screen
+        name="ManualViewer"
+        component={ManualViewerScreen}
+        options={({ route }) => ({ title: route.params.title })}
+      />
+    </>
+  );
 }
