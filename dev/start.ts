@@ -29,7 +29,9 @@ async function assertPortIsFree(name: string, port: number) {
 }
 
 function startMetroOrExit(projectName: string, port: number) {
-  return startMetro(projectName, port, () => exitWithError(`Metro for dev/${projectName} stopped.`));
+  return startMetro(projectName, port, () =>
+    exitWithError(`Metro for dev/${projectName} stopped.`),
+  );
 }
 
 /** The app and the simulator work without the catalogue, so its failure is only reported. */

@@ -45,7 +45,13 @@ function PageList(props: PdfViewProps & LoadedDocument) {
       role="document"
       aria-label="Pages"
       tabIndex={0}
-      style={{ position: 'absolute', width, height, overflow: 'hidden auto', scrollbarWidth: 'none' }}
+      style={{
+        position: 'absolute',
+        width,
+        height,
+        overflow: 'hidden auto',
+        scrollbarWidth: 'none',
+      }}
       onScroll={({ currentTarget }) => {
         const visiblePage = getVisiblePage(currentTarget, pagePitch);
         if (visiblePage !== page) onPageChange(visiblePage, pdf.numPages);

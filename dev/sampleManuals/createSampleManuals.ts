@@ -14,7 +14,11 @@ const version = '1.0';
 
 const documents = [
   { kind: 'quickStart', name: 'Quick start guide', listChapters: listQuickStartChapters },
-  { kind: 'userManual', name: 'Parameter and fault reference', listChapters: listReferenceChapters },
+  {
+    kind: 'userManual',
+    name: 'Parameter and fault reference',
+    listChapters: listReferenceChapters,
+  },
 ] as const;
 
 /** A quick start guide and a reference for each simulated model. */
