@@ -1,8 +1,9 @@
-import { addDays, toCalendarDate } from '../calendarDate';
+import { addDays, toCalendarDate, type CalendarDate } from '../calendarDate';
+import { countUndatedRuns, getRunLogCoverage, type RunLogCoverage } from '../dailyUsage';
 import { formatCalendarDate, formatFullDateTime } from '../dateFormat';
 import { getTrailingRange, isClockSet, type DateRange } from '../dateRange';
 import { formatHours } from '../dutyText';
-import type { EventLog, LogEntry, RunLogEntry } from '../eventLog';
+import { isLogFull, type EventLog, type RunLogEntry } from '../eventLog';
 import { rankFaults } from '../faultRanking';
 import { findFaultDefinition, type FaultDefinition, type FaultLogEntry } from '../faults';
 import {
@@ -14,7 +15,7 @@ import {
 } from '../numberFormat';
 import type { UsageCounters } from '../usageCounters';
 import { calculateUsageFigures } from '../usageFigures';
-import type { Html, HtmlValue } from './html';
+import type { Html } from './html';
 import {
   describeReadTime,
   renderCaption,
@@ -29,26 +30,30 @@ import {
 const RECENT_DAY_COUNT = 30;
 const MAX_RANKED_FAULT_COUNT = 5;
 
-const isLogFull = ({ entries, capacity }: EventLog<LogEntry>) => entries.length >= capacity;
-
-/** A full log has lost the start of its oldest day, so the range begins on the day after. */
-function getRecentRange(log: EventLog<RunLogEntry>, copiedAtMs: number): DateRange {
+/** The last `RECENT_DAY_COUNT` days, or as many of them as the run log covers completely. */
+function getRecentRange({ firstDate, isTruncated }: RunLogCoverage, copiedAtMs: number): DateRange {
   const range = getTrailingRange(toCalendarDate(copiedAtMs), RECENT_DAY_COUNT);
-  const [oldestRun] = log.entries;
-  if (!oldestRun || !isLogFull(log)) return range;
-  const firstCompleteDate = addDays(toCalendarDate(oldestRun.startAt), 1);
-  if (firstCompleteDate <= range.startDate) return range;
-  const startDate = firstCompleteDate < range.endDate ? firstCompleteDate : range.endDate;
-  return { ...range, startDate };
+  const startDate = firstDate && addDays(firstDate, isTruncated ? 1 : 0);
+  if (startDate === null || startDate <= range.startDate) return range;
+  return { ...range, startDate: startDate < range.endDate ? startDate : range.endDate };
 }
 
-function renderRecentUsage(runLog: ReportSource<EventLog<RunLogEntry>>): HtmlValue {
+export interface UsageSources {
+  usage: ReportSource<UsageCounters>;
+  runLog: ReportSource<EventLog<RunLogEntry>>;
+}
+
+function renderRecentUsage({ usage, runLog }: UsageSources, installDate: CalendarDate | null) {
   if (!runLog) return renderMissingData('the run log');
-  const range = getRecentRange(runLog.value, runLog.copiedAtMs);
+  const runs = runLog.value.entries;
+  const lifetimeRunCount = usage?.value.runCount ?? runLog.value.lastIndex;
+  const coverage = getRunLogCoverage(runs, lifetimeRunCount, installDate);
+  const range = getRecentRange(coverage, runLog.copiedAtMs);
+  const undatedRunCount = countUndatedRuns(runs, range.startDate);
   const { runCount, runSeconds, startsPerHour, averageLoadPct, overloadCount } =
-    calculateUsageFigures(runLog.value.entries, range);
+    calculateUsageFigures(runs, range);
   const periodText = `${formatCalendarDate(range.startDate, 'short')} to ${formatFullDateTime(runLog.copiedAtMs)}`;
-  return renderTable(
+  const table = renderTable(
     ['Recent use', 'Runs', 'Run time', 'Starts per hour', 'Average load', 'Overloads'],
     [
       [
@@ -62,12 +67,12 @@ function renderRecentUsage(runLog: ReportSource<EventLog<RunLogEntry>>): HtmlVal
     ],
     1,
   );
+  const undatedText = `Not counted: ${formatCount(undatedRunCount, 'run')} logged while the module clock was not set.`;
+  return [table, undatedRunCount > 0 && renderCaption(undatedText)];
 }
 
-export function renderUsageSection(
-  usage: ReportSource<UsageCounters>,
-  runLog: ReportSource<EventLog<RunLogEntry>>,
-): Html {
+export function renderUsageSection(sources: UsageSources, installDate: CalendarDate | null): Html {
+  const { usage } = sources;
   const totals = usage
     ? renderFacts([
         ['Total run time', formatHours(usage.value.runSeconds / 3600, 1)],
@@ -76,7 +81,7 @@ export function renderUsageSection(
       ])
     : renderMissingData('the lifetime counters');
   const caption = usage && describeReadTime(usage.copiedAtMs);
-  return renderSection('Usage', caption, [totals, renderRecentUsage(runLog)]);
+  return renderSection('Usage', caption, [totals, renderRecentUsage(sources, installDate)]);
 }
 
 function formatOccurrenceDate(entry: FaultLogEntry | undefined): string {
@@ -96,7 +101,7 @@ function renderFaultRanking(log: EventLog<FaultLogEntry>, catalog: readonly Faul
       meanTimeToRecoverS === null ? MISSING_VALUE : formatDuration(downtimeS),
       formatOccurrenceDate(entries.filter((entry) => entry.code === code).at(-1)),
     ]);
-  const rolloverText = isLogFull(log) ? ' The module has overwritten older entries.' : '';
+  const rolloverText = isLogFull(log) ? ' The log is full, so older entries are overwritten.' : '';
   return [
     renderTable(['Code', 'Fault', 'Count', 'Downtime', 'Last seen'], rows, 2),
     renderCaption(

@@ -1,14 +1,13 @@
 import { toCalendarDate } from '../calendarDate';
 import { formatFullDateTime } from '../dateFormat';
 import type { DutyRecord } from '../duty';
-import type { EventLog, RunLogEntry } from '../eventLog';
+import type { EventLog } from '../eventLog';
 import type { FaultDefinition, FaultLogEntry } from '../faults';
 import type { Inspection } from '../inspection';
 import { summarizeInspections, type InspectionSummary } from '../inspectionSummary';
 import { assessServiceLife, type ServiceLifeAssessment } from '../serviceLifeAssessment';
 import { describeLifeWarning, levelTones } from '../serviceLifeText';
-import type { UsageCounters } from '../usageCounters';
-import { renderFaultSection, renderUsageSection } from './historySections';
+import { renderFaultSection, renderUsageSection, type UsageSources } from './historySections';
 import type { HtmlValue } from './html';
 import { renderInspection } from './inspectionReport';
 import { renderParameterSection, type ParameterSources } from './parameterSection';
@@ -23,13 +22,11 @@ import {
 } from './reportParts';
 import { renderServiceLife } from './serviceLifeSection';
 
-export interface ModuleReportData extends ParameterSources {
+export interface ModuleReportData extends ParameterSources, UsageSources {
   duty: ReportSource<DutyRecord>;
-  usage: ReportSource<UsageCounters>;
-  runLog: ReportSource<EventLog<RunLogEntry>>;
   faultLog: ReportSource<EventLog<FaultLogEntry>>;
   faultCatalog: ReportSource<{ entries: FaultDefinition[] }>;
-  /** False when any of the above is missing, or is a copy from an earlier read. */
+  /** False when any source is missing, or is a copy from an earlier read. */
   isCurrent: boolean;
 }
 
@@ -122,7 +119,7 @@ export function createServiceReport(
         'This report uses copies on the phone, because the crane could not be read in full. Each part states when it was read.',
       ),
     renderLifeSection(context, data, assessment),
-    renderUsageSection(usage, data.runLog),
+    renderUsageSection(data, context.module.installDate),
     renderFaultSection(data.faultLog, data.faultCatalog?.value.entries ?? []),
     renderParameterSection(data, context.module.driveModel),
     renderInspectionSections(context, inspectionData, inspectionSummary),

@@ -1,0 +1,107 @@
+import { readFile } from 'node:fs/promises';
+
+import { cranePresets } from '../../dev/simulator';
+import { createUsedDuty } from '../support/dutyFactory';
+import { expect, test } from './support/fixtures';
+
+const craneName = 'Melt shop ladle transfer hoist 2';
+
+test('a technician edits the duty data and the baselines', async ({
+  page,
+  openApp,
+  user,
+  inspect,
+}) => {
+  await openApp({ cranes: [{ ...cranePresets.working, runCount: 9000 }], role: 'technician' });
+  await user.openTab('More');
+  await user.press(/^Service life/);
+  await user.expectText('Run time by load');
+  await inspect('service-life');
+
+  await user.press('Duty data');
+  await user.type('Design life', '9000');
+  await user.expectText(/allows at most 6,300 h/);
+  await inspect('service-life-duty-invalid');
+  await user.type('Design life', '6000');
+  await user.press('Save');
+  await user.expectText('Duty data saved on the crane.');
+
+  await user.press(/^Add baseline/);
+  await user.press(/^Use so far/);
+  await user.press(/^Estimate/, 'radio');
+  await user.type('Past run hours', '1200');
+  await user.press(/^Actual load spectrum/);
+  await user.press(/^L2 medium/, 'radio');
+  await user.expectText(/Counts as 360 full-load hours/);
+  await inspect('service-life-baseline-estimate');
+  await user.press('Save');
+  await user.expectText('Raise the remaining life?');
+  await inspect('service-life-confirmation');
+  await user.press('Save change');
+  await user.expectText('Baseline saved on the crane.');
+  await page.getByText(/It replaces no inspection/).scrollIntoViewIfNeeded();
+  await inspect('service-life-baselines');
+
+  await user.press('Remove the newest baseline');
+  await inspect('service-life-removal');
+  await user.press('Remove baseline');
+  await expect(page.getByText('Replaced')).toBeHidden();
+});
+
+test('an operator reads a used-up life, also offline', async ({ openApp, user, inspect }) => {
+  const { crane } = await openApp({
+    cranes: [{ craneName, duty: createUsedDuty(800) }],
+    role: 'operator',
+  });
+  await user.openTab('More');
+  await user.press(/^Service life/);
+  await user.expectText('General overhaul due');
+  await inspect('service-life-overhaul-due');
+
+  await user.press('Duty data');
+  await user.expectText(/Operators can only view/);
+  await inspect('service-life-duty-read-only');
+  await user.press('Back');
+
+  crane.powerOff();
+  await user.expectText(/Copy on this phone/, 10_000);
+  await inspect('service-life-offline');
+});
+
+test('the report keeps long notes as text inside the page', async ({
+  page,
+  openApp,
+  user,
+  inspect,
+}) => {
+  const notes =
+    `<b>& ${'W'.repeat(300)}\n\n${'Brake lining measured at 7.5 mm, air gap reset. '.repeat(35)}`.trim();
+  const pastInspections = [
+    { type: 'periodic', daysAgo: 20, inspector: 'RK', notes } as const,
+    ...(cranePresets.faulted.pastInspections ?? []),
+  ];
+  await openApp({
+    cranes: [{ ...cranePresets.faulted, craneName, pastInspections }],
+    role: 'technician',
+  });
+  await user.openTab('More');
+  await user.press(/^Service life/);
+  await user.expectText('Run time by load');
+  await inspect('service-life-low');
+
+  const downloadEvent = page.waitForEvent('download');
+  await user.press('Share service report');
+  const markup = await readFile(await (await downloadEvent).path(), 'utf8');
+
+  const reportPage = await page.context().newPage();
+  // The printable width of A4, which is narrower than that of Letter.
+  await reportPage.setViewportSize({ width: 686, height: 1000 });
+  await reportPage.setContent(markup);
+  expect(await reportPage.getByText('<b>&').textContent()).toBe(notes);
+  expect(await reportPage.evaluate(() => document.documentElement.scrollWidth)).toBe(686);
+
+  if (test.info().project.name !== 'screenshots') return;
+  for (const format of ['A4', 'Letter']) {
+    await reportPage.pdf({ format, path: `screenshots/service-report-${format}.pdf` });
+  }
+});
