@@ -37,6 +37,8 @@ export interface InspectionConflict {
   remote: InspectionContent | null;
 }
 
+export type ConflictChoice = keyof InspectionConflict;
+
 export interface Inspection extends InspectionContent {
   id: string;
   moduleSerial: string;

@@ -1,11 +1,7 @@
 import { AppError } from '../../utils/appError';
 import { toCalendarDate } from '../../utils/calendarDate';
-import type { Inspection, InspectionContent } from '../../utils/inspection';
-import {
-  createBlankValues,
-  toInspectionValues,
-  type InspectionDraft,
-} from '../../utils/inspectionDraft';
+import type { ConflictChoice, Inspection, InspectionContent } from '../../utils/inspection';
+import type { InspectionDraft } from '../../utils/inspectionDraft';
 import {
   acceptRemoteVersion,
   applyLocalEdit,
@@ -16,32 +12,11 @@ import {
 } from '../../utils/inspectionRecord';
 import { createInspectionContent, validateInspection } from '../../utils/inspectionRules';
 import type { AppThunk } from '../store';
-import { getRecordId, inspectionDrafts, inspectionRecords } from './records';
+import { discardDraft } from './drafts';
+import { getRecordId, inspectionRecords } from './records';
 import { localChangeStored } from './syncStatus';
 
 type InspectionKey = Pick<Inspection, 'moduleSerial' | 'id'>;
-
-/** A draft of a new inspection, or of an edit of `inspection`. It is not stored yet. */
-export function createDraft(
-  moduleSerial: string,
-  inspection?: Inspection,
-): AppThunk<InspectionDraft> {
-  return (_dispatch, _getState, { adapters: { clock, system } }) => ({
-    moduleSerial,
-    inspectionId: inspection?.id ?? system.createUuid(),
-    editId: system.createUuid(),
-    baseEditId: inspection?.editId ?? null,
-    values: inspection
-      ? toInspectionValues(inspection)
-      : createBlankValues('daily', toCalendarDate(clock.now())),
-  });
-}
-
-export const saveDraft = (draft: InspectionDraft) =>
-  inspectionDrafts.save(getRecordId(draft.moduleSerial, draft.inspectionId), draft);
-
-export const discardDraft = (moduleSerial: string, inspectionId: string) =>
-  inspectionDrafts.remove(getRecordId(moduleSerial, inspectionId));
 
 function changeRecord(
   { moduleSerial, id }: InspectionKey,
@@ -110,7 +85,7 @@ function restoreContent(
  */
 export function resolveConflict(
   inspection: Inspection,
-  choice: 'local' | 'remote',
+  choice: ConflictChoice,
 ): AppThunk<Promise<string>> {
   const { moduleSerial, id, conflict } = inspection;
   const applyChoice = (resolve: (record: InspectionRecord) => InspectionRecord) =>

@@ -1,0 +1,109 @@
+import { useLayoutEffect, useState } from 'react';
+
+import { Columns } from '../../components/Columns';
+import { DateField } from '../../components/DateField';
+import { useFormatter } from '../../components/FormatterContext';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { TextField } from '../../components/TextField';
+import type { ScreenProps } from '../../navigation/routes';
+import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
+import { openDraft } from '../../redux/inspections/drafts';
+import { describeError } from '../../utils/errorText';
+import { inspectionTypeLabels, inspectionTypes } from '../../utils/inspection';
+import { suggestNextDue } from '../../utils/inspectionChecklists';
+import { changeDate, changeType } from '../../utils/inspectionDraft';
+import { countCharacters, maxNotesLength } from '../../utils/inspectionRules';
+import { formatNumber } from '../../utils/numberFormat';
+import { Checklist } from './Checklist';
+import { DraftGuard } from './DraftGuard';
+import { FormFooter } from './FormFooter';
+import { useInspectionForm } from './useInspectionForm';
+
+const typeOptions = inspectionTypes.map((value) => ({ value, label: inspectionTypeLabels[value] }));
+
+export function InspectionFormScreen({ navigation, route }: ScreenProps<'InspectionForm'>) {
+  const dispatch = useAppDispatch();
+  const { serial } = useOpenCrane();
+  const today = useFormatter().getToday();
+  const [{ draft, isResumed }] = useState(() =>
+    dispatch(openDraft(serial, route.params?.inspectionId)),
+  );
+  const { form, hasDraft, isSaved, saveError, isDraftUnstored, setItems } = useInspectionForm(
+    draft,
+    isResumed,
+  );
+  const { values, errors, touched } = form;
+  const isSuggestedDue = values.nextDue === suggestNextDue(values.type, values.date);
+
+  useLayoutEffect(() => {
+    if (draft.baseEditId !== null) navigation.setOptions({ title: 'Edit inspection' });
+  }, [draft.baseEditId, navigation]);
+
+  return (
+    <Screen
+      layout="form"
+      footer={
+        <>
+          {saveError && <Notice tone="fault" text={describeError(saveError)} />}
+          {isDraftUnstored && !saveError && (
+            <Notice tone="alarm" text="The phone cannot store this draft. Free some storage." />
+          )}
+          <FormFooter
+            items={values.items}
+            errors={form.submitCount > 0 ? errors : {}}
+            isSaving={form.isSubmitting}
+            onSave={() => void form.submitForm()}
+          />
+        </>
+      }
+    >
+      <SegmentedControl
+        label="Inspection type"
+        options={typeOptions}
+        value={values.type}
+        onChange={(type) => void form.setValues(changeType(values, type))}
+      />
+      <Columns>
+        <DateField
+          label="Date"
+          value={values.date}
+          maximumDate={today}
+          error={errors.date}
+          onChange={(date) => void form.setValues(changeDate(values, date))}
+        />
+        <TextField
+          label="Inspector initials"
+          autoCapitalize="characters"
+          autoCorrect={false}
+          value={values.inspector}
+          error={touched.inspector ? errors.inspector : undefined}
+          onChangeText={form.handleChange('inspector')}
+          onBlur={() => void form.setFieldTouched('inspector')}
+        />
+      </Columns>
+      <Checklist type={values.type} items={values.items} onChange={setItems} />
+      <TextField
+        label="Notes"
+        multiline
+        placeholder="Findings, measurements and work done"
+        value={values.notes}
+        hint={`${formatNumber(countCharacters(values.notes))} of ${formatNumber(maxNotesLength)} characters`}
+        error={errors.notes}
+        onChangeText={form.handleChange('notes')}
+      />
+      <DateField
+        label="Next due"
+        placeholder="Not set"
+        value={values.nextDue}
+        minimumDate={values.date}
+        hint={isSuggestedDue ? `Suggested for a ${values.type} inspection.` : undefined}
+        error={errors.nextDue}
+        onChange={(nextDue) => void form.setFieldValue('nextDue', nextDue)}
+        onClear={() => void form.setFieldValue('nextDue', null)}
+      />
+      <DraftGuard draft={{ ...draft, values }} hasDraft={hasDraft} isSaved={isSaved} />
+    </Screen>
+  );
+}
