@@ -6,19 +6,16 @@ interface ParameterCaptionProps {
   detail?: string;
 }
 
-/** "B05-02 · 0.0 to 25.5 s · Safety", as the spans of a row's subtitle. */
+/** The spans of a row's subtitle: the code, a mark if it is safety-relevant, and a detail. */
 export function ParameterCaption({ parameter, detail }: ParameterCaptionProps) {
+  if (!parameter.isSafetyRelevant) return detail ? `${parameter.code} · ${detail}` : parameter.code;
   return (
     <>
-      {detail ? `${parameter.code} · ${detail}` : parameter.code}
-      {parameter.isSafetyRelevant && (
-        <>
-          {' · '}
-          <Text color="alarm" weight="semibold">
-            Safety
-          </Text>
-        </>
-      )}
+      {`${parameter.code} · `}
+      <Text color="alarm" weight="semibold">
+        Safety
+      </Text>
+      {detail ? `\n${detail}` : null}
     </>
   );
 }

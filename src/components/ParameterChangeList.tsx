@@ -2,6 +2,7 @@ import { formatParameterValue, type Parameter, type ValueFormat } from '../utils
 import { ListRow } from './ListRow';
 import { ParameterCaption } from './ParameterCaption';
 import { Section } from './Section';
+import type { ColorName } from './theme/colors';
 import { ValueChange } from './ValueChange';
 
 /** A `ParameterChange`, or as much of one as the keypad reports. */
@@ -17,7 +18,11 @@ export function sortSafetyFirst<Change extends DisplayedChange>(changes: readonl
   ];
 }
 
-export function ParameterChangeRow({ parameter, newValue }: DisplayedChange) {
+export function ParameterChangeRow({
+  parameter,
+  newValue,
+  color,
+}: DisplayedChange & { color?: ColorName }) {
   return (
     <ListRow
       title={parameter.name}
@@ -26,6 +31,7 @@ export function ParameterChangeRow({ parameter, newValue }: DisplayedChange) {
         <ValueChange
           from={formatParameterValue(parameter, parameter.value)}
           to={formatParameterValue(parameter, newValue)}
+          color={color}
         />
       }
     />

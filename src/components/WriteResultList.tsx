@@ -1,13 +1,13 @@
+import { StyleSheet, View } from 'react-native';
+
 import { errorTexts } from '../utils/errorText';
 import { formatParameterValue } from '../utils/parameter';
 import type { WriteOutcome, WriteResult } from '../utils/parameterChange';
-import { ListRow } from './ListRow';
-import { ParameterCaption } from './ParameterCaption';
-import { sortSafetyFirst } from './ParameterChangeList';
+import { ParameterChangeRow, sortSafetyFirst } from './ParameterChangeList';
 import { Section } from './Section';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
-import { ValueChange } from './ValueChange';
+import { spacing } from './theme/metrics';
 
 /** What needs attention comes first. */
 const outcomeSections: { outcome: WriteOutcome; title: string; color: ColorName }[] = [
@@ -36,23 +36,14 @@ function WriteResultRow({ result, color }: { result: WriteResult; color: ColorNa
   const { parameter, newValue } = result;
   const explanation = explainResult(result);
   return (
-    <ListRow
-      title={parameter.name}
-      subtitle={
-        <>
-          <ParameterCaption parameter={parameter} />
-          {explanation && '\n'}
-          {explanation && <Text color={color}>{explanation}</Text>}
-        </>
-      }
-      trailing={
-        <ValueChange
-          from={formatParameterValue(parameter, parameter.value)}
-          to={formatParameterValue(parameter, newValue)}
-          color={color}
-        />
-      }
-    />
+    <View>
+      <ParameterChangeRow parameter={parameter} newValue={newValue} color={color} />
+      {explanation && (
+        <Text variant="caption" color={color} style={styles.explanation}>
+          {explanation}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -70,3 +61,7 @@ export function WriteResultList({ results }: { results: readonly WriteResult[] }
     );
   });
 }
+
+const styles = StyleSheet.create({
+  explanation: { marginTop: -spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});

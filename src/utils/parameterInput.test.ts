@@ -30,9 +30,9 @@ describe('parseParameterInput', () => {
   );
 
   it.each([
-    ['2.55', time, 'Enter 0.0 to 25.5 s, in steps of 0.1 s'],
-    ['1,000', time, 'Enter 0.0 to 25.5 s, in steps of 0.1 s'],
-    ['1,000', pulses, 'Enter 0 to 15000 pulses, in steps of 1 pulses'],
+    ['2.55', time, 'Enter 0.0 to 25.5 s, in steps of 0.1'],
+    ['1,000', time, 'Enter 0.0 to 25.5 s, in steps of 0.1'],
+    ['1,000', pulses, 'Enter 0 to 15000 pulses, in steps of 1'],
     ['5', poles, 'Enter 2 to 48, in steps of 2'],
   ])('refuses "%s" with the range and the step', (text, parameter, error) => {
     expect(parseParameterInput(parameter, text)).toEqual({ error });

@@ -1,12 +1,6 @@
 import { errorTexts } from './errorText';
 import { formatPlainNumber } from './numberFormat';
-import {
-  findValueProblem,
-  formatRange,
-  formatStep,
-  isSameValue,
-  type Parameter,
-} from './parameter';
+import { findValueProblem, formatRange, isSameValue, type Parameter } from './parameter';
 import type { ParameterChange, WriteResult } from './parameterChange';
 
 // Many keyboards offer only a comma, and some a typographic minus.
@@ -17,7 +11,8 @@ export type ParsedInput = { value: number; error?: never } | { value?: never; er
 /** Reads a typed value. Nothing is rounded or dropped: the result is what was typed, or an error. */
 export function parseParameterInput(parameter: Parameter, text: string): ParsedInput {
   const rangeError = { error: `Enter ${formatRange(parameter)}` };
-  const stepError = { error: `${rangeError.error}, in steps of ${formatStep(parameter)}` };
+  const stepText = formatParameterInput(parameter, parameter.step);
+  const stepError = { error: `${rangeError.error}, in steps of ${stepText}` };
   const [, sign = '', integer = '', fraction = ''] = numberPattern.exec(text.trim()) ?? [];
   if (integer === '' && fraction === '') return rangeError;
 

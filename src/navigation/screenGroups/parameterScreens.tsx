@@ -1,4 +1,4 @@
-import { DriveStatusBadge } from '../../components/DriveStatusBadge';
+import { DriveStatusText } from '../../components/DriveStatusText';
 import { AllParametersScreen } from '../../screens/AllParameters/AllParametersScreen';
 import { KeypadScreen } from '../../screens/Keypad/KeypadScreen';
 import { ParameterDetailScreen } from '../../screens/ParameterEditor/ParameterDetailScreen';
@@ -7,7 +7,7 @@ import { useDriveStatus } from '../../services/queries/liveSignals';
 import { RootStack } from '../RootStack';
 
 function LiveDriveStatus() {
-  return <DriveStatusBadge status={useDriveStatus()} />;
+  return <DriveStatusText status={useDriveStatus()} />;
 }
 
 /** Where values are written, whether the drive runs decides what can be changed. */

@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo } from 'react';
 
 import { CardRow } from '../../components/CardRow';
+import { ListContainer } from '../../components/ListContainer';
 import { ListRow } from '../../components/ListRow';
 import { ParameterCaption } from '../../components/ParameterCaption';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -22,7 +23,11 @@ function ParameterRow({ parameter }: { parameter: Parameter }) {
         <ParameterCaption parameter={parameter} detail={isChanged ? defaultText : undefined} />
       }
       trailing={
-        <Text weight="semibold" color={isChanged ? 'accent' : 'text'} isTabular>
+        <Text
+          weight="semibold"
+          color={isChanged ? 'accent' : 'text'}
+          isTabular={!parameter.options}
+        >
           {formatParameterValue(parameter, parameter.value)}
         </Text>
       }
@@ -48,14 +53,16 @@ export const ParameterList = memo(function ParameterList(props: { parameters: Pa
   const items = useMemo(() => createListItems(props.parameters), [props.parameters]);
   const contentStyle = useListContentStyle();
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={getItemKey}
-      getItemType={getItemType}
-      contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-    />
+    <ListContainer>
+      <FlashList
+        data={items}
+        renderItem={renderItem}
+        keyExtractor={getItemKey}
+        getItemType={getItemType}
+        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+      />
+    </ListContainer>
   );
 });

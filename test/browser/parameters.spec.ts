@@ -1,0 +1,113 @@
+import { expect, test } from './support/fixtures';
+
+test('a technician tunes quick settings and uses the keypad', async ({
+  openApp,
+  user,
+  inspect,
+  page,
+}) => {
+  const { crane } = await openApp({ role: 'technician' });
+  await user.openTab('Parameters');
+  await user.press(/^Quick settings/);
+  await user.type('Speed 2', '35,5');
+  await user.type('Acceleration time', '40');
+  await user.expectText('Enter 0.0 to 25.5 s');
+  await inspect('quick-settings-invalid');
+
+  await user.type('Acceleration time', '4');
+  await user.press(/^Load check/);
+  await inspect('quick-settings-options');
+  await user.press(/^On/, 'radio');
+  await user.press('Save');
+  await inspect('quick-settings-confirmation');
+  crane.substituteNextWrite('B01-02', 35);
+  await user.press('Write to drive');
+  await user.expectText('The drive stored 35.00 Hz instead.');
+  await inspect('quick-settings-summary');
+  await user.press('Done');
+  await user.press('Back');
+
+  await user.press(/^Keypad/);
+  for (const key of ['Down', 'ENTER', 'Down', 'ENTER', 'ENTER', 'Left', 'Up'])
+    await user.press(key);
+  await expect(page.getByRole('img', { name: /B01-01 015\.10 Hz/ })).toBeVisible();
+  await inspect('keypad-editing');
+  crane.startRun({ direction: 'up', loadPct: 40 });
+  await user.press('ENTER');
+  await user.expectText('1 change saved');
+  await user.press('Done');
+  await user.press('Back');
+  expect(crane.getParameterValue('B01-01')).toBe(15.1);
+
+  await user.press(/^Quick settings/);
+  await user.type('Speed upper limit', '90');
+  await user.expectText('Stop the hoist to change this parameter');
+  await inspect('quick-settings-running');
+});
+
+test('an operator reviews what changed, and looks a parameter up', async ({
+  openApp,
+  user,
+  inspect,
+}) => {
+  const { crane } = await openApp({ role: 'operator' });
+  await user.openTab('Parameters');
+  await user.expectText(/0 changed from default/);
+  await user.openTab('More');
+  await user.press('Disconnect');
+  const changedValues = { 'B01-02': 35, 'B05-01': 4, 'B03-03': 6, 'C08-11': 0.9 };
+  Object.entries(changedValues).forEach(([code, value]) => crane.setParameter(code, value));
+  await user.press(new RegExp(crane.getStatus().craneName));
+  await user.enterCode(crane.getAccessCodes().operatorCode);
+  await user.openTab('Parameters');
+  await user.expectText('Changed since your last visit');
+  await inspect('parameters-changed');
+
+  await user.press(/^All parameters/);
+  await user.expectText('Control method');
+  await inspect('all-parameters');
+  await user.type('Search by code or name', 'winch');
+  await user.expectText('No matching parameter');
+  await inspect('all-parameters-no-match');
+  await user.type('Search by code or name', 'brake set');
+  await user.press(/^Brake set delay/);
+  await inspect('parameter-detail-read-only');
+  crane.powerOff();
+  await user.expectText(/^Copy on this phone/);
+  await inspect('parameter-detail-offline');
+});
+
+test('a list of 6000 parameters mounts only the rows near the viewport', async ({
+  openApp,
+  user,
+  page,
+}) => {
+  const warnings: string[] = [];
+  page.on(
+    'console',
+    (message) => void (message.type() === 'warning' && warnings.push(message.text())),
+  );
+  await openApp({ role: 'technician', cranes: [{ parameterCount: 6000 }] });
+  const rows = page.getByRole('button', { name: /^Application value/, includeHidden: true });
+  await user.openTab('Parameters');
+  await user.press(/^All parameters/);
+  await user.expectText('Control method');
+
+  await page.mouse.move(195, 500);
+  await page.mouse.wheel(0, 200_000);
+  const visibleRow = page.getByRole('button', { name: /^Application value \d{4}/ }).nth(8);
+  await visibleRow.scrollIntoViewIfNeeded();
+  const rowTitle = await visibleRow.getByText(/^Application value/).innerText();
+  const openedRow = page.getByRole('button', { name: rowTitle });
+  await openedRow.click();
+  await user.type(rowTitle, '12');
+  await user.press('Save');
+  await user.press('Done');
+  expect(await rows.count()).toBeLessThan(60);
+  await user.press('Back');
+
+  await expect(openedRow).toContainText('12.0 %');
+  await expect(openedRow).toBeInViewport();
+  expect(await rows.count()).toBeLessThan(60);
+  expect(warnings.filter((text) => text.includes('Exceeded max renders'))).toEqual([]);
+});
