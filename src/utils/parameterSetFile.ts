@@ -95,7 +95,7 @@ function readField(preamble: CsvRow[], label: string) {
   return fields[0];
 }
 
-function readTable(bytes: Uint8Array): Table {
+function decodeText(bytes: Uint8Array): string {
   if (bytes.length > maxSetFileSizeBytes) throw createFileSizeError();
   if (workbookSignatures.some((prefix) => prefix.every((byte, index) => bytes[index] === byte))) {
     throw createFileError('This is a workbook. Save it as CSV and import that file.');
@@ -103,7 +103,10 @@ function readTable(bytes: Uint8Array): Table {
   const text = legacyHookDecode(bytes, 'utf-8').replace(/\r\n?/g, '\n');
   if (text.split('\n', maxLineCount + 1).length > maxLineCount) throw createRowCountError();
   if (text.trim() === '') throw createFileError('The file is empty.');
+  return text;
+}
 
+function readTable(text: string): Table {
   const delimiters = new Set([/^"?sep=(.)/i.exec(text)?.[1] ?? ',', ',', ';', '\t']);
   for (const delimiter of delimiters) {
     const rows = readCsvRows(text, delimiter);
@@ -211,9 +214,19 @@ function checkValueCount(table: Table, valueCount: number): void {
   if (valueCount === 0) throw createFileError('The table has no values.', table.header.lineNumber);
 }
 
+/** A file that is cut inside its last value still has the right count, and a wrong number. */
+function checkLastValue(text: string, { body, valueIndex }: Table): void {
+  const [previousRow, lastRow] = [body.at(-2), body.at(-1)];
+  const endsInValue = lastRow?.cells.length === valueIndex + 1 && /[\d.,]$/.test(text);
+  if (endsInValue && (previousRow?.cells.length ?? 0) > lastRow.cells.length) {
+    throw createFileError('The file ends in the middle of a row.', lastRow.lineNumber);
+  }
+}
+
 /** Throws `INVALID_FILE`, whose `fileProblem` names the line and the cause. */
 export function parseParameterSetFile(bytes: Uint8Array): ParameterSetFile {
-  const table = readTable(bytes);
+  const text = decodeText(bytes);
+  const table = readTable(text);
   checkStructure(table);
   const readText = (label: string) => readField(table.preamble, label)?.text ?? null;
   const driveModel = readText(labels.driveModel);
@@ -223,6 +236,7 @@ export function parseParameterSetFile(bytes: Uint8Array): ParameterSetFile {
   }
   const values = readValues(table);
   checkValueCount(table, values.length);
+  checkLastValue(text, table);
   const createdAt = readText(labels.createdAt);
   return {
     name: readText(labels.name),
