@@ -67,8 +67,8 @@ export function DayList<Entry>(props: DayListProps<Entry>) {
       ListHeaderComponent={header}
       ListEmptyComponent={emptyView}
       contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
-      // At the top of the list a new entry comes into view. Further down, the rows stay in position.
-      maintainVisibleContentPosition={{ autoscrollToTopThreshold: 100 }}
+      // By default FlashList scrolls past a new first row, which would hide it and the notices.
+      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}

@@ -1,10 +1,12 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
+import { spacing } from '../../components/theme/metrics';
 import { formatCount, formatNumber } from '../../utils/numberFormat';
 import { PeriodChip } from './PeriodChip';
 import type { LogFilter } from './useLogFilter';
@@ -26,7 +28,7 @@ export function FilterBar<Entry>({ filter, noun }: { filter: LogFilter<Entry>; n
         tone={selectedType ? 'accent' : 'neutral'}
         onPress={() => setIsTypeSheetVisible(true)}
       />
-      <Text variant="caption" color="textMuted" align="right" isTabular style={{ flexGrow: 1 }}>
+      <Text variant="caption" color="textMuted" align="right" isTabular style={styles.count}>
         {range || selectedType
           ? `${formatNumber(matchingEntries.length)} of ${formatNumber(entries.length)}`
           : formatCount(entries.length, noun)}
@@ -42,3 +44,7 @@ export function FilterBar<Entry>({ filter, noun }: { filter: LogFilter<Entry>; n
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { flexGrow: 1, paddingVertical: spacing.sm },
+});

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { AppError } from '../../utils/appError';
 import { isLogComplete, mergeLogPage, type EventLog, type LogEntry } from '../../utils/eventLog';
 import type { Schema } from '../../utils/schemas';
@@ -19,7 +21,8 @@ export function createLogResource<Log extends EventLog<LogEntry>>(
   return {
     name,
     version: 1,
-    schema,
+    // A stored copy with missing indexes is corrupt. A page is incomplete by design.
+    schema: v.pipe(schema, v.check<Log>(isLogComplete)),
     async fetch(connection, previous) {
       const fetchPage = (afterIndex: number) =>
         connection.read(path, schema, { query: { afterIndex } });

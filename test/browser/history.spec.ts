@@ -1,0 +1,134 @@
+import { readFile } from 'node:fs/promises';
+
+import { cranePresets } from '../../dev/simulator';
+import { expect, test } from './support/fixtures';
+
+test('a technician filters, ranks and exports full logs', async ({
+  page,
+  openApp,
+  user,
+  inspect,
+}) => {
+  const { crane } = await openApp({ cranes: [cranePresets.working], role: 'technician' });
+  const pressFirstRow = () =>
+    page
+      .getByRole('button', { name: /\d\d:\d\d:\d\d/ })
+      .first()
+      .click();
+
+  await user.openTab('History');
+  await user.expectText('400 faults');
+  await inspect('history-faults');
+
+  await user.press('Dates: All dates');
+  await user.press('Choose dates', 'radio');
+  await inspect('history-date-range');
+  await user.press('Close');
+  await user.press('Dates: All dates');
+  await user.press('Last 30 days', 'radio');
+  await user.press(/Rank fault codes/);
+  await user.press('By downtime', 'radio');
+  await inspect('history-ranking');
+  await user.press('Close');
+
+  await pressFirstRow();
+  await user.expectText('At the moment of the fault');
+  await inspect('history-fault-detail');
+  await user.press(/^(Hoisting|Lowering)/);
+  await user.expectText('Faults during this run');
+  await inspect('history-run-detail');
+  await user.press('Back');
+  await user.press('Back');
+
+  await user.openTab('Alarms');
+  await inspect('history-alarms');
+  await user.openTab('Trends');
+  await inspect('history-trends');
+  await user.press('Type: All types');
+  await user.press(/Downloaded/, 'radio');
+  await user.expectText('No matching trends');
+  await inspect('history-no-match');
+  await user.press('Clear filters');
+
+  await user.openTab('Runs');
+  await user.expectText('5,000 runs');
+  await inspect('history-runs');
+  const downloadEvent = page.waitForEvent('download');
+  await user.press('Export runs');
+  const text = await readFile(await (await downloadEvent).path(), 'utf8');
+  expect(text.trim().split('\r\n').slice(1)).toEqual(
+    crane.getRunLog().entries.map((run) => Object.values(run).join(',')),
+  );
+
+  await user.openTab('More');
+  await user.press('Usage');
+  await user.expectText('Starts per hour');
+  await inspect('usage');
+
+  await user.press('Back');
+  await user.openTab('History');
+  await user.openTab('Faults');
+  crane.raiseFault('oC');
+  await expect(page.getByRole('button', { name: /\d\d:\d\d Active/ })).toBeInViewport({ ratio: 1 });
+  await inspect('history-active-fault');
+  await expect(page.getByRole('status').getByText(/overwritten/)).toBeInViewport();
+});
+
+test('a long log scrolls to its oldest entry and keeps its position', async ({
+  page,
+  openApp,
+  user,
+}) => {
+  const messages: string[] = [];
+  page.on('console', (message) => messages.push(message.text()));
+  const { crane } = await openApp({ cranes: [{ runCount: 300 }], role: 'operator' });
+  await user.openTab('History');
+  await user.openTab('Trends');
+  await user.expectText('Run 300');
+
+  const oldestRow = page.getByText('Run 1', { exact: true });
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(oldestRow).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 30_000 });
+  await oldestRow.click();
+  await user.press('Back');
+  await expect(oldestRow).toBeInViewport();
+
+  await user.openTab('Dashboard');
+  crane.startRun();
+  await user.expectText(/hoisting/i);
+  crane.raiseFault('oV');
+  await expect(page.getByText('301 trends')).toBeAttached();
+  await user.openTab('History');
+  await expect(page.getByText('Run 3', { exact: true })).toBeInViewport();
+  expect(messages.filter((message) => message.includes('max renders'))).toEqual([]);
+});
+
+test('History and Usage show their empty and offline states', async ({
+  openApp,
+  user,
+  inspect,
+}) => {
+  const options = { runCount: 900, runLogCapacity: 400, activeAlarmCodes: ['oH'] };
+  const { crane } = await openApp({ cranes: [options], role: 'operator' });
+  await user.openTab('History');
+  await user.expectText('No faults logged');
+  await inspect('history-empty');
+
+  await user.openTab('More');
+  await user.press('Disconnect');
+  crane.powerOff();
+  await user.press(/Bay 2 main hoist/);
+  await user.press('Open without connecting');
+  await user.openTab('History');
+  await user.openTab('Alarms');
+  await user.expectText('Not cleared');
+  await inspect('history-offline');
+
+  await user.openTab('More');
+  await user.press('Usage');
+  await user.expectText('No data');
+  await inspect('usage-offline');
+});
