@@ -1,4 +1,5 @@
 import { isUnconfirmed } from '../../utils/appError';
+import type { CredentialChangeOutcome } from '../../utils/credentialChange';
 import type { WifiCredentials } from '../deviceAdapters';
 import type { ModuleConnection } from './connection';
 import type { ConnectionManager } from './connectionManager';
@@ -11,47 +12,66 @@ export interface CredentialChange {
   sendRequest(connection: ModuleConnection): Promise<unknown>;
 }
 
-/** `unconfirmed`: connected again, but the response was lost and nothing shows what happened. */
-export type CredentialChangeOutcome = 'applied' | 'notApplied' | 'unconfirmed' | 'notRejoined';
+interface ChangeContext {
+  connection: ModuleConnection;
+  manager: ConnectionManager;
+  wifiLink: WifiLink;
+}
+
+/** After a lost response, the credentials that connected again show what the module did. */
+function inferOutcome(
+  { manager, wifiLink }: ChangeContext,
+  { wifi, technicianCode }: CredentialChange,
+  previousAccessCode: string | undefined,
+): CredentialChangeOutcome {
+  if (technicianCode && technicianCode !== previousAccessCode) {
+    return manager.getLogin()?.accessCode === technicianCode ? 'applied' : 'notApplied';
+  }
+  const joinedCredentials = wifiLink.getJoinedCredentials();
+  if (!wifi || !joinedCredentials) return 'unconfirmed';
+  return joinedCredentials === wifi ? 'applied' : 'notApplied';
+}
 
 /**
  * Changes credentials without locking the user out: the new and the old ones are both remembered
  * before the request, until one of them connects. A refusal is thrown, and changes nothing.
  */
 export async function changeCredentials(
-  context: { connection: ModuleConnection; manager: ConnectionManager; wifiLink: WifiLink },
-  { wifi, technicianCode, sendRequest }: CredentialChange,
+  context: ChangeContext,
+  change: CredentialChange,
 ): Promise<CredentialChangeOutcome> {
   const { connection, manager, wifiLink } = context;
+  const { serial } = connection;
+  const previousAccessCode = manager.getLogin()?.accessCode;
 
   function setPendingAccessCode(pendingAccessCode: string | undefined) {
     const login = manager.getLogin();
-    if (login?.serial === connection.serial) manager.setLogin({ ...login, pendingAccessCode });
+    if (login?.serial === serial) manager.setLogin({ ...login, pendingAccessCode });
   }
 
-  const removeCandidate = wifi && (await wifiLink.addCandidate(connection.serial, wifi));
-  setPendingAccessCode(technicianCode);
+  const candidate = change.wifi && (await wifiLink.addCandidate(serial, change.wifi));
+  setPendingAccessCode(change.technicianCode);
   let hasResponse = true;
   try {
-    await sendRequest(connection);
+    await change.sendRequest(connection);
   } catch (error) {
     hasResponse = false;
     if (!isUnconfirmed(error)) {
       setPendingAccessCode(undefined);
-      await removeCandidate?.();
+      // A surplus stored pair costs only a failed join, and must not mask the refusal.
+      await candidate?.remove().catch(() => undefined);
       throw error;
     }
   }
 
-  const hasUserLeft = manager.getLogin()?.serial !== connection.serial;
+  const hasUserLeft = manager.getLogin()?.serial !== serial;
   if (hasUserLeft) return 'notRejoined';
-  const recoveryResult = await manager.rejoinAfterNetworkRestart(connection.serial);
-  if (recoveryResult !== 'connected') return 'notRejoined';
 
-  if (hasResponse) return 'applied';
-  if (technicianCode) {
-    return manager.getLogin()?.accessCode === technicianCode ? 'applied' : 'notApplied';
+  // Searching for a network that no longer exists would take half of the time for the rejoin.
+  if (hasResponse) candidate?.disableFallbacks();
+  if ((await manager.rejoinAfterNetworkRestart(serial)) !== 'connected') {
+    candidate?.enableFallbacks();
+    return 'notRejoined';
   }
-  if (!wifi) return 'unconfirmed';
-  return wifiLink.getPreferredCredentials() === wifi ? 'applied' : 'notApplied';
+  return hasResponse ? 'applied' : inferOutcome(context, change, previousAccessCode);
 }

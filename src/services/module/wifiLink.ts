@@ -38,13 +38,15 @@ export function createWifiLink(
   // iOS fails every request while its local-network prompt is open.
   const firstProbeDurationMs = wifi.discovery === 'prefixJoin' ? 30_000 : 5000;
   let candidates: readonly WifiCredentials[] = [];
+  // The pair with which the last join reached the module. Null for a network that the user joined.
+  let joinedCredentials: WifiCredentials | null = null;
   let isJoining = false;
 
   function runJoin(signal: AbortSignal, join: () => Promise<JoinOutcome>): Promise<JoinOutcome> {
     const outcome = runExclusive(async () => {
       throwIfAborted(signal);
       isJoining = true;
-      await wifi.releaseNetwork();
+      joinedCredentials = null;
       return join().finally(() => (isJoining = false));
     });
     return rejectOnAbort(outcome, signal);
@@ -79,6 +81,7 @@ export function createWifiLink(
     const fallbacks =
       credentials === candidates[0] ? [] : candidates.filter((other) => other !== credentials);
     candidates = [credentials, ...fallbacks];
+    joinedCredentials = credentials;
   }
 
   async function joinWithCredentials(options: {
@@ -113,6 +116,7 @@ export function createWifiLink(
     probeMs: number,
     signal: AbortSignal,
   ): Promise<JoinResult> {
+    joinedCredentials = null;
     await runExclusive(async () => (signal.aborted ? undefined : wifi.bindToCurrentNetwork()));
     const result = await pollStatus(probeMs, signal);
     if (result.outcome === 'reached' && expectedSerial && result.status.serial !== expectedSerial) {
@@ -123,7 +127,7 @@ export function createWifiLink(
 
   return {
     isJoining: () => isJoining,
-    getPreferredCredentials: () => candidates[0],
+    getJoinedCredentials: () => joinedCredentials,
     release: () => runExclusive(() => wifi.releaseNetwork()),
 
     /** A join that the user started. Throws `SERIAL_MISMATCH` when another crane answers. */
@@ -160,15 +164,26 @@ export function createWifiLink(
 
     saveCandidates: (serial: string) => credentialStore.save(serial, candidates),
 
-    /** Stores the new pair ahead of the current one. Returns the function that undoes it. */
+    /** Stores the new pair ahead of the current one. Rejects without a change if that fails. */
     async addCandidate(serial: string, credentials: WifiCredentials) {
       const previousCandidates = candidates;
-      const nextCandidates = [credentials, ...previousCandidates];
-      await credentialStore.save(serial, nextCandidates);
-      candidates = nextCandidates;
-      return async () => {
-        candidates = previousCandidates;
-        await credentialStore.save(serial, previousCandidates);
+      const allCandidates = [credentials, ...previousCandidates];
+      await credentialStore.save(serial, allCandidates);
+      candidates = allCandidates;
+
+      function replaceCandidates(nextCandidates: readonly WifiCredentials[]) {
+        // The user may have joined another crane in the meantime.
+        if (candidates.includes(credentials)) candidates = nextCandidates;
+      }
+
+      return {
+        /** The earlier pairs stay stored until the next connection. */
+        disableFallbacks: () => replaceCandidates([credentials]),
+        enableFallbacks: () => replaceCandidates(allCandidates),
+        remove() {
+          replaceCandidates(previousCandidates);
+          return credentialStore.save(serial, previousCandidates);
+        },
       };
     },
   };

@@ -82,6 +82,8 @@ export function createAndroidWifi(library: AndroidWifiLibrary, clock: Clock): Wi
       return mergeScanEntries(typeof result === 'string' ? await library.loadWifiList() : result);
     },
     async joinNetwork({ ssid, password }, timeoutMs) {
+      // If this join is unavailable, the next binding must not use the previous network.
+      await releaseNetwork();
       const timeoutS = Math.ceil(timeoutMs / 1000);
       const outcome = await library
         .connectToProtectedWifiSSID({ ssid, password, timeout: timeoutS })

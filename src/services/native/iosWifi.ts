@@ -1,6 +1,7 @@
 import type WifiManager from 'react-native-wifi-reborn';
 
 import { waitForDelay, type Clock } from '../../utils/clock';
+import { factorySsidPrefix } from '../../utils/wifiRules';
 import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
 import { getErrorCode, ignoreFailure, resolveWithin } from './nativeCalls';
 
@@ -29,15 +30,23 @@ export function createIosWifi(library: IosWifiLibrary, clock: Clock): WifiAdapte
     removedAtMs = clock.now();
   }
 
+  async function removeConfigurations(otherNames: string[] = []): Promise<void> {
+    const names = new Set([...passwordByConfiguration.keys(), ...otherNames]);
+    await Promise.all([...names].map(removeConfiguration));
+  }
+
   async function applyConfiguration(
     name: string,
     password: string,
     timeoutMs: number,
     startJoin: () => Promise<void>,
   ): Promise<JoinOutcome> {
-    // While the phone is on that SSID, the library resolves without applying anything.
-    const appliedPassword = passwordByConfiguration.get(name) ?? password;
-    if (appliedPassword !== password) await removeConfiguration(name);
+    // While the phone is on that SSID, the library resolves without trying the password, and a
+    // configuration outlives the app's process. A rejoin with the same pair keeps its configuration,
+    // because iOS asks the user again after a removal.
+    if (passwordByConfiguration.get(name) !== password) {
+      await removeConfigurations([name, factorySsidPrefix]);
+    }
     const wasJustRemoved = Math.abs(clock.now() - removedAtMs) < disassociationDelayMs;
     if (wasJustRemoved) await waitForDelay(clock, disassociationDelayMs);
 
@@ -62,8 +71,6 @@ export function createIosWifi(library: IosWifiLibrary, clock: Clock): WifiAdapte
       ),
     // iOS routes the module's subnet over Wi-Fi by itself.
     bindToCurrentNetwork: () => Promise.resolve(),
-    async releaseNetwork() {
-      await Promise.all([...passwordByConfiguration.keys()].map(removeConfiguration));
-    },
+    releaseNetwork: () => removeConfigurations(),
   };
 }

@@ -8,7 +8,10 @@ import { createWifiAdapter } from './wifi';
 
 const credentials = { ssid: 'CRANE-1042', password: 'correct horse' };
 
-function createFixture(platform = Platform.OS) {
+/** The wait for iOS to leave a network, which precedes most joins. */
+const disassociationDelayMs = 1000;
+
+function createFixture(platform = Platform.OS, { skipsDisassociationDelay = true } = {}) {
   const accessPoint = { ...credentials };
   const fake = createFakeWifi(platform, {
     scanNetworks: () => [
@@ -22,7 +25,13 @@ function createFixture(platform = Platform.OS) {
     leaveNetwork() {},
   });
   const clock = createManualClock(0);
-  return { ...fake, accessPoint, clock, wifi: createWifiAdapter(fake.library, platform, clock) };
+  function setTimeout(callback, delayMs) {
+    const cancelTimer = clock.setTimeout(callback, delayMs);
+    if (skipsDisassociationDelay && delayMs === disassociationDelayMs) clock.advanceBy(delayMs);
+    return cancelTimer;
+  }
+  const wifi = createWifiAdapter(fake.library, platform, { now: clock.now, setTimeout });
+  return { ...fake, accessPoint, clock, wifi };
 }
 
 /** Returns a function that accepts the dialog. */
@@ -222,26 +231,35 @@ describe('on iOS', () => {
   });
 
   it('stores a new password although the phone is still on that SSID', async () => {
-    const { wifi, phone, accessPoint, clock } = createFixture('ios');
+    const { wifi, phone, accessPoint } = createFixture('ios');
     await wifi.joinNetwork(credentials, 60_000);
     accessPoint.password = 'battery staple';
-    const join = wifi.joinNetwork(accessPoint, 60_000);
-    await flushPromises();
-    clock.advanceBy(1000);
-    await join;
+    await wifi.joinNetwork(accessPoint, 60_000);
     expect(phone.hotspotConfigurations.get('CRANE-1042')).toBe('battery staple');
   });
 
-  it('gives the phone time to leave a released network before it joins again', async () => {
-    const { wifi, phone, clock } = createFixture('ios');
-    await wifi.joinNetwork(credentials, 60_000);
-    await wifi.releaseNetwork();
+  it('gives the phone time to leave a removed network before it joins', async () => {
+    const { wifi, phone, clock } = createFixture('ios', { skipsDisassociationDelay: false });
     const join = wifi.joinNetwork(credentials, 60_000);
     await flushPromises();
-    expect(phone.joinRequests).toHaveLength(1);
+    expect(phone.joinRequests).toEqual([]);
 
-    clock.advanceBy(1000);
+    clock.advanceBy(disassociationDelayMs);
     expect(await join).toBe('joined');
+  });
+
+  it('keeps the configuration when it joins again with the same pair', async () => {
+    const { wifi, phone } = createFixture('ios');
+    await wifi.joinNetwork(credentials, 60_000);
+    await wifi.joinNetwork(credentials, 15_000);
+    expect(phone.joinRequests).toHaveLength(1);
+  });
+
+  it('tries the password although an earlier launch left the phone on that SSID', async () => {
+    const { wifi, library } = createFixture('ios');
+    await library.connectToProtectedWifiSSID(credentials);
+    const wrongCredentials = { ...credentials, password: 'incorrect' };
+    expect(await wifi.joinNetwork(wrongCredentials, 60_000)).toBe('uncertain');
   });
 
   it('reports a join that outlasts its timeout as uncertain', async () => {

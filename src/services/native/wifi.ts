@@ -1,11 +1,11 @@
 import type { PlatformOSType } from 'react-native';
 
 import type { Clock } from '../../utils/clock';
+import { createMutex } from '../../utils/mutex';
 import { validateSsid, validateWifiPassword } from '../../utils/wifiRules';
 import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
 import { createAndroidWifi, type AndroidWifiLibrary } from './androidWifi';
 import { createIosWifi, type IosWifiLibrary } from './iosWifi';
-import { ignoreFailure } from './nativeCalls';
 
 /** As the library declares it. At run time each platform has only its own methods. */
 export type WifiLibrary = AndroidWifiLibrary & IosWifiLibrary;
@@ -29,19 +29,13 @@ function areCredentialsValid(ssid: string, password: string): boolean {
  * native timer, which later disconnects whichever network the app has joined since.
  */
 function serializeOperations(wifi: WifiAdapter): WifiAdapter {
-  let lastOperation = Promise.resolve();
+  const runExclusive = createMutex();
   let pendingJoinCount = 0;
-
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation);
-    lastOperation = ignoreFailure(result);
-    return result;
-  }
 
   async function enqueueJoin(ssid: string, password: string, join: () => Promise<JoinOutcome>) {
     if (!areCredentialsValid(ssid, password)) return 'failed';
     pendingJoinCount += 1;
-    return enqueueOperation(join).finally(() => (pendingJoinCount -= 1));
+    return runExclusive(join).finally(() => (pendingJoinCount -= 1));
   }
 
   return {
@@ -52,9 +46,9 @@ function serializeOperations(wifi: WifiAdapter): WifiAdapter {
       ),
     joinNetworkByPrefix: (ssidPrefix, password) =>
       enqueueJoin(ssidPrefix, password, () => wifi.joinNetworkByPrefix(ssidPrefix, password)),
-    bindToCurrentNetwork: () => enqueueOperation(wifi.bindToCurrentNetwork),
+    bindToCurrentNetwork: () => runExclusive(wifi.bindToCurrentNetwork),
     async releaseNetwork() {
-      const release = enqueueOperation(wifi.releaseNetwork);
+      const release = runExclusive(wifi.releaseNetwork);
       // A join can take a minute, for which a disconnect must not wait.
       if (pendingJoinCount === 0) await release;
     },

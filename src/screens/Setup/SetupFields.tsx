@@ -1,0 +1,61 @@
+import { AccessCodeFields } from '../../components/AccessCodeFields';
+import { BaselineFields } from '../../components/BaselineFields';
+import { CraneNameField } from '../../components/CraneNameField';
+import { DateField } from '../../components/DateField';
+import { DutyFields } from '../../components/DutyFields';
+import { useFormatter } from '../../components/FormatterContext';
+import { SectionTitle } from '../../components/SectionTitle';
+import { WifiFields } from '../../components/WifiFields';
+import type { FormErrors } from '../../utils/formErrors';
+import type { SetupFormValues, SetupStep } from '../../utils/setupForm';
+import { SetupSummary } from './SetupSummary';
+
+interface SetupFieldsProps {
+  step: SetupStep;
+  values: SetupFormValues;
+  errors: FormErrors<SetupFormValues>;
+  onChange(changes: Partial<SetupFormValues>): void;
+}
+
+export function SetupFields({ step, values, errors, onChange }: SetupFieldsProps) {
+  const { getToday } = useFormatter();
+  const changeText = (field: keyof SetupFormValues, text: string) => onChange({ [field]: text });
+
+  switch (step) {
+    case 'access':
+      return (
+        <>
+          <CraneNameField
+            value={values.craneName}
+            error={errors.craneName}
+            onChangeText={(craneName) => onChange({ craneName })}
+          />
+          <SectionTitle title="The module’s Wi-Fi" />
+          <WifiFields values={values} errors={errors} onChange={changeText} />
+          <SectionTitle title="New access codes, unlike the factory ones" />
+          <AccessCodeFields values={values} errors={errors} onChange={changeText} />
+        </>
+      );
+    case 'installation':
+      return (
+        <DateField
+          label="Installation date"
+          hint="It appears on the Dashboard and in service reports."
+          maximumDate={getToday()}
+          value={values.installDate}
+          error={errors.installDate}
+          onChange={(installDate) => onChange({ installDate })}
+        />
+      );
+    case 'duty':
+      return (
+        <>
+          <DutyFields values={values} errors={errors} onChange={onChange} />
+          <SectionTitle title="Earlier use" />
+          <BaselineFields values={values} errors={errors} onChange={onChange} />
+        </>
+      );
+    case 'confirmation':
+      return <SetupSummary values={values} />;
+  }
+}

@@ -1,0 +1,57 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+
+import { useFormatter } from '../../components/FormatterContext';
+import { Notice } from '../../components/Notice';
+import { Section } from '../../components/Section';
+import { ValueRow } from '../../components/ValueRow';
+import { useOpenCrane } from '../../redux/hooks';
+import { calculateBaselineHours } from '../../utils/baselineForm';
+import { parseWifiForm } from '../../utils/credentialForm';
+import { parseDutyForm } from '../../utils/dutyForm';
+import {
+  baselineKindLabels,
+  formatHoistClass,
+  formatHours,
+  formatLoadSpectrum,
+} from '../../utils/dutyText';
+import type { SetupFormValues } from '../../utils/setupForm';
+
+/** Every step of `values` must be valid. */
+export function SetupSummary({ values }: { values: SetupFormValues }) {
+  const formatter = useFormatter();
+  const { serial } = useOpenCrane();
+  const rating = parseDutyForm(values, formatter);
+  const baselineFullLoadH = calculateBaselineHours(values);
+
+  return (
+    <>
+      <Notice
+        tone="accent"
+        icon={KeyRound}
+        text="Write down the new password and both codes. The factory ones stop working."
+      />
+      <Section title="Crane">
+        <ValueRow label="Name" value={values.craneName.trim()} />
+        <ValueRow label="Module serial" value={serial} />
+        <ValueRow label="Wi-Fi name" value={parseWifiForm(values).ssid} />
+        <ValueRow
+          label="Installed"
+          value={formatter.formatCalendarDate(values.installDate, 'long')}
+        />
+      </Section>
+      <Section
+        title="Hoist"
+        footnote="Finishing also sets the module’s clock, restarts its Wi-Fi and saves the drive’s parameters as the set “As commissioned”."
+      >
+        <ValueRow label="Hoist class" value={formatHoistClass(rating.hoistClass)} />
+        <ValueRow label="Load spectrum" value={formatLoadSpectrum(rating.designSpectrum)} />
+        <ValueRow label="Rated load" value={formatter.formatMass(rating.ratedLoadKg).text} />
+        <ValueRow label="Design life" value={formatHours(rating.designLifeH)} />
+        <ValueRow label="Use so far" value={values.kind && baselineKindLabels[values.kind]} />
+        {baselineFullLoadH ? (
+          <ValueRow label="Full-load hours used" value={formatHours(baselineFullLoadH, 1)} />
+        ) : null}
+      </Section>
+    </>
+  );
+}
