@@ -1,5 +1,6 @@
 import { AppError } from '../utils/appError';
 import { forgetInspections } from './inspections/forgetInspections';
+import { parameterReviews } from './parameters/parameterReviews';
 import { savedModules } from './savedModules';
 import type { AppThunk } from './store';
 
@@ -18,6 +19,7 @@ export function forgetModule(moduleSerial: string, directory: string): AppThunk<
       throw new AppError('PHONE_STORAGE_FAILED', `Removing ${directory} failed`, { cause });
     }
     await dispatch(forgetInspections(moduleSerial));
+    await dispatch(parameterReviews.remove(moduleSerial));
     await dispatch(savedModules.remove(moduleSerial));
     await session.disconnect();
   };

@@ -1,3 +1,6 @@
+import Share from 'lucide-react-native/icons/share';
+
+import { Button } from '../../components/Button';
 import { useFormatter } from '../../components/FormatterContext';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
@@ -9,6 +12,8 @@ import {
   selectUnsentDeletionCount,
   selectUnsentInspections,
 } from '../../redux/inspections/selectors';
+import { useShareInspections } from '../../redux/reports';
+import { describeError } from '../../utils/errorText';
 import { formatInspectionTitle } from '../../utils/inspection';
 
 /** The inspection work that exists only on this phone, and that forgetting the module destroys. */
@@ -18,6 +23,7 @@ export function UnsentInspections() {
   const inspections = useAppSelector((state) => selectUnsentInspections(state, crane.serial));
   const draftCount = useAppSelector((state) => selectDrafts(state, crane.serial).length);
   const deletionCount = useAppSelector((state) => selectUnsentDeletionCount(state, crane.serial));
+  const sharing = useShareInspections(crane.serial);
 
   const losses = [
     { count: inspections.length, noun: 'unsent inspection' },
@@ -44,6 +50,13 @@ export function UnsentInspections() {
               />
             ))}
           </Section>
+          <Button
+            label="Export as PDF first"
+            icon={Share}
+            isBusy={sharing.isPending}
+            onPress={() => sharing.mutate(inspections)}
+          />
+          {sharing.error && <Notice tone="fault" text={describeError(sharing.error)} />}
         </>
       )}
     </Stack>

@@ -19,7 +19,7 @@ export function useDiagnosticsSummary(): () => string {
   const readings = {
     activeFaults: useActiveFaults(crane.serial).data?.value,
     faultLogEntries: useFaultLog(crane.serial, 'fault').data?.value.entries,
-    faultCatalog: useFaultCatalog(crane.serial).data?.value,
+    faultCatalog: useFaultCatalog(crane.serial).data?.value.entries,
     usage: useUsage(crane.serial).data?.value,
     serviceLife: useServiceLife(crane.serial).assessment,
   };
