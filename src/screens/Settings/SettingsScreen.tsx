@@ -37,6 +37,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           action={{ label: 'Set up', onPress: () => navigation.navigate('Setup') }}
         />
       )}
+      {canWrite && commissioned && <CommissioningSetOffer moduleSerial={crane.serial} />}
       <Section title="Crane">
         <ListRow
           icon={Tag}
@@ -70,7 +71,6 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <UnitsRow />
         <ForgetModuleRow />
       </Section>
-      {canWrite && commissioned && <CommissioningSetOffer moduleSerial={crane.serial} />}
     </Screen>
   );
 }
