@@ -17,8 +17,14 @@ export async function startMetro(projectName: string, port: number, onExit: () =
   const projectRoot = path.join(__dirname, projectName);
   const metro = execa('expo', ['start', projectRoot, '--localhost', '--port', String(port)], {
     preferLocal: true,
-    // Metro listens on `localhost`, which the gateway and `adb reverse` reach over IPv4.
-    env: { ...process.env, ...expoEnvironment, NODE_OPTIONS: '--dns-result-order=ipv4first' },
+    env: {
+      ...process.env,
+      ...expoEnvironment,
+      // Otherwise each start downloads the desktop shell of React Native DevTools.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      // Metro listens on `localhost`, which the gateway and `adb reverse` reach over IPv4.
+      NODE_OPTIONS: '--dns-result-order=ipv4first',
+    },
     // On a terminal, Metro would redraw over the printed addresses.
     stdio: ['ignore', 'pipe', 'pipe'],
     all: true,

@@ -1,28 +1,18 @@
-import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 
 import type { PdfViewProps } from '../../src/components/NativeViewsContext';
 import type { FilesAdapter } from '../../src/services/deviceAdapters';
 import { BrowserPdfPage } from './BrowserPdfPage';
+import type { LoadedDocument } from './parsePdf';
 
 const pageGap = 8;
 /** Pages further than this from the current one are not drawn. */
 const drawnPageDistance = 3;
 
-interface LoadedDocument {
-  pdf: PDFDocumentProxy;
-  /** Height divided by width, of the first page. */
-  aspectRatio: number;
-}
-
+/** PDF.js is a separate bundle. Metro serves one only for a file inside this project's root. */
 async function loadDocument(bytes: Uint8Array): Promise<LoadedDocument> {
-  // Importing the worker module makes PDF.js run it on the main thread, without a worker URL.
-  // @ts-expect-error The module has no type declarations.
-  await import('pdfjs-dist/legacy/build/pdf.worker.min.mjs');
-  const { getDocument } = await import('pdfjs-dist/legacy/build/pdf.mjs');
-  const pdf = await getDocument({ data: bytes, isEvalSupported: false }).promise;
-  const { width, height } = (await pdf.getPage(1)).getViewport({ scale: 1 });
-  return { pdf, aspectRatio: height / width };
+  const { parsePdf } = await import('./parsePdf');
+  return parsePdf(bytes);
 }
 
 function PageList(props: PdfViewProps & LoadedDocument) {

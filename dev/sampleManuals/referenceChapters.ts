@@ -50,7 +50,7 @@ export function listReferenceChapters(driveModel: DriveModel): Chapter[] {
     {
       title: 'Parameters',
       write(document) {
-        writeParagraph(document, 'The factory value stands to the right of each name.');
+        writeParagraph(document, 'The factory value is to the right of each name.');
         writeParameters(document, driveModel, ({ group }) => group);
       },
     },

@@ -9,7 +9,8 @@ export function renderManualScreens() {
       <RootStack.Screen
         name="ManualViewer"
         component={ManualViewerScreen}
-        options={({ route }) => ({ title: route.params.title })}
+        // Without the connection badge a long title takes fewer lines. The banners still show.
+        options={({ route }) => ({ title: route.params.title, headerRight: () => false })}
       />
     </>
   );

@@ -1,7 +1,6 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 
-import { useFormatter } from '../../components/FormatterContext';
 import { Notice } from '../../components/Notice';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
@@ -17,8 +16,8 @@ function useOfflineAdvice({ availability, isFetching, refetch }: CatalogQuery) {
 
   if (availability === 'joinedToModule' && crane) {
     return {
-      title: 'The crane’s Wi-Fi has no internet',
-      message: `Disconnect from ${crane.craneName} to download manuals.`,
+      cause: 'The crane’s Wi-Fi has no internet',
+      remedy: `Disconnect from ${crane.craneName} to download manuals.`,
       action: {
         label: 'Disconnect',
         // The crane stays open offline, which keeps this screen.
@@ -27,20 +26,17 @@ function useOfflineAdvice({ availability, isFetching, refetch }: CatalogQuery) {
     };
   }
   return {
-    title: 'The manual library does not answer',
-    message: 'Check the phone’s internet connection.',
+    cause: 'The manual library cannot be reached',
+    remedy: 'Check the phone’s internet connection.',
     action: { label: isFetching ? 'Trying…' : 'Try again', onPress: refetch },
   };
 }
 
 /** Stands above a list that may be out of date. Renders nothing while the catalogue answers. */
 export function CatalogNotice({ query }: { query: CatalogQuery }) {
-  const { formatDateTime } = useFormatter();
-  const { title, message, action } = useOfflineAdvice(query);
+  const { cause, action } = useOfflineAdvice(query);
   if (query.availability === 'available') return null;
-
-  const copyText = query.copy ? ` List updated: ${formatDateTime(query.copy.copiedAtMs)}.` : '';
-  return <Notice icon={CloudOff} title={title} text={message + copyText} action={action} />;
+  return <Notice icon={CloudOff} text={cause} action={action} />;
 }
 
 /** Stands in place of a list without rows. */
@@ -64,7 +60,7 @@ export function EmptyCatalogView({ query, title }: { query: CatalogQuery; title:
       icon={CloudOff}
       tone="neutral"
       title={errorTexts.CATALOG_UNREACHABLE}
-      message={`${advice.title}. ${advice.message}`}
+      message={`${advice.cause}. ${advice.remedy}`}
       action={advice.action}
     />
   );

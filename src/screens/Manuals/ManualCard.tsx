@@ -4,7 +4,6 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import X from 'lucide-react-native/icons/x';
 
-import { useFormatter } from '../../components/FormatterContext';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Row } from '../../components/Row';
@@ -26,9 +25,8 @@ interface ManualCardProps {
 const kindIcons = { quickStart: ListChecks, userManual: BookOpen };
 
 export function ManualCard({ entry, downloadState, canDownload, ...handlers }: ManualCardProps) {
-  const { formatFileSize } = useFormatter();
   const { manual, downloaded, downloadable } = entry;
-  const { title, kind, version, sizeBytes } = manual;
+  const { title, kind, version } = manual;
 
   return (
     <Section>
@@ -36,7 +34,7 @@ export function ManualCard({ entry, downloadState, canDownload, ...handlers }: M
         icon={kindIcons[kind]}
         tone={downloaded ? 'accent' : 'neutral'}
         title={title}
-        subtitle={`${manualKindLabels[kind]} · Version ${version} · ${formatFileSize(sizeBytes)}`}
+        subtitle={`${manualKindLabels[kind]} · Version ${version}`}
         aria-label={`Open ${title}, version ${version}`}
         onPress={downloaded ? handlers.onOpen : undefined}
       />

@@ -24,7 +24,7 @@ interface ManualListProps {
 export function ManualList({ driveModel, onOpen }: ManualListProps) {
   const dispatch = useAppDispatch();
   const { downloads } = useServices().manuals;
-  const { formatCount, formatFileSize } = useFormatter();
+  const { formatDateTime, formatFileSize } = useFormatter();
   const query = useManualList(driveModel, useIsFocused());
   const downloadedManuals = useAppSelector(selectDownloadedManuals);
   const downloadStates = useDownloadStates();
@@ -52,7 +52,7 @@ export function ManualList({ driveModel, onOpen }: ManualListProps) {
         canDownload &&
         missingManuals.length > 0 && (
           <FooterSummary
-            title={formatCount(missingManuals.length, 'manual')}
+            title={`${missingManuals.length} to download`}
             detail={formatFileSize(
               missingManuals.reduce((sum, { sizeBytes }) => sum + sizeBytes, 0),
             )}
@@ -75,7 +75,11 @@ export function ManualList({ driveModel, onOpen }: ManualListProps) {
           onRemove={() => setEntryToRemove(entry)}
         />
       ))}
-      <Footnote text="Downloaded manuals open without internet." />
+      {!canDownload && query.copy ? (
+        <Footnote text={`Last checked for updates · ${formatDateTime(query.copy.copiedAtMs)}`} />
+      ) : (
+        <Footnote text="Downloaded manuals open without internet." />
+      )}
       {entryToRemove && (
         <RemoveManualSheet entry={entryToRemove} onClose={() => setEntryToRemove(null)} />
       )}

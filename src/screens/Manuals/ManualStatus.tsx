@@ -30,7 +30,10 @@ interface StatusDescription {
   detail?: string;
 }
 
-function describeStatus({ entry, error, canDownload }: ManualStatusProps): StatusDescription {
+function describeStatus(
+  { entry, error, canDownload }: ManualStatusProps,
+  sizeText: string,
+): StatusDescription {
   const { downloaded, downloadable, isWithdrawn } = entry;
   const offlineText = errorTexts.CATALOG_UNREACHABLE;
 
@@ -40,23 +43,25 @@ function describeStatus({ entry, error, canDownload }: ManualStatusProps): Statu
   }
   if (!downloaded) {
     return canDownload
-      ? { icon: Cloud, color: 'textMuted', text: 'Not downloaded' }
+      ? { icon: Cloud, color: 'textMuted', text: 'Not downloaded', detail: sizeText }
       : { icon: CloudOff, color: 'textMuted', text: offlineText };
   }
   if (downloadable) {
-    const detail = canDownload ? `Version ${downloadable.version}` : offlineText;
+    const detail = canDownload ? `Version ${downloadable.version} · ${sizeText}` : offlineText;
     return { icon: RefreshCw, color: 'accent', text: 'Update available', detail };
   }
   if (isWithdrawn) {
     const detail = 'This copy may be out of date.';
     return { icon: TriangleAlert, color: 'alarm', text: 'No longer published', detail };
   }
-  const detail = downloaded.lastPage > 1 ? `Continues on page ${downloaded.lastPage}` : undefined;
+  const detail = downloaded.lastPage > 1 ? `Continues on page ${downloaded.lastPage}` : sizeText;
   return { icon: CircleCheck, color: 'run', text: 'On this phone', detail };
 }
 
 export function ManualStatus(props: ManualStatusProps) {
-  const { icon, color, text, detail } = describeStatus(props);
+  const { formatFileSize } = useFormatter();
+  const { sizeBytes } = props.entry.downloadable ?? props.entry.manual;
+  const { icon, color, text, detail } = describeStatus(props, formatFileSize(sizeBytes));
   return (
     <Stack direction="row" gap="sm" isFlexible>
       <Icon icon={icon} color={color} />
