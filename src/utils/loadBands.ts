@@ -3,6 +3,8 @@ import type { LoadBin } from './serviceLife';
 export interface LoadBand {
   /** The band's upper limit in percent of the rated load, or ">100". */
   label: string;
+  /** Both limits, such as "11–20%". */
+  rangeText: string;
   runHours: number;
   isOverload: boolean;
 }
@@ -21,8 +23,10 @@ export function groupLoadBins(loadBins: readonly LoadBin[]): LoadBand[] {
       .filter((bin) => getBandIndex(bin.loadPct) === index)
       .reduce((sum, bin) => sum + bin.runSeconds, 0);
     const isOverload = index === OVERLOAD_BAND_INDEX;
+    const minPct = index === 0 ? 0 : index * BAND_WIDTH_PCT + 1;
     const label = isOverload ? '>100' : String((index + 1) * BAND_WIDTH_PCT);
-    return { label, runHours: runSeconds / 3600, isOverload };
+    const rangeText = isOverload ? `${label}%` : `${minPct}–${label}%`;
+    return { label, rangeText, runHours: runSeconds / 3600, isOverload };
   });
   return bands.filter((band) => !band.isOverload || band.runHours > 0);
 }

@@ -1,6 +1,6 @@
 export type ServiceLifeRoutes = {
-  /** `savedChange` confirms the form from which the user returns. */
-  ServiceLife: { savedChange: 'dutyData' | 'baseline' } | undefined;
+  /** `savedChange` confirms the user's last change. */
+  ServiceLife: { savedChange: 'dutyData' | 'baseline' | 'baselineRemoval' } | undefined;
   DutyData: undefined;
   AddBaseline: undefined;
 };

@@ -11,7 +11,6 @@ import {
   parseBaselineForm,
   validateBaselineForm,
 } from '../../utils/baselineForm';
-import { getTableDesignLifeH } from '../../utils/duty';
 import { appendBaseline } from '../../utils/dutyChange';
 import { validateDesignLife } from '../../utils/dutyForm';
 import { DutyFormLayout } from './DutyFormLayout';
@@ -24,10 +23,13 @@ function BaselineForm({ life }: { life: LoadedServiceLife }) {
   const { getToday } = useFormatter();
   const save = useDutyFormSave(life);
   const { duty, usage } = life.assessment;
-  const tableDesignLifeH = getTableDesignLifeH(duty.hoistClass, duty.designSpectrum);
 
   const form = useFormik({
-    initialValues: { ...emptyBaselineFormValues, designLifeH: String(tableDesignLifeH) },
+    // The table cell would silently undo a design life that was lowered for this hoist.
+    initialValues: {
+      ...emptyBaselineFormValues,
+      designLifeH: String(Math.floor(duty.designLifeH)),
+    },
     validate(values) {
       const designLifeH =
         values.kind === 'overhaul' && validateDesignLife(values.designLifeH, duty);

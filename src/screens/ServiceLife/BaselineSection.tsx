@@ -18,10 +18,10 @@ import type { LoadedServiceLife } from './ServiceLifeLoader';
 
 interface BaselineSectionProps {
   life: LoadedServiceLife;
-  onRemove(): void;
+  onRemoved(): void;
 }
 
-export function BaselineSection({ life, onRemove }: BaselineSectionProps) {
+export function BaselineSection({ life, onRemoved }: BaselineSectionProps) {
   const { navigate } = useNavigation();
   const { formatCalendarDate } = useFormatter();
   const { serial, craneName, canWrite } = useOpenCrane();
@@ -33,8 +33,7 @@ export function BaselineSection({ life, onRemove }: BaselineSectionProps) {
 
   function confirmRemoval() {
     setRemoval(null);
-    onRemove();
-    if (removal) write.mutate(removal);
+    if (removal) write.mutate(removal, { onSuccess: onRemoved });
   }
 
   const removeButton = canWrite && duty.baselines.length > 1 && (

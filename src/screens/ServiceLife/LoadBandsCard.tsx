@@ -9,8 +9,8 @@ import { groupLoadBins, type LoadBand } from '../../utils/loadBands';
 import { formatDuration } from '../../utils/numberFormat';
 import type { LoadBin } from '../../utils/serviceLife';
 
-function describeBand({ label, runHours, isOverload }: LoadBand): string {
-  return `${isOverload ? 'Above 100' : `Up to ${label}`}%: ${formatDuration(runHours * 3600)}`;
+function describeBand({ rangeText, runHours }: LoadBand): string {
+  return `${rangeText}: ${formatDuration(runHours * 3600)}`;
 }
 
 function createChart(loadBins: readonly LoadBin[]) {

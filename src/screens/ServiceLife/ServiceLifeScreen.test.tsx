@@ -104,6 +104,17 @@ describe('duty data', () => {
     expect(screen.getByLabelText('Design life')).toHaveDisplayValue('6000');
   });
 
+  it('does not repeat an earlier confirmation after the form is left without saving', async () => {
+    const { press, type } = await openDutyData();
+    await type('Design life', '6000');
+    await press('Save');
+
+    await press('Duty data');
+    await press('Back');
+
+    expect(screen.queryByText('Duty data saved on the crane.')).toBeNull();
+  });
+
   it('asks before discarding an edit', async () => {
     const { press, type } = await openDutyData();
 
@@ -167,6 +178,7 @@ describe('baselines', () => {
     expect(screen.getByLabelText('From 100% to 61%')).toBeOnTheScreen();
     await press('Remove baseline');
 
+    expect(screen.getByText('Baseline removed.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Remaining: 3,900 h')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Remove the newest baseline' })).toBeNull();
   });

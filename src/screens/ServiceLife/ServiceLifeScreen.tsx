@@ -1,6 +1,6 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 
 import { Chip } from '../../components/Chip';
 import { CopyNotice } from '../../components/CopyNotice';
@@ -29,6 +29,7 @@ import { ShareReportButton } from './ShareReportButton';
 const savedTexts = {
   dutyData: 'Duty data saved on the crane.',
   baseline: 'Baseline saved on the crane.',
+  baselineRemoval: 'Baseline removed.',
 };
 
 function OutlookNotice({ assessment }: { assessment: ServiceLifeAssessment }) {
@@ -57,7 +58,13 @@ function InputSection({ assessment }: { assessment: ServiceLifeAssessment }) {
 export function ServiceLifeScreen({ navigation, route }: ScreenProps<'ServiceLife'>) {
   const { isConnected } = useOpenCrane();
   const savedChange = route.params?.savedChange;
-  const clearSavedChange = () => navigation.setParams({ savedChange: undefined });
+  const confirmRemoval = () => navigation.setParams({ savedChange: 'baselineRemoval' });
+
+  // An earlier confirmation must not appear to belong to a form that was left without saving.
+  useEffect(
+    () => navigation.addListener('blur', () => navigation.setParams({ savedChange: undefined })),
+    [navigation],
+  );
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -82,7 +89,7 @@ export function ServiceLifeScreen({ navigation, route }: ScreenProps<'ServiceLif
           <OutlookNotice assessment={life.assessment} />
           <LoadBandsCard loadBins={life.assessment.usage.loadBins} />
           <InputSection assessment={life.assessment} />
-          <BaselineSection life={life} onRemove={clearSavedChange} />
+          <BaselineSection life={life} onRemoved={confirmRemoval} />
           <Footnote text={estimateDisclaimer} />
         </Screen>
       )}

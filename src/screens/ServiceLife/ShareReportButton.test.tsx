@@ -61,6 +61,12 @@ it('ranks the faults by their count', async () => {
   );
 });
 
+it('names a fault that is still active', async () => {
+  const app = await openServiceLife({ crane: { activeFault: { code: 'oV' } } });
+
+  expect((await shareReport(app)).text).toContain('Active fault on 13 Jan 2027 14:30: oV');
+});
+
 it('opens with a used-up life and a failed periodic item, despite a later daily pass', async () => {
   const pastInspections = [
     { type: 'periodic', daysAgo: 20, inspector: 'RK', failedLabel: 'Brake wear' },

@@ -5,7 +5,12 @@ import { getTrailingRange, isClockSet, type DateRange } from '../dateRange';
 import { formatHours } from '../dutyText';
 import { isLogFull, type EventLog, type RunLogEntry } from '../eventLog';
 import { rankFaults } from '../faultRanking';
-import { findFaultDefinition, type FaultDefinition, type FaultLogEntry } from '../faults';
+import {
+  findFaultDefinition,
+  formatFaultTitle,
+  type FaultDefinition,
+  type FaultLogEntry,
+} from '../faults';
 import {
   formatCount,
   formatDuration,
@@ -18,6 +23,7 @@ import { calculateUsageFigures } from '../usageFigures';
 import type { Html } from './html';
 import {
   describeReadTime,
+  renderCallout,
   renderCaption,
   renderFacts,
   renderMissingData,
@@ -108,6 +114,20 @@ function renderFaultRanking(log: EventLog<FaultLogEntry>, catalog: readonly Faul
       `From ${formatCount(entries.length, 'logged fault')}. Oldest: ${formatOccurrenceDate(entries[0])}.${rolloverText}`,
     ),
   ];
+}
+
+export function renderActiveFault(
+  faultLog: ReportSource<EventLog<FaultLogEntry>>,
+  catalog: readonly FaultDefinition[],
+): Html | null {
+  const newestEntry = faultLog?.value.entries.at(-1);
+  if (!faultLog || newestEntry?.clearedAt !== null) return null;
+  const definition = findFaultDefinition(catalog, newestEntry);
+  const title = definition ? formatFaultTitle(definition) : newestEntry.code;
+  return renderCallout(
+    'fault',
+    `Active fault on ${formatFullDateTime(faultLog.copiedAtMs)}: ${title}.`,
+  );
 }
 
 export function renderFaultSection(

@@ -55,19 +55,17 @@ export const reportStyles = html`<style>
   h3 {
     font-size: 10.5pt;
   }
-  p + p {
-    margin-top: 4pt;
-  }
   section {
     margin-top: 18pt;
   }
-  article {
-    margin-top: 12pt;
-  }
+  table,
   tr,
-  dl,
-  .unbroken {
+  dl {
     break-inside: avoid;
+  }
+  dl,
+  .bar {
+    break-after: avoid;
   }
   .heading {
     display: flex;
@@ -110,9 +108,12 @@ export const reportStyles = html`<style>
   .paragraph {
     margin-top: 8pt;
   }
+  table + .caption {
+    break-before: avoid;
+  }
   .callout {
-    margin-top: 8pt;
-    padding: 6pt 9pt;
+    margin-top: 6pt;
+    padding: 4pt 9pt;
     border-left: 3pt solid;
     background: #f3f5f8;
     break-inside: avoid;

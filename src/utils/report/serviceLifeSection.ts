@@ -61,9 +61,9 @@ function renderInputs(assessment: ServiceLifeAssessment, unitSystem: UnitSystem)
 
 function renderLoadBands({ usage }: ServiceLifeAssessment): HtmlValue {
   const bands = groupLoadBins(usage.loadBins);
-  const headings = bands.map(({ label, isOverload }) => `${isOverload ? '' : '≤'}${label}%`);
+  const headings = bands.map(({ rangeText }) => rangeText);
   const hours = bands.map(({ runHours }) => formatNumber(runHours, 1));
-  return renderTable(['Load', ...headings], [['Run time, h', ...hours]], 1);
+  return renderTable(['Load', ...headings], [['Hours', ...hours]], 1);
 }
 
 function describeBaseline({ kind, date, baselineFullLoadH }: Baseline): string {

@@ -7,7 +7,12 @@ import type { Inspection } from '../inspection';
 import { summarizeInspections, type InspectionSummary } from '../inspectionSummary';
 import { assessServiceLife, type ServiceLifeAssessment } from '../serviceLifeAssessment';
 import { describeLifeWarning, levelTones } from '../serviceLifeText';
-import { renderFaultSection, renderUsageSection, type UsageSources } from './historySections';
+import {
+  renderActiveFault,
+  renderFaultSection,
+  renderUsageSection,
+  type UsageSources,
+} from './historySections';
 import type { HtmlValue } from './html';
 import { renderInspection } from './inspectionReport';
 import { renderParameterSection, type ParameterSources } from './parameterSection';
@@ -108,10 +113,12 @@ export function createServiceReport(
   const { usage } = data;
   const duty = data.duty?.value.duty;
   const assessment = duty && usage ? assessServiceLife(duty, usage.value, usage.copiedAtMs) : null;
+  const faultCatalog = data.faultCatalog?.value.entries ?? [];
   const today = toCalendarDate(context.createdAtMs);
   const inspectionSummary = summarizeInspections(inspectionData.inspections, 0, today);
 
   return createReportDocument(context, 'Service report', [
+    renderActiveFault(data.faultLog, faultCatalog),
     renderWarnings(context, assessment, inspectionSummary),
     !data.isCurrent &&
       renderCallout(
@@ -120,7 +127,7 @@ export function createServiceReport(
       ),
     renderLifeSection(context, data, assessment),
     renderUsageSection(data, context.module.installDate),
-    renderFaultSection(data.faultLog, data.faultCatalog?.value.entries ?? []),
+    renderFaultSection(data.faultLog, faultCatalog),
     renderParameterSection(data, context.module.driveModel),
     renderInspectionSections(context, inspectionData, inspectionSummary),
   ]);
