@@ -12,6 +12,9 @@ import { html, type HtmlValue } from './html';
 import { createReportDocument, type ReportContext, type ReportDocument } from './reportDocument';
 import { renderCallout, renderFacts, renderSection } from './reportParts';
 
+// Moving a longer checklist to the next page as a whole would leave most of a page empty.
+const MAX_UNBROKEN_ITEM_COUNT = 30;
+
 function renderItem({ label, result }: InspectionItem) {
   return html`<li class="${result === 'fail' && 'fault'}">
     <span>${label}</span><span class="result">${itemResultLabels[result]}</span>
@@ -32,9 +35,10 @@ function renderVersion(content: InspectionContent): HtmlValue {
     ['Result', renderOutcome(content)],
     ['Next due', nextDue ? formatCalendarDate(nextDue) : 'No due date'],
   ]);
+  const isShortList = items.length <= MAX_UNBROKEN_ITEM_COUNT;
   return [
     facts,
-    html`<ul class="items">
+    html`<ul class="items ${isShortList && 'unbroken'}">
       ${items.map(renderItem)}
     </ul>`,
     notes.trim() !== '' && [

@@ -60,7 +60,8 @@ export const reportStyles = html`<style>
   }
   table,
   tr,
-  dl {
+  dl,
+  .unbroken {
     break-inside: avoid;
   }
   dl,
