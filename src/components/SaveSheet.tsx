@@ -19,11 +19,14 @@ interface SaveSheetProps {
   onClose(): void;
 }
 
-function describeSummary({ results }: SaveSummary, craneName: string): HeroProps {
+function describeSummary({ results, sideEffects }: SaveSummary, craneName: string): HeroProps {
   const verifiedCount = results.filter(({ outcome }) => outcome === 'verified').length;
   if (verifiedCount === results.length) {
     const title = `${formatCount(verifiedCount, 'change')} saved`;
-    return { icon: CircleCheck, tone: 'run', title, message: `Read back from ${craneName}.` };
+    const message = `Read back from ${craneName}.`;
+    return sideEffects?.length === 0
+      ? { icon: CircleCheck, tone: 'run', title, message }
+      : { icon: TriangleAlert, tone: 'alarm', title, message };
   }
   const isUncertain = results.some(({ outcome }) => ['mismatch', 'unconfirmed'].includes(outcome));
   const savedTitle =
@@ -74,8 +77,8 @@ export function SaveSheet({ craneName, state, onClose }: SaveSheetProps) {
       footer={<Button label="Done" onPress={onClose} />}
     >
       <Hero {...heroProps} size="regular" />
-      <WriteResultList results={state.results} />
       <SideEffects sideEffects={state.sideEffects} />
+      <WriteResultList results={state.results} />
     </Sheet>
   );
 }

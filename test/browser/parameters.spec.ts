@@ -43,6 +43,26 @@ test('a technician tunes quick settings and uses the keypad', async ({
   await user.type('Speed upper limit', '90');
   await user.expectText('Stop the hoist to change this parameter');
   await inspect('quick-settings-running');
+  await user.press('Back');
+  await user.press('Discard');
+
+  crane.stopRun();
+  await user.press(/^All parameters/);
+  await user.press(/^Motion/);
+  await user.press(/^Value/);
+  await user.press(/without load brake/, 'radio');
+  await user.press('Save');
+  await user.press('Write to drive');
+  await user.expectText('Also changed on the drive');
+  await inspect('parameter-detail-side-effect');
+  await user.press('Done');
+  await inspect('parameter-detail-changed');
+  await user.press('Back');
+  await user.press('Back');
+  await user.press(/^Keypad/);
+  crane.powerOff();
+  await user.expectText('Connect to the crane to use its keypad.');
+  await inspect('keypad-offline');
 });
 
 test('an operator reviews what changed, and looks a parameter up', async ({
