@@ -128,8 +128,8 @@ export function applyModuleChange(
   if (editId === getEditId(record.content)) return { ...updated, conflict: null };
 
   // Revisions order versions within one store only. After a reset, another phone can have sent
-  // an older version, so there only a tombstone is accepted without a question.
-  const isSuccessor = isSameStore || content === null;
+  // or deleted an older version, unless the record has had no other.
+  const isSuccessor = isSameStore || (content === null && record.supersededEditIds.length === 0);
   if (isSuccessor && !hasLocalChange(record) && !record.conflict) {
     return replaceContent(updated, content);
   }

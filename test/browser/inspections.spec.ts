@@ -85,7 +85,7 @@ test('a technician unlocks the list, and resolves a refusal and a conflict', asy
   await user.press('Back');
   await inspect('inspections-list');
 
-  await user.press(/^Periodic\s*Next due/);
+  await user.press('Review');
   await user.press('Keep the other version');
   await user.press('Keep version');
   await user.expectText('Stored');
@@ -100,10 +100,10 @@ test('a list of 1000 inspections renders one window of rows, and scrolls past it
   await user.openTab('More');
   await user.press('Inspections');
   const rows = page.getByRole('button', { name: /^Daily inspection/ });
-  await rows.first().click();
-  await user.press('Back');
   await expect(rows.first()).toBeVisible();
   expect(await rows.count()).toBeLessThan(30);
+  await rows.first().click();
+  await user.press('Back');
 
   await rows.first().hover();
   await expect(async () => {

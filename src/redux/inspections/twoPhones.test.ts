@@ -187,6 +187,19 @@ describe('a reset of the module store', () => {
     expect([listModuleNotes(), first.list(), second.list()]).toEqual([[], [], []]);
   });
 
+  it('asks before it removes an edit that the deleting phone may not have seen', async () => {
+    const { crane, first, second } = await startTwoPhoneSite();
+    await first.editNewest('first');
+    await first.sync();
+    await second.deleteNewest();
+    crane.resetInspections();
+
+    await second.sync();
+    await first.sync();
+
+    expect(first.getNewest().conflict).toMatchObject({ local: { notes: 'first' }, remote: null });
+  });
+
   it('asks about two edits whose order the new store cannot tell', async () => {
     const { crane, first, second } = await startTwoPhoneSite();
     await first.editNewest('first');

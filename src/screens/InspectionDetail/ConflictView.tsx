@@ -18,8 +18,9 @@ const sides = [
 ] as const;
 
 function describeConflict({ local, remote }: InspectionConflict): string {
-  if (!local) return 'You deleted this inspection, but another phone changed it.';
-  if (!remote) return 'You changed this inspection, but another phone deleted it.';
+  if (!local) return 'This inspection was deleted, but another phone holds a changed version.';
+  if (!remote)
+    return 'This phone holds a changed version, but another phone deleted the inspection.';
   return 'This phone and another phone hold different versions of this inspection.';
 }
 

@@ -23,7 +23,7 @@ describe('the inspection detail', () => {
   it('shares the record as a PDF', async () => {
     const { phone, press } = await openDetail();
 
-    await press('Share PDF');
+    await press('Share');
 
     expect(phone.device.sharedPdfs).toMatchObject([
       { html: expect.stringContaining('Original notes') },

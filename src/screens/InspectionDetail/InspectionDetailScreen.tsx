@@ -64,7 +64,7 @@ export function InspectionDetailScreen({ navigation, route }: ScreenProps<'Inspe
           {error && <Notice tone="fault" text={describeError(error)} />}
           <Columns>
             <Button
-              label="Share PDF"
+              label="Share"
               icon={Share}
               variant="secondary"
               isBusy={share.isPending}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 
@@ -25,8 +26,14 @@ const pageSize = 50;
 const getMonth = (inspection: Inspection | undefined) => inspection?.date.slice(0, 7);
 
 export function InspectionList({ inspections, header, hasFooter, onOpen }: InspectionListProps) {
+  const navigation = useNavigation();
   const [rowLimit, setRowLimit] = useState(pageSize);
   const rows = useMemo(() => inspections.slice(0, rowLimit), [inspections, rowLimit]);
+
+  function extendList() {
+    // The rows of a covered screen can measure zero, which looks like the end of the list.
+    if (navigation.isFocused()) setRowLimit(rows.length + pageSize);
+  }
 
   function renderItem({ item, index }: { item: Inspection; index: number }) {
     const isFirst = getMonth(inspections[index - 1]) !== getMonth(item);
@@ -60,7 +67,7 @@ export function InspectionList({ inspections, header, hasFooter, onOpen }: Inspe
       renderItem={renderItem}
       ListHeaderComponent={header}
       contentContainerStyle={useListContentStyle({ hasFooter })}
-      onEndReached={() => setRowLimit(rows.length + pageSize)}
+      onEndReached={extendList}
       onEndReachedThreshold={2}
       // By default a new first row is inserted above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

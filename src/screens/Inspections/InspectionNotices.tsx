@@ -12,17 +12,19 @@ import { formatCount } from '../../utils/numberFormat';
 
 interface InspectionNoticesProps {
   errorText: string | null | undefined;
+  onOpen(inspectionId: string): void;
   onUnlock(): void;
 }
 
-export function InspectionNotices({ errorText, onUnlock }: InspectionNoticesProps) {
+export function InspectionNotices({ errorText, onOpen, onUnlock }: InspectionNoticesProps) {
   const dispatch = useAppDispatch();
   const { serial, role, isConnected, canWrite } = useOpenCrane();
   const unsent = useAppSelector((state) => selectUnsentInspections(state, serial));
   const deletionCount = useAppSelector((state) => selectUnsentDeletionCount(state, serial));
 
   const pendingCount = unsent.filter(({ syncState }) => syncState === 'pending').length;
-  const failedCount = unsent.length - pendingCount;
+  const failed = unsent.filter(({ syncState }) => syncState === 'failed');
+  const [firstFailed] = failed;
   const waitingText = [
     pendingCount > 0 && formatCount(pendingCount, 'inspection'),
     deletionCount > 0 && formatCount(deletionCount, 'deletion'),
@@ -41,10 +43,11 @@ export function InspectionNotices({ errorText, onUnlock }: InspectionNoticesProp
           action={{ label: 'Try again', onPress: () => void dispatch(syncInspections(serial)) }}
         />
       ) : null}
-      {failedCount > 0 && (
+      {firstFailed && (
         <Notice
           tone="fault"
-          text={`${formatCount(failedCount, 'inspection')} could not be sent. Open the marked record to see what to do.`}
+          text={`${formatCount(failed.length, 'inspection')} could not be sent to the crane.`}
+          action={{ label: 'Review', onPress: () => onOpen(firstFailed.id) }}
         />
       )}
       {waitingText !== '' && !canWrite && (

@@ -36,7 +36,11 @@ export function InspectionsScreen({ navigation }: ScreenProps<'Inspections'>) {
   const footer = canEdit && <Button {...primaryAction} />;
   const notices = (
     <>
-      <InspectionNotices errorText={errorText} onUnlock={() => navigation.navigate('Unlock')} />
+      <InspectionNotices
+        errorText={errorText}
+        onOpen={openDetail}
+        onUnlock={() => navigation.navigate('Unlock')}
+      />
       {canEdit && <DraftSection drafts={drafts} onOpen={openDraft} />}
     </>
   );
