@@ -13,12 +13,12 @@ interface CommissioningSetNoticeProps {
 export function CommissioningSetNotice({ status, error, onSave }: CommissioningSetNoticeProps) {
   if (status === 'success') return <Notice tone="run" text="The “As commissioned” set is saved." />;
   if (status === 'pending') return <Notice icon={Save} text="Saving the “As commissioned” set…" />;
-  const offer =
-    'This crane has no “As commissioned” parameter set to compare later changes with. Save one if the drive is still as it was set up.';
+  const offer = 'Save one if the drive’s parameters are unchanged since its setup.';
   return (
     <Notice
       tone={error ? 'fault' : 'accent'}
       icon={error ? undefined : Save}
+      title="No “As commissioned” set"
       text={error ? describeError(error) : offer}
       action={{ label: 'Save set', onPress: onSave }}
     />

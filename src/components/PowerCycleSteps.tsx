@@ -3,7 +3,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 
 import { powerCycleSteps } from '../utils/credentialChange';
 import { Button } from './Button';
-import { Hero } from './Hero';
 import { Notice } from './Notice';
 import { Screen } from './Screen';
 import { StepList } from './StepList';
@@ -20,12 +19,11 @@ interface PowerCycleStepsProps {
 export function PowerCycleSteps({ advice, onReconnect }: PowerCycleStepsProps) {
   return (
     <Screen footer={<Button label="Reconnect" icon={RotateCcw} onPress={onReconnect} />}>
-      <Hero
+      <Notice
         icon={WifiOff}
-        size="regular"
         tone="alarm"
         title="The phone could not rejoin"
-        message="If Reconnect does not help, switch the module off and on."
+        text="Tap Reconnect. If that does not help, follow these steps in order."
       />
       <StepList title="Power-cycle the module" steps={steps} />
       <Notice text={advice} />

@@ -4,12 +4,12 @@
  */
 export type CredentialChangeOutcome = 'applied' | 'notApplied' | 'unconfirmed' | 'notRejoined';
 
-/** The module takes its power from the drive, so restarting it also stops the hoist. */
+/** The power cycle also switches off the drive, so the load comes first. */
 export const powerCycleSteps = [
   'Land the load and make sure that nobody is using the crane.',
   'Switch off the crane’s main disconnect and wait 30 seconds.',
   'Switch it on again and wait a minute for the module to start.',
-  'Stand under the crane and tap Reconnect.',
+  'Stay near the crane and tap Reconnect.',
 ];
 
 export const outcomeFailureTexts = {

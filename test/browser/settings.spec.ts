@@ -83,6 +83,36 @@ test('a technician uses Support and changes the settings', async ({ openApp, use
   await user.expectText('Hoistline');
 });
 
+test('forgetting a module names the inspection that it refused', async ({
+  openApp,
+  user,
+  inspect,
+  page,
+}) => {
+  const { crane } = await openApp({ role: 'operator' });
+  crane.setStorageFull(true);
+  await user.press('Settings');
+  await inspect('settings-operator');
+  await user.press('Unlock');
+  await user.enterCode(testLogins.technicianCode);
+  await expect(page.getByText('Enter the technician code', { exact: true })).toBeHidden();
+  await user.press('Back');
+
+  await user.openTab('More');
+  await user.press('Inspections');
+  await user.press('Add inspection');
+  await user.type('Inspector initials', 'AB');
+  for (const radio of await page.getByRole('radio', { name: 'Pass' }).all()) await radio.click();
+  await user.press('Save');
+  await user.expectText('Failed');
+  await user.press('Back');
+
+  await user.press('Settings');
+  await user.press(/^Forget module/);
+  await user.expectText('You will lose 1 unsent inspection.');
+  await inspect('settings-forget-unsent');
+});
+
 test('a module that stays silent after a Wi-Fi change needs a power cycle', async ({
   openApp,
   user,

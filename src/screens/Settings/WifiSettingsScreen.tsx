@@ -26,7 +26,7 @@ export function WifiSettingsScreen() {
         appliedTitle: 'Wi-Fi changed',
         appliedMessage: `${craneName} is now on ${ssid}. Other phones need the new name and password.`,
         reconnectAdvice: 'The phone keeps the new and the previous Wi-Fi password, and tries both.',
-        reconnectedMessage: `${craneName} is on ${ssid}. The phone has kept the password that works.`,
+        reconnectedMessage: `${craneName} is on ${ssid}. If the new password does not work on another phone, change it again.`,
       }}
       ssid={parseWifiForm(form.values).ssid}
       hasChanges={form.dirty}

@@ -9,6 +9,7 @@ import {
   newAccessCodes,
   pickInstallDate,
 } from '../../../test/support/setupInput';
+import { saveUnitSystem } from '../../redux/preferences';
 
 const renderWizard = (role = 'technician') =>
   renderApp({ role, crane: cranePresets.uncommissioned });
@@ -56,6 +57,16 @@ describe('the steps', () => {
     expect(screen.getByText('8 Jan 2027')).toBeOnTheScreen();
     await press('Back');
     expect(screen.getByLabelText('Crane name')).toHaveDisplayValue('Bay 7 main hoist');
+  });
+
+  it('takes the rated load in pounds with imperial units', async () => {
+    const app = await renderWizard();
+    await app.runToCompletion(() => app.phone.app.store.dispatch(saveUnitSystem('imperial')));
+    await fillSetupWizard(app);
+    expect(screen.getByText('5,000 lb')).toBeOnTheScreen();
+
+    await finishSetup(app);
+    expect(app.crane.getDuty().duty.ratedLoadKg).toBeCloseTo(2267.96, 2);
   });
 
   it('asks before it discards entries for the Dashboard', async () => {

@@ -49,7 +49,7 @@ export function SetupWizard({ form, change, step, stepIndex, openPreviousStep }:
       {/* The key starts each step at the top. */}
       <Screen
         key={step}
-        layout="form"
+        layout={isLastStep ? 'scroll' : 'form'}
         footer={
           <>
             {failureText && <Notice tone="fault" text={failureText} />}
