@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
-import { createDraft, saveDraft, saveInspection } from '../../redux/inspections/localChanges';
+import { createDraft, saveDraft } from '../../redux/inspections/drafts';
+import { saveInspection } from '../../redux/inspections/localChanges';
 import { parameterReviews } from '../../redux/parameters/parameterReviews';
 import { saveCommissioningSet } from '../../redux/saveCommissioningSet';
 
