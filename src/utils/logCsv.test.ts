@@ -38,6 +38,6 @@ it('writes a run with its units', () => {
 it('writes a trend with the duration of its run', () => {
   expect(splitLines(writeTrendLogCsv([createTrendLogEntry({ tripCode: 'oV' })]))).toEqual([
     'Trend,Run,Started at,Duration (s),Trip code,Sample rate (Hz),Samples per channel,Size (bytes)',
-    '1,1,2027-01-13T10:00:00.000Z,10.3,oV,50,715,2860',
+    '1,1,2027-01-13T10:00:00.000Z,10.30,oV,50,715,2860',
   ]);
 });

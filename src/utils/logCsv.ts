@@ -4,7 +4,7 @@ import { getFaultDurationS } from './faultRanking';
 import { findFaultDefinition, type FaultDefinition, type FaultLogEntry } from './faults';
 import type { SignalDefinition } from './signals';
 import type { TrendLogEntry } from './trendEntry';
-import { getTrendRunDurationS } from './trendListing';
+import { getRunDurationS } from './trendTime';
 
 type Column<Entry> = [heading: string, getCell: (entry: Entry) => CsvCell];
 
@@ -58,7 +58,7 @@ export function writeTrendLogCsv(trends: readonly TrendLogEntry[]): string {
     ['Trend', (trend) => trend.id],
     ['Run', (trend) => trend.runIndex],
     ['Started at', (trend) => trend.startAt],
-    ['Duration (s)', getTrendRunDurationS],
+    ['Duration (s)', (trend) => ({ value: getRunDurationS(trend), decimals: 2 })],
     ['Trip code', (trend) => trend.tripCode],
     ['Sample rate (Hz)', (trend) => trend.sampleHz],
     ['Samples per channel', (trend) => trend.sampleCount],

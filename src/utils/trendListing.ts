@@ -1,10 +1,5 @@
 import type { TrendLogEntry } from './trendEntry';
-
-/** Seconds from the start of the run to its end, without the periods before and after. */
-export function getTrendRunDurationS(trend: TrendLogEntry): number {
-  const durationS = trend.sampleCount / trend.sampleHz - trend.preRunS - trend.postRunS;
-  return Math.max(0, Number(durationS.toFixed(3)));
-}
+import { getRunDurationS } from './trendTime';
 
 /** The module's trends and the downloaded ones that it no longer lists, oldest first. */
 export function mergeDownloadedTrends(
@@ -22,7 +17,7 @@ export function mergeDownloadedTrends(
 
 function containsTimestamp(trend: TrendLogEntry, timestamp: string): boolean {
   const offsetS = (Date.parse(timestamp) - Date.parse(trend.startAt)) / 1000;
-  return offsetS >= -trend.preRunS && offsetS <= getTrendRunDurationS(trend) + trend.postRunS;
+  return offsetS >= -trend.preRunS && offsetS <= getRunDurationS(trend) + trend.postRunS;
 }
 
 /**

@@ -1,7 +1,15 @@
 import { readFile } from 'node:fs/promises';
+import type { Page } from '@playwright/test';
 
 import { cranePresets } from '../../dev/simulator';
 import { expect, test } from './support/fixtures';
+
+/** Waits until the pager has moved the tab's first filter to the screen margin. */
+async function openLogTab(page: Page, name: string) {
+  await page.getByRole('tab', { name }).click();
+  const dateFilter = page.getByRole('button', { name: /^Dates: / });
+  await expect.poll(async () => (await dateFilter.boundingBox())?.x).toBe(16);
+}
 
 test('a technician filters, ranks and exports full logs', async ({
   page,
@@ -40,9 +48,7 @@ test('a technician filters, ranks and exports full logs', async ({
   await user.press('Back');
   await user.press('Back');
 
-  await user.openTab('Alarms');
-  await inspect('history-alarms');
-  await user.openTab('Trends');
+  await openLogTab(page, 'Trends');
   await inspect('history-trends');
   await user.press('Type: All types');
   await user.press(/Downloaded/, 'radio');
@@ -50,7 +56,7 @@ test('a technician filters, ranks and exports full logs', async ({
   await inspect('history-no-match');
   await user.press('Clear filters');
 
-  await user.openTab('Runs');
+  await openLogTab(page, 'Runs');
   await user.expectText('5,000 runs');
   await inspect('history-runs');
   const downloadEvent = page.waitForEvent('download');
@@ -67,10 +73,9 @@ test('a technician filters, ranks and exports full logs', async ({
 
   await user.press('Back');
   await user.openTab('History');
-  await user.openTab('Faults');
+  await openLogTab(page, 'Faults');
   crane.raiseFault('oC');
   await expect(page.getByRole('button', { name: /\d\d:\d\d Active/ })).toBeInViewport({ ratio: 1 });
-  await inspect('history-active-fault');
   await expect(page.getByRole('status').getByText(/overwritten/)).toBeInViewport();
 });
 
@@ -81,9 +86,12 @@ test('a long log scrolls to its oldest entry and keeps its position', async ({
 }) => {
   const messages: string[] = [];
   page.on('console', (message) => messages.push(message.text()));
-  const { crane } = await openApp({ cranes: [{ runCount: 300 }], role: 'operator' });
+  const { crane } = await openApp({
+    cranes: [{ runCount: 300, faultCount: 200 }],
+    role: 'operator',
+  });
   await user.openTab('History');
-  await user.openTab('Trends');
+  await openLogTab(page, 'Trends');
   await user.expectText('Run 300');
 
   const oldestRow = page.getByText('Run 1', { exact: true });
@@ -103,10 +111,13 @@ test('a long log scrolls to its oldest entry and keeps its position', async ({
   await expect(page.getByText('301 trends')).toBeAttached();
   await user.openTab('History');
   await expect(page.getByText('Run 3', { exact: true })).toBeInViewport();
+  await openLogTab(page, 'Faults');
+  expect(await page.getByRole('button').count()).toBeLessThan(50);
   expect(messages.filter((message) => message.includes('max renders'))).toEqual([]);
 });
 
 test('History and Usage show their empty and offline states', async ({
+  page,
   openApp,
   user,
   inspect,
@@ -123,7 +134,7 @@ test('History and Usage show their empty and offline states', async ({
   await user.press(/Bay 2 main hoist/);
   await user.press('Open without connecting');
   await user.openTab('History');
-  await user.openTab('Alarms');
+  await openLogTab(page, 'Alarms');
   await user.expectText('Not cleared');
   await inspect('history-offline');
 

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import { useOpenCrane } from '../../redux/hooks';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
@@ -35,12 +35,16 @@ function listCodeTypes(
 export function FaultLogTab({ kind, ...periodProps }: PeriodProps & { kind: FaultKind }) {
   const { serial, isConnected } = useOpenCrane();
   const query = useFaultLog(serial, kind);
-  const catalog = useFaultCatalog(serial).data?.value.entries ?? [];
-  const signals = useSignals(serial).data?.value.signals ?? [];
+  const catalog = useFaultCatalog(serial).data?.value.entries;
+  const signals = useSignals(serial).data?.value.signals;
   const getName = useFaultNames(serial, kind);
   const { entries, logId = '' } = query.data?.value ?? {};
   const types = useMemo(() => listCodeTypes(entries ?? [], getName), [entries, getName]);
   const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
+  const writeCsv = useCallback(
+    (rows: readonly FaultLogEntry[]) => writeFaultLogCsv(rows, catalog ?? [], signals ?? []),
+    [catalog, signals],
+  );
   const hasRanking = kind === 'fault' && filter.matchingEntries.length > 0;
 
   return (
@@ -60,7 +64,7 @@ export function FaultLogTab({ kind, ...periodProps }: PeriodProps & { kind: Faul
           isLogCurrent={isConnected && !query.error}
         />
       )}
-      writeCsv={(matchingEntries) => writeFaultLogCsv(matchingEntries, catalog, signals)}
+      writeCsv={writeCsv}
     />
   );
 }

@@ -13,7 +13,8 @@ import { writeTrendLogCsv } from '../../utils/logCsv';
 import { formatDuration, formatFileSize } from '../../utils/numberFormat';
 import { formatRunTitle } from '../../utils/runText';
 import type { TrendLogEntry } from '../../utils/trendEntry';
-import { getTrendRunDurationS, mergeDownloadedTrends } from '../../utils/trendListing';
+import { mergeDownloadedTrends } from '../../utils/trendListing';
+import { getRunDurationS } from '../../utils/trendTime';
 import { LogTab } from './LogTab';
 import type { PeriodProps } from './period';
 import { useLogFilter, type EntryType } from './useLogFilter';
@@ -75,7 +76,7 @@ export function TrendLogTab(periodProps: PeriodProps) {
         leading={trend.tripCode !== null && <CodeTile code={trend.tripCode} tone="fault" />}
         title={formatRunTitle(trend.runIndex)}
         subtitle={`${formatTime(trend.startAt, 'seconds')} · ${describeFile(trend)}`}
-        trailing={formatDuration(getTrendRunDurationS(trend))}
+        trailing={formatDuration(getRunDurationS(trend))}
         onPress={() => navigate('Trend', { trendId: trend.id })}
       />
     );

@@ -4,9 +4,11 @@ import { AppError } from '../../utils/appError';
 import { useServices } from '../ServicesContext';
 
 /** Opens the share sheet with the CSV file that `createFile` returns. */
-export function useLogExport() {
+export function useCsvExport() {
   const { share } = useServices().adapters;
   return useMutation({
+    // A finished mutation holds on to the exported entries.
+    gcTime: 0,
     async mutationFn(createFile: () => { fileName: string; text: string }) {
       const file = createFile();
       await share.shareTextFile({ ...file, mimeType: 'text/csv' }).catch((cause: unknown) => {
