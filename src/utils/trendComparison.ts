@@ -26,7 +26,8 @@ export function describeTrendRun({ entry, run }: TrendRun): string {
     run && `${formatPercent(run.maxLoadPct)} load`,
     formatDuration(getRunDurationS(entry)),
   ];
-  return parts.filter(Boolean).join(' · ');
+  // No-break spaces keep a figure on the line of its unit.
+  return parts.flatMap((part) => part?.replaceAll(' ', '\u00A0') ?? []).join(' · ');
 }
 
 /** Runs without a trip, in the same direction and with a like load, closest in duration first. */

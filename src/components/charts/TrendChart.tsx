@@ -14,6 +14,7 @@ import { TrendCursor } from './TrendCursor';
 import { createTrendGesture, type TrendGestureHandlers } from './trendGestures';
 import { TrendLaneHeader } from './TrendLaneHeader';
 import { TrendMarks } from './TrendMarks';
+import { TrendValueAxes } from './TrendValueAxes';
 import { useChartWidth } from './useChartWidth';
 
 interface TrendChartProps {
@@ -58,7 +59,10 @@ export function TrendChart({ entry, lanes, range, cursorS, gestureHandlers }: Tr
         <TrendMarks entry={entry} range={range} layout={layout} />
       </View>
       <View accessible role="img" aria-label={summary} style={styles.surface}>
-        <ChartSurface option={option} width={width} height={layout.height} />
+        <TrendValueAxes lanes={lanes} layout={layout} />
+        <View>
+          <ChartSurface option={option} width={width} height={layout.height} />
+        </View>
         <TrendCursor lanes={lanes} range={range} cursorS={cursorS} layout={layout} />
       </View>
       {lanes.map((lane, laneIndex) => (

@@ -22,13 +22,11 @@ export function TrendCursor({ lanes, range, cursorS, layout }: TrendCursorProps)
   function renderDot(lane: TrendLane, laneIndex: number) {
     const value = findValueAtTime(lane.trace, cursorS);
     if (value === undefined) return null;
-    const { min, max } = lane.axis;
-    const offsetY = ((max - lane.convertValue(value)) / (max - min)) * layout.plotHeight;
     return (
       <Circle
         key={lane.channelIndex}
         cx={x}
-        cy={layout.getPlotTop(laneIndex) + offsetY}
+        cy={layout.getValueY(laneIndex, lane.axis, lane.convertValue(value))}
         r={4.5}
         fill={colors[getChartColorName(lane.channelIndex)]}
         stroke={colors.surface}

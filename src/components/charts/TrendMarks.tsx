@@ -4,7 +4,7 @@ import { getFractionAtTime, type TimeRange } from '../../utils/timeRange';
 import type { TrendLogEntry } from '../../utils/trendEntry';
 import { findTripTimeS, getRunDurationS, getTrendRange } from '../../utils/trendTime';
 import { Text } from '../Text';
-import { spacing } from '../theme/metrics';
+import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
 import { MAX_CHART_FONT_SCALE, type TrendChartLayout } from './trendChartLayout';
 
@@ -14,7 +14,7 @@ interface TrendMarksProps {
   layout: TrendChartLayout;
 }
 
-const PERIOD_LABEL_WIDTH = 44;
+const PERIOD_LABEL_WIDTH = 48;
 const TRIP_LABEL_WIDTH = 72;
 
 const labelProps = {
@@ -46,12 +46,33 @@ export function TrendMarks({ entry, range, layout }: TrendMarksProps) {
     { label: 'After', left: getClampedX(getRunDurationS(entry)), right: getClampedX(endS) },
   ].filter(({ left, right }) => right > left);
 
+  function renderPeriodShading({ label, left, right }: (typeof periods)[number]) {
+    return (
+      <View
+        key={label}
+        testID={`trend-period-${label}`}
+        style={[styles.period, { left, width: right - left }]}
+      >
+        {Array.from({ length: layout.laneCount }, (_, laneIndex) => (
+          <View
+            key={laneIndex}
+            style={[
+              styles.shading,
+              { top: layout.getPlotTop(laneIndex), height: layout.plotHeight },
+              { backgroundColor: colors.surfaceMuted },
+            ]}
+          />
+        ))}
+      </View>
+    );
+  }
+
   function renderPeriodLabel({ label, left, right }: (typeof periods)[number]) {
     const labelLeft = getLabelLeft((left + right) / 2, periodLabelWidth);
     const overlapsTripLabel =
       labelLeft < tripLabelLeft + tripLabelWidth && tripLabelLeft < labelLeft + periodLabelWidth;
     if (isTripVisible && overlapsTripLabel) return null;
-    const style = [styles.mark, { left: labelLeft, width: periodLabelWidth }];
+    const style = [styles.periodLabel, { left: labelLeft, width: periodLabelWidth }];
     return (
       <Text key={label} {...labelProps} color="textMuted" align="center" style={style}>
         {label}
@@ -61,17 +82,7 @@ export function TrendMarks({ entry, range, layout }: TrendMarksProps) {
 
   return (
     <>
-      {periods.map(({ label, left, right }) => (
-        <View
-          key={label}
-          testID={`trend-period-${label}`}
-          style={[
-            styles.period,
-            lanesStyle,
-            { left, width: right - left, backgroundColor: colors.surfaceMuted },
-          ]}
-        />
-      ))}
+      {periods.map(renderPeriodShading)}
       {periods.map(renderPeriodLabel)}
       {isTripVisible && (
         <>
@@ -83,10 +94,10 @@ export function TrendMarks({ entry, range, layout }: TrendMarksProps) {
             style={[
               styles.tripLabel,
               { left: tripLabelLeft, width: tripLabelWidth, height: markerRowHeight },
-              { backgroundColor: colors.fault },
+              { backgroundColor: colors.faultTint },
             ]}
           >
-            <Text {...labelProps} color="onFault" weight="semibold" align="center">
+            <Text {...labelProps} color="fault" weight="semibold" align="center">
               Trip {entry.tripCode}
             </Text>
           </View>
@@ -97,8 +108,9 @@ export function TrendMarks({ entry, range, layout }: TrendMarksProps) {
 }
 
 const styles = StyleSheet.create({
-  mark: { position: 'absolute' },
-  period: { position: 'absolute', opacity: 0.7 },
+  periodLabel: { position: 'absolute' },
+  period: { position: 'absolute', top: 0, bottom: 0 },
+  shading: { position: 'absolute', left: 0, right: 0 },
   tripLine: { position: 'absolute', width: 2, marginLeft: -1 },
-  tripLabel: { position: 'absolute', justifyContent: 'center', borderRadius: spacing.xs },
+  tripLabel: { position: 'absolute', justifyContent: 'center', borderRadius: radius.pill },
 });

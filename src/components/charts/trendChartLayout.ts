@@ -1,9 +1,14 @@
+import type { ValueAxis } from '../../utils/valueAxis';
+
 export type TrendChartLayout = ReturnType<typeof createTrendChartLayout>;
 
+const AXIS_FONT_SIZE = 11;
 const VALUE_AXIS_WIDTH = 40;
 const TIME_AXIS_HEIGHT = 24;
 const MARKER_ROW_HEIGHT = 20;
-const LANE_HEADER_HEIGHT = 30;
+const LANE_HEADER_HEIGHT = 34;
+/** Keeps a line at the bottom of the last lane from being clipped. */
+const LINE_OVERHANG = 2;
 const MIN_PLOT_HEIGHT = 44;
 const MAX_PLOT_HEIGHT = 200;
 
@@ -34,18 +39,24 @@ export function createTrendChartLayout(options: LayoutOptions) {
   );
   const getLaneTop = (laneIndex: number) =>
     markerRowHeight + laneIndex * (laneHeaderHeight + plotHeight);
+  const getPlotTop = (laneIndex: number) => getLaneTop(laneIndex) + laneHeaderHeight;
 
   return {
     width,
     height: getLaneTop(laneCount) + timeAxisHeight,
     fontScale,
+    axisFontSize: AXIS_FONT_SIZE * fontScale,
+    laneCount,
     plotLeft,
     plotWidth: width - plotLeft,
     plotHeight,
     markerRowHeight,
     laneHeaderHeight,
-    lanesBottom: getLaneTop(laneCount),
+    lanesBottom: getLaneTop(laneCount) + LINE_OVERHANG,
     getLaneTop,
-    getPlotTop: (laneIndex: number) => getLaneTop(laneIndex) + laneHeaderHeight,
+    getPlotTop,
+    /** `value` is in the unit of `axis`. */
+    getValueY: (laneIndex: number, { min, max }: ValueAxis, value: number) =>
+      getPlotTop(laneIndex) + ((max - value) / (max - min)) * plotHeight,
   };
 }

@@ -3,7 +3,6 @@ import { GridComponent } from 'echarts/components';
 import { use as registerChartParts } from 'echarts/core';
 
 import { decimateMinMax } from '../../utils/decimation';
-import { formatNumber } from '../../utils/numberFormat';
 import type { TimeRange } from '../../utils/timeRange';
 import type { Trace, TrendLane } from '../../utils/trendLanes';
 import { getSampleIndex, getSampleTimeS } from '../../utils/trendTime';
@@ -21,17 +20,9 @@ export interface TrendChartInput {
   colors: Colors;
 }
 
-function getLabelStyle({ colors, layout }: TrendChartInput) {
-  const fontSize = 11 * layout.fontScale;
-  return { color: colors.textMuted, fontFamily: fontFamilies.medium, fontSize };
-}
-
-function createTimeAxis(input: TrendChartInput, laneIndex: number) {
-  const { lanes, range, layout } = input;
+function createTimeAxis({ range, layout, colors }: TrendChartInput) {
   return {
     type: 'value',
-    gridIndex: laneIndex,
-    show: laneIndex === lanes.length - 1,
     min: range.startS,
     max: range.endS,
     splitNumber: Math.max(2, Math.floor(layout.plotWidth / (TIME_LABEL_WIDTH * layout.fontScale))),
@@ -39,7 +30,9 @@ function createTimeAxis(input: TrendChartInput, laneIndex: number) {
     axisTick: { show: false },
     splitLine: { show: false },
     axisLabel: {
-      ...getLabelStyle(input),
+      color: colors.textMuted,
+      fontFamily: fontFamilies.medium,
+      fontSize: layout.axisFontSize,
       // The ends of the range are not round numbers.
       showMinLabel: false,
       showMaxLabel: false,
@@ -48,60 +41,41 @@ function createTimeAxis(input: TrendChartInput, laneIndex: number) {
   };
 }
 
-function createValueAxis(input: TrendChartInput, { axis }: TrendLane, laneIndex: number) {
-  return {
-    type: 'value',
-    gridIndex: laneIndex,
-    min: axis.min,
-    max: axis.max,
-    interval: (axis.max - axis.min) / 2,
-    axisLine: { show: false, onZero: false },
-    axisTick: { show: false },
-    splitLine: { lineStyle: { color: input.colors.border } },
-    axisLabel: {
-      ...getLabelStyle(input),
-      margin: 6,
-      formatter: (value: number) => formatNumber(value, axis.decimals),
-    },
-  };
-}
-
-/** `[timeS, value]` for the decimated samples of the visible range. */
-function listPoints({ range, layout }: TrendChartInput, lane: TrendLane, { entry, values }: Trace) {
-  const sampleIndexes = decimateMinMax(values, {
-    startIndex: getSampleIndex(entry, range.startS),
-    endIndex: getSampleIndex(entry, range.endS),
-    bucketCount: Math.ceil(layout.plotWidth / BUCKET_WIDTH),
-  });
-  return sampleIndexes.map((index) => [
-    getSampleTimeS(entry, index),
-    lane.convertValue(values[index] as number),
-  ]);
-}
-
 function createLaneSeries(input: TrendChartInput, lane: TrendLane, laneIndex: number) {
-  const color = input.colors[getChartColorName(lane.channelIndex)];
-  const createLine = (trace: Trace) => ({
-    type: 'line',
-    xAxisIndex: laneIndex,
-    yAxisIndex: laneIndex,
-    silent: true,
-    symbol: 'none',
-    showSymbol: false,
-    data: listPoints(input, lane, trace),
-  });
+  const { range, layout, colors } = input;
 
+  function createLine({ entry, values }: Trace) {
+    const sampleIndexes = decimateMinMax(values, {
+      startIndex: getSampleIndex(entry, range.startS),
+      endIndex: getSampleIndex(entry, range.endS),
+      bucketCount: Math.ceil(layout.plotWidth / BUCKET_WIDTH),
+    });
+    // ECharts reads a flat typed array much faster than an array of points.
+    const data = new Float64Array(2 * sampleIndexes.length);
+    sampleIndexes.forEach((sampleIndex, pointIndex) => {
+      const value = lane.convertValue(values[sampleIndex] as number);
+      data[2 * pointIndex] = getSampleTimeS(entry, sampleIndex);
+      data[2 * pointIndex + 1] = layout.getValueY(laneIndex, lane.axis, value);
+    });
+    return { type: 'line', silent: true, showSymbol: false, dimensions: ['timeS', 'y'], data };
+  }
+
+  const color = colors[getChartColorName(lane.channelIndex)];
   const series = {
     ...createLine(lane.trace),
     lineStyle: { color, width: 1.75, join: 'round' },
-    areaStyle: { color, opacity: 0.1, origin: 'start' },
+    areaStyle: { color, opacity: 0.1, origin: layout.getPlotTop(laneIndex) + layout.plotHeight },
   };
   if (!lane.comparedTrace) return [series];
-  const comparedStyle = { color: input.colors.text, width: 1.25, type: [4, 3], opacity: 0.75 };
+  const comparedStyle = { color: colors.text, width: 1.25, type: [4, 3], opacity: 0.75 };
   return [series, { ...createLine(lane.comparedTrace), lineStyle: comparedStyle }];
 }
 
-/** The lines and the axes. The cursor is a view of its own, so moving it redraws none of this. */
+/**
+ * What changes with the visible range: the lines and the time axis. The lanes share one grid,
+ * whose y is the distance from the chart's top, because ECharts would lay out every lane's grid
+ * and value axis again on each zoom step. `TrendValueAxes` draws those axes once.
+ */
 export function createTrendChartOption(input: TrendChartInput) {
   // ECharts ignores parts that are already registered.
   registerChartParts([LineChart, GridComponent]);
@@ -109,16 +83,16 @@ export function createTrendChartOption(input: TrendChartInput) {
   const { lanes, layout } = input;
   return {
     animation: false,
-    grid: lanes.map((_lane, laneIndex) => ({
+    grid: {
       left: layout.plotLeft,
-      top: layout.getPlotTop(laneIndex),
+      top: 0,
       width: layout.plotWidth,
-      height: layout.plotHeight,
-      // By default a long label shrinks its grid, which would misalign the lanes and the cursor.
+      height: layout.lanesBottom,
+      // By default a label at the edge shrinks the grid, which would misalign the cursor.
       outerBoundsMode: 'none',
-    })),
-    xAxis: lanes.map((_lane, laneIndex) => createTimeAxis(input, laneIndex)),
-    yAxis: lanes.map((lane, laneIndex) => createValueAxis(input, lane, laneIndex)),
+    },
+    xAxis: createTimeAxis(input),
+    yAxis: { type: 'value', show: false, inverse: true, min: 0, max: layout.lanesBottom },
     series: lanes.flatMap((lane, laneIndex) => createLaneSeries(input, lane, laneIndex)),
   };
 }

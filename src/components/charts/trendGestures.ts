@@ -9,7 +9,7 @@ export interface TrendGestureHandlers {
 }
 
 const DRAG_THRESHOLD = 10;
-const LONG_PRESS_MS = 250;
+const LONG_PRESS_MS = 400;
 
 /** Pinch zooms and a drag pans. A tap, or a drag after a long press, moves the cursor. */
 export function createTrendGesture(plotWidth: number, handlers: TrendGestureHandlers) {

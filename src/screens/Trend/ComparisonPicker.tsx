@@ -1,13 +1,13 @@
 import Layers from 'lucide-react-native/icons/layers';
 import { useMemo, useState } from 'react';
 
-import { Badge } from '../../components/Badge';
 import { useFormatter } from '../../components/FormatterContext';
 import { ListRow } from '../../components/ListRow';
 import { SearchField } from '../../components/SearchField';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { StateView } from '../../components/StateView';
+import { Text } from '../../components/Text';
 import { useOpenCrane } from '../../redux/hooks';
 import { useRunLog } from '../../services/queries/logs';
 import { useDownloadedTrends } from '../../services/queries/trendFiles';
@@ -64,8 +64,12 @@ export function ComparisonPicker({ reference, onSelect, onClose }: ComparisonPic
       <ListRow
         key={entry.id}
         title={`Run ${formatNumber(entry.runIndex)}`}
-        subtitle={`${formatDateTime(entry.startAt)} · ${describeTrendRun(candidate)}`}
-        trailing={entry.tripCode && <Badge tone="fault" label={`Trip ${entry.tripCode}`} />}
+        subtitle={
+          <>
+            {formatDateTime(entry.startAt)} · {describeTrendRun(candidate)}
+            {entry.tripCode && <Text color="fault"> · Trip&nbsp;{entry.tripCode}</Text>}
+          </>
+        }
         onPress={() => onSelect(entry)}
       />
     );

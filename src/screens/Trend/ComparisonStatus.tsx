@@ -53,7 +53,7 @@ export function ComparisonStatus({ comparedRun, query, onClear }: ComparisonStat
             />
           </Svg>
         }
-        title={`Compared with ${runName}`}
+        title={`Dashed: ${runName}`}
         subtitle={`${formatDateTime(startAt)} · ${describeTrendRun(comparedRun)}`}
         trailing={
           <IconButton
