@@ -102,6 +102,7 @@ describe('reading a set file', () => {
   );
 
   it.each([
+    ['an exponent', cleanText.replace('1024', '1.02E+03'), /^Line 12: .*without an exponent/],
     ['a mistyped code', cleanText.replace('B05-01', 'B05-O1'), /^Line 10: .*not a parameter code/],
     ['a value without a code', cleanText.replace('B05-01', ''), /^Line 10: The code is empty/],
     ['a row with another delimiter', `${cleanText}B01-03;Speed 3;50`, /^Line 15: /],

@@ -164,7 +164,9 @@ function readValueRow(table: Table, { cells, lineNumber }: CsvRow): ValueRow[] {
   const code = `${codeMatch[1]}-${codeMatch[2]}`;
   if (valueText === '') throw createFileError(`The value of ${code} is empty.`, lineNumber);
   if (!numberPattern.test(valueText)) {
-    const cause = `The value ${quoteCell(valueText)} of ${code} is not a number.`;
+    // A spreadsheet's scientific format drops digits: 1024 is saved as 1.02E+03.
+    const advice = /\de[+-]?\d/i.test(valueText) ? ' Write it without an exponent.' : '';
+    const cause = `The value ${quoteCell(valueText)} of ${code} is not a number.${advice}`;
     throw createFileError(cause, lineNumber);
   }
   return [{ lineNumber, code, valueText }];

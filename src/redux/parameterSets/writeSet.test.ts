@@ -212,7 +212,7 @@ describe('dependent parameters', () => {
     expect(results).toMatchObject([{ outcome: 'refused', cause: 'PARAMETER_CONFLICT' }]);
   });
 
-  it('ends after three passes when two values keep changing each other', async () => {
+  it('reports a mismatch for a value that another write keeps changing', async () => {
     const { crane, writeValues, runAfterRequest } = await startWrite();
     runAfterRequest('/params/B01-01', () => crane.setParameter('B01-02', 30));
     runAfterRequest('/params/B01-02', () => crane.setParameter('B01-01', 15));
@@ -221,6 +221,16 @@ describe('dependent parameters', () => {
 
     expect(listWrittenCodes(crane)).toEqual(['B01-01', 'B01-02', 'B01-01', 'B01-02']);
     expect(getOutcomes(report)).toEqual({ 'B01-01': 'mismatch', 'B01-02': 'verified' });
+  });
+
+  it('ends after three passes', async () => {
+    const { crane, writeValues, runAfterRequest } = await startWrite();
+    runAfterRequest('/params/B01-01', () => crane.setParameter('B01-02', 20));
+    runAfterRequest('/params/B01-02', () => crane.setParameter('B01-01', 20));
+
+    await writeValues({ 'B01-01': 12 });
+
+    expect(listWrittenCodes(crane)).toEqual(['B01-01', 'B01-02', 'B01-01']);
   });
 
   it('does not overwrite a value that someone changed before the first write', async () => {

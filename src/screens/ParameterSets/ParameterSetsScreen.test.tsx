@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import '../../../test/support/listLayout';
 import { createSet } from '../../../test/support/parameterSets';
 import { openSet, openSetList, storePhoneSet } from '../../../test/support/parameterSetScreens';
 import { renderApp } from '../../../test/support/renderApp';

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { DriveStatusBadge } from '../../components/DriveStatusBadge';
+import { DriveStatusText } from '../../components/DriveStatusText';
 import { SetLoadView } from '../../components/SetLoadView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
@@ -14,8 +14,8 @@ import { WritePreview } from './WritePreview';
 import { WriteProgress } from './WriteProgress';
 import { WriteReportView } from './WriteReportView';
 
-function LiveDriveBadge() {
-  return <DriveStatusBadge status={useDriveStatus()} />;
+function LiveDriveStatus() {
+  return <DriveStatusText status={useDriveStatus()} />;
 }
 
 export function WriteSetScreen({ navigation, route }: ScreenProps<'WriteSet'>) {
@@ -27,7 +27,7 @@ export function WriteSetScreen({ navigation, route }: ScreenProps<'WriteSet'>) {
 
   useEffect(() => {
     if (setName === undefined) return;
-    navigation.setOptions({ title: `Write “${setName}”`, headerRight: () => <LiveDriveBadge /> });
+    navigation.setOptions({ title: `Write “${setName}”`, headerRight: () => <LiveDriveStatus /> });
   }, [navigation, setName]);
 
   if (mutation.isPending) return <WriteProgress progress={progress} onCancel={cancelWrite} />;

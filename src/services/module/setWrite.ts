@@ -1,3 +1,4 @@
+import { subscribeToAbort } from '../../utils/abort';
 import { AppError, type ErrorCode } from '../../utils/appError';
 import type { Parameter } from '../../utils/parameter';
 import {
@@ -43,11 +44,6 @@ export interface SetWriteReport {
   isFinished: boolean;
 }
 
-function getErrorCode(error: unknown): ErrorCode {
-  if (error instanceof AppError) return error.code;
-  throw error;
-}
-
 export function createSetWriter(
   { session, liveSignals }: CoreServices,
   parameters: ParameterService,
@@ -68,15 +64,14 @@ export function createSetWriter(
       if (cause === 'DRIVE_RUNNING' || cancelSignal?.aborted) controller.abort();
     }
     checkForStop();
-    const unsubscribe = liveSignals.subscribe(checkForStop);
-    cancelSignal?.addEventListener('abort', checkForStop);
+    const unsubscribeFunctions = [
+      liveSignals.subscribe(checkForStop),
+      subscribeToAbort(cancelSignal, checkForStop),
+    ];
     return {
       signal: controller.signal,
       resolveCause: (code: ErrorCode) => (code === 'CANCELLED' ? cause : code),
-      dispose() {
-        unsubscribe();
-        cancelSignal?.removeEventListener('abort', checkForStop);
-      },
+      dispose: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
     };
   }
 
@@ -101,7 +96,8 @@ export function createSetWriter(
       try {
         after = await parameters.readAll(connection);
       } catch (error) {
-        return { results, after: null, stopCause: pass.stopCause ?? getErrorCode(error) };
+        const readCause = error instanceof AppError ? error.code : 'MALFORMED_RESPONSE';
+        return { results, after: null, stopCause: pass.stopCause ?? readCause };
       }
       changes = listNextPassChanges(values, { before: current, after, results: pass.results });
       if (pass.stopCause || changes.length === 0 || passNumber === maxPassCount) {
