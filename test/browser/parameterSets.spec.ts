@@ -97,7 +97,7 @@ test('a technician resolves an interrupted write', async ({ openApp, user, inspe
   await user.press(/Hoist A/);
   await user.press('Write to drive…');
   await user.press('Write 4 changes');
-  link.resetNextConnection({ method: 'PUT', pathPrefix: '/params/C08-11' });
+  link.refuseNextRequest({ method: 'PUT', pathPrefix: '/params/C08-11' }, 'DRIVE_RUNNING');
   await user.press('Back up and write');
   await user.expectText('The write has not finished');
   await inspect('sets-write-interrupted');

@@ -46,7 +46,7 @@ export function CompareWithDriveScreen({ route }: ScreenProps<'CompareWithDrive'
   return (
     <ComparisonView
       first={{ ...set, label: `“${set.name}”` }}
-      second={{ label: 'the drive', driveModel, values: reading.parameters }}
+      second={{ label: 'Drive values', driveModel, values: reading.parameters }}
       definitions={definitions}
     >
       <CopyNotice isConnected={isConnected} query={query} />

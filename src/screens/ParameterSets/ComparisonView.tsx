@@ -1,12 +1,12 @@
 import { useMemo, type PropsWithChildren } from 'react';
 
-import { Card } from '../../components/Card';
 import { useFormatter } from '../../components/FormatterContext';
+import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
 import { createSection, SectionedList } from '../../components/SectionedList';
 import { StatRow } from '../../components/StatRow';
-import { ValueChange } from '../../components/ValueChange';
 import { isSameDriveModel, type SetValue } from '../../utils/parameterSet';
 import { compareSetValues } from '../../utils/setComparison';
 import { SetValueRow } from './SetValueRow';
@@ -37,9 +37,10 @@ export function ComparisonView({ first, second, definitions, children }: Compari
   const header = (
     <>
       {children}
-      <Card>
-        <ValueChange from={first.label} to={second.label} />
-      </Card>
+      <Section>
+        <ListRow title={first.label} subtitle="Value on the left" />
+        <ListRow title={second.label} titleColor="accent" subtitle="Value on the right" />
+      </Section>
       <StatRow
         stats={[
           { label: 'different', figure: formatNumber(differences.length) },

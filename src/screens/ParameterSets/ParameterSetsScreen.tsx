@@ -23,10 +23,12 @@ const minSearchableSetCount = 8;
 
 export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>) {
   const { crane, sets, moduleQuery } = useSetLists();
-  const [location, setLocation] = useState<SetLocation>('phone');
+  const [chosenLocation, setLocation] = useState<SetLocation | null>(null);
   const [searchText, setSearchText] = useState('');
   const [result, setResult] = useState<ActionResult | null>(null);
 
+  const hasModuleSetsOnly = sets.phone.length === 0 && sets.module.length > 0;
+  const location = chosenLocation ?? (hasModuleSetsOnly ? 'module' : 'phone');
   const searchKey = searchText.trim().toLowerCase();
   const matches = sets[location].filter(({ name, driveModel }) =>
     `${name} ${driveModel}`.toLowerCase().includes(searchKey),
@@ -41,6 +43,7 @@ export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>
 
   function openSet(id: string) {
     setResult(null);
+    setLocation(location);
     navigation.navigate('ParameterSet', { location, id });
   }
 

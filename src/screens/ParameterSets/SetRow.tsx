@@ -11,7 +11,9 @@ export const kindIcons = { user: FileSliders, backup: Archive, commissioning: Ba
 
 export function SetRow({ set, onPress }: { set: SetSummary; onPress(): void }) {
   const { formatDateTime } = useFormatter();
-  const details = [kindLabels[set.kind], set.driveModel, formatDateTime(set.createdAt)];
+  // Non-breaking spaces keep the date on one line.
+  const createdText = formatDateTime(set.createdAt).replaceAll(' ', '\u00a0');
+  const details = [kindLabels[set.kind], set.driveModel, createdText];
   return (
     <ListRow
       icon={kindIcons[set.kind]}
