@@ -2,6 +2,8 @@ import { useEffect } from 'react';
 
 import { useOpenCrane } from '../redux/hooks';
 import { useCurrentFaults } from '../services/queries/activeFaults';
+import { useParameters } from '../services/queries/parameters';
+import { useCommissioningSet } from '../services/queries/parameterSets';
 import { useCraneSync } from '../services/queries/useCraneSync';
 import { useServices } from '../services/ServicesContext';
 import { formatFaultTitle } from '../utils/faults';
@@ -24,6 +26,9 @@ function useFaultAnnouncement(moduleSerial: string, isConnected: boolean) {
 export function CraneEffects() {
   const { serial, isConnected } = useOpenCrane();
   useCraneSync(serial);
+  // Read on every visit, for the offline report and for "Changed since your last visit".
+  useParameters(serial);
+  useCommissioningSet(serial);
   useInspectionSync();
   useFaultAnnouncement(serial, isConnected);
   return null;

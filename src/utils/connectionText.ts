@@ -1,3 +1,4 @@
+import { powerCycleSteps } from './credentialChange';
 import type { Formatter } from './formatter';
 import { reconnectDelaysMs, type LossReason, type SessionState } from './sessionState';
 
@@ -24,6 +25,12 @@ function describeLoss(reason: LossReason | null): Omit<ConnectionDescription, 't
         title: 'Access code needed',
         message: 'The crane no longer accepts the code that you entered.',
         nextStep: 'connect',
+      };
+    case 'rejoinFailed':
+      return {
+        title: 'The module’s network did not come back',
+        message: powerCycleSteps.join(' '),
+        nextStep: 'reconnect',
       };
     default:
       return { title: 'Connection lost', message: `${noModuleAdvice}.`, nextStep: 'reconnect' };
