@@ -98,6 +98,18 @@ describe('a set write that stops', () => {
     expect(crane.getStatus().incompleteWrite).not.toBeNull();
   });
 
+  it('stops when another phone clears the mark', async () => {
+    const { crane, writeSet } = await startWrite();
+    crane.subscribeToRequests(({ path }) => {
+      if (path === '/params/B01-02') crane.updateSettings({ incompleteWrite: null });
+    });
+
+    const report = await writeSet();
+
+    expect(report).toMatchObject({ stopCause: 'REVISION_CONFLICT', isFinished: false });
+    expect(listWrittenCodes(crane)).not.toContain('E02-03');
+  });
+
   it('sends nothing after a cancel, and keeps the mark', async () => {
     const { crane, set, writeSet } = await startWrite();
     const controller = new AbortController();

@@ -83,7 +83,7 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
       <Notice
         tone="fault"
         title="A parameter write has not finished. Do not operate the hoist."
-        text={`Set “${write.setName}”, started ${formatDateTime(write.startedAt)}. Unless another phone is still writing it, the drive has a mix of old and new values.`}
+        text={`Set “${write.setName}” (${formatDateTime(write.startedAt)}). Unless another phone is still writing it, the drive may have a mix of old and new values.`}
       />
       {crane.role === 'operator' && (
         <ReadOnlyNotice onUnlock={() => navigation.navigate('Unlock')} />

@@ -24,6 +24,7 @@ export function describeStopCause(cause: ErrorCode | null): string {
   if (cause === null) return 'The module did not confirm the end of the write.';
   if (cause === 'DRIVE_RUNNING') return 'The hoist started to run, so the write was stopped.';
   if (cause === 'CANCELLED') return 'The write was cancelled.';
+  if (cause === 'REVISION_CONFLICT') return 'Another phone took over, so the write was stopped.';
   if (cause === 'INVALID_TOKEN') return 'The crane asked the phone to sign in again.';
   return errorTexts[cause];
 }

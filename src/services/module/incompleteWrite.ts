@@ -13,6 +13,11 @@ function getWriteKey(write: IncompleteWrite | null): string | null {
   return write && `${write.backupSetId} ${Math.floor(Date.parse(write.startedAt) / 1000)}`;
 }
 
+/** Compares `write` with `incompleteWrite` in the last status. */
+export function isStoredWrite(session: Session, write: IncompleteWrite | null): boolean {
+  return getWriteKey(session.getSnapshot().status?.incompleteWrite ?? null) === getWriteKey(write);
+}
+
 interface IncompleteWriteUpdate {
   /** Another value means that another phone started or finished a write, and gives `REVISION_CONFLICT`. */
   expected: IncompleteWrite | null;
@@ -26,11 +31,8 @@ export async function updateIncompleteWrite(
   connection: ModuleConnection,
   { expected, next, checkPrecondition }: IncompleteWriteUpdate,
 ): Promise<void> {
-  const isStored = (write: IncompleteWrite | null) =>
-    getWriteKey(session.getSnapshot().status?.incompleteWrite ?? null) === getWriteKey(write);
-
   function checkExpected() {
-    if (!isStored(expected)) {
+    if (!isStoredWrite(session, expected)) {
       throw new AppError('REVISION_CONFLICT', `incompleteWrite is not ${getWriteKey(expected)}`);
     }
     checkPrecondition?.();
@@ -47,7 +49,7 @@ export async function updateIncompleteWrite(
   } catch (error) {
     if (!isUnconfirmed(error)) throw error;
     await refreshStatus();
-    if (!connection.isOpen() || !isStored(next)) throw error;
+    if (!connection.isOpen() || !isStoredWrite(session, next)) throw error;
     return;
   }
   await refreshStatus();

@@ -11,7 +11,7 @@ import { planSetWrite } from '../../utils/setWritePlan';
 import { listNextPassChanges, mergeResults, reconcileResults } from '../../utils/setWriteResults';
 import type { CoreServices } from '../coreServices';
 import type { ModuleConnection } from './connection';
-import { updateIncompleteWrite, type IncompleteWrite } from './incompleteWrite';
+import { isStoredWrite, updateIncompleteWrite, type IncompleteWrite } from './incompleteWrite';
 import type { ParameterService } from './parameterService';
 
 const maxPassCount = 3;
@@ -54,23 +54,29 @@ export function createSetWriter(
     if (status.isRunning) throw new AppError('DRIVE_RUNNING', 'A set write needs a stopped drive');
   }
 
-  /** Aborts on a cancel and on any run, also one that ends before the next value is sent. */
-  function watchForStop(cancelSignal: AbortSignal | undefined) {
+  /** Latches the first cause, so that a run which ends before the next value still stops the write. */
+  function watchForStop(connection: ModuleConnection, { signal, write }: SetWriteRequest) {
     const controller = new AbortController();
-    let cause: ErrorCode = 'CANCELLED';
+    let cause: ErrorCode | null = null;
+    function findCause(): ErrorCode | null {
+      if (liveSignals.getDriveStatus()?.isRunning) return 'DRIVE_RUNNING';
+      // Another phone has accepted the values or started its own write.
+      if (connection.isOpen() && !isStoredWrite(session, write)) return 'REVISION_CONFLICT';
+      return signal?.aborted ? 'CANCELLED' : null;
+    }
     function checkForStop() {
-      if (controller.signal.aborted) return;
-      if (liveSignals.getDriveStatus()?.isRunning) cause = 'DRIVE_RUNNING';
-      if (cause === 'DRIVE_RUNNING' || cancelSignal?.aborted) controller.abort();
+      cause ??= findCause();
+      if (cause) controller.abort();
     }
     checkForStop();
     const unsubscribeFunctions = [
       liveSignals.subscribe(checkForStop),
-      subscribeToAbort(cancelSignal, checkForStop),
+      session.subscribe(checkForStop),
+      subscribeToAbort(signal, checkForStop),
     ];
     return {
       signal: controller.signal,
-      resolveCause: (code: ErrorCode) => (code === 'CANCELLED' ? cause : code),
+      resolveCause: (code: ErrorCode) => (code === 'CANCELLED' ? (cause ?? code) : code),
       dispose: () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
     };
   }
@@ -108,7 +114,7 @@ export function createSetWriter(
   }
 
   async function writeValues(connection: ModuleConnection, request: SetWriteRequest) {
-    const stop = watchForStop(request.signal);
+    const stop = watchForStop(connection, request);
     const outcome = await runPasses(connection, request, stop.signal).finally(stop.dispose);
     const { after, stopCause } = outcome;
     const merged = mergeResults(outcome.results).map((result) =>
