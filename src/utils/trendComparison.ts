@@ -1,5 +1,6 @@
 import type { RunLogEntry } from './eventLog';
 import { formatDuration, formatPercent } from './numberFormat';
+import { directionLabels } from './runText';
 import type { TrendLogEntry } from './trendEntry';
 import { getRunDurationS } from './trendTime';
 
@@ -22,7 +23,7 @@ export function findRunOfTrend(runs: readonly RunLogEntry[], entry: TrendLogEntr
 /** Such as "lowering · 96% load · 14 s". */
 export function describeTrendRun({ entry, run }: TrendRun): string {
   const parts = [
-    run && (run.direction === 'up' ? 'hoisting' : 'lowering'),
+    run && directionLabels[run.direction].toLowerCase(),
     run && `${formatPercent(run.maxLoadPct)} load`,
     formatDuration(getRunDurationS(entry)),
   ];
