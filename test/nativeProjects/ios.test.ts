@@ -73,6 +73,15 @@ it('has usage descriptions for the local network, location and the linked Photos
   ]);
 });
 
+it('declares the single scene that the iOS 27 SDK requires at launch', () => {
+  expect(info.UIApplicationSceneManifest).toMatchObject({
+    UIApplicationSupportsMultipleScenes: false,
+    UISceneConfigurations: {
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    },
+  });
+});
+
 it('follows the system appearance', () => {
   expect(info.UIUserInterfaceStyle).toBe('Automatic');
 });
