@@ -12,8 +12,8 @@ jest.mock('react-native-pdf', () => {
   };
 });
 
-function createView(page) {
-  const props = { width: 390, height: 700, onPageChange() {}, onError() {} };
+function createView(page, height = 700) {
+  const props = { width: 390, height, onPageChange() {}, onError() {} };
   return <PdfView uri="file:///manual.pdf" page={page} {...props} />;
 }
 
@@ -31,4 +31,18 @@ it('does not jump to the page that the user has scrolled into', () => {
   act(() => getPdf().props.onPageChanged(4, 120));
   screen.rerender(createView(4));
   expect(getPdf().instance.setPage).not.toHaveBeenCalled();
+});
+
+it('jumps back before the library has reported the previous jump', () => {
+  render(createView(3));
+  screen.rerender(createView(4));
+  screen.rerender(createView(3));
+  expect(getPdf().instance.setPage.mock.calls).toEqual([[4], [3]]);
+});
+
+it('reloads at the current page when its height changes', () => {
+  render(createView(3));
+  screen.rerender(createView(40));
+  screen.rerender(createView(40, 640));
+  expect(getPdf().props.page).toBe(40);
 });

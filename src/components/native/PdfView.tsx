@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import Pdf, { type PdfRef } from 'react-native-pdf';
 
@@ -6,13 +6,16 @@ import type { PdfViewProps } from '../NativeViewsContext';
 
 function PdfDocument({ uri, page, width, height, onPageChange, onError }: PdfViewProps) {
   const pdfRef = useRef<PdfRef>(null);
-  // Android reloads the document whenever a prop changes, so later pages go through setPage.
+  // The library reloads the document whenever a prop changes, so later pages go through setPage.
   const [initialPage] = useState(page);
   const visiblePageRef = useRef(page);
 
-  useEffect(() => {
+  // A passive effect could run after the next scroll event, and would then jump back.
+  useLayoutEffect(() => {
     // A jump to the page that the user has just scrolled into would interrupt the scroll.
-    if (page !== visiblePageRef.current) pdfRef.current?.setPage(page);
+    if (page === visiblePageRef.current) return;
+    visiblePageRef.current = page;
+    pdfRef.current?.setPage(page);
   }, [page]);
 
   return (
@@ -36,5 +39,6 @@ function PdfDocument({ uri, page, width, height, onPageChange, onError }: PdfVie
 }
 
 export function PdfView(props: PdfViewProps) {
-  return <PdfDocument key={props.uri} {...props} />;
+  // On a resize, such as by a banner, iOS reloads at the `page` prop, so that must be current.
+  return <PdfDocument key={`${props.uri} ${props.width}x${props.height}`} {...props} />;
 }
