@@ -61,3 +61,10 @@ it.each([
     { fileName: 'Report.pdf', mimeType: 'application/pdf', text: `${sizePt} <p>` },
   ]);
 });
+
+it('prints at a text size that is independent of the font size setting', async () => {
+  const { libraries } = createFakeShareLibraries(createFakeFileSystem(Platform.OS).library);
+  const printToFile = jest.spyOn(libraries.print, 'printToFileAsync');
+  await createShareAdapter(libraries).sharePdf({ fileName: 'a.pdf', html: '', paperSize: 'A4' });
+  expect(printToFile).toHaveBeenCalledWith(expect.objectContaining({ textZoom: 100 }));
+});

@@ -15,6 +15,8 @@ export interface ShareLibraries {
 const paperSizesPt = { A4: { width: 595, height: 842 }, Letter: { width: 612, height: 792 } };
 // Only iOS reads this option; Android takes the margins from the document's @page rule.
 const marginsPt = { top: 40, right: 40, bottom: 40, left: 40 };
+// Android would otherwise scale the text by the phone's font size setting.
+const textZoomPct = 100;
 // Android's file library reads the text before a colon as a URI scheme.
 const reservedCharacterPattern = /[/\\:]/g;
 
@@ -45,8 +47,12 @@ export function createShareAdapter(libraries: ShareLibraries): ShareAdapter {
       shareFile(fileName, mimeType, (path) => fileSystem.writeFile(path, text, 'utf8')),
     sharePdf: ({ fileName, html, paperSize }) =>
       shareFile(fileName, 'application/pdf', async (path) => {
-        const options = { html, ...paperSizesPt[paperSize], margins: marginsPt };
-        const { uri } = await print.printToFileAsync(options);
+        const { uri } = await print.printToFileAsync({
+          html,
+          ...paperSizesPt[paperSize],
+          margins: marginsPt,
+          textZoom: textZoomPct,
+        });
         await fileSystem.moveFile(convertFileUriToPath(uri), path);
       }),
   };
