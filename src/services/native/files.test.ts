@@ -105,6 +105,15 @@ it('stops and rejects a stalled download on cancel', async () => {
   expect(job.isStopped).toBe(true);
 });
 
+it('removes a file that the job creates after a cancellation', async () => {
+  const { adapter, download, job } = await startDownload();
+  download.cancel();
+  await expect(download.result).rejects.toThrow('cancelled');
+  job.respond(200, '%PDF-');
+  await flushPromises();
+  expect(await adapter.exists('manuals/1.part')).toBe(false);
+});
+
 it('starts no job for a download that is cancelled at once', async () => {
   const { adapter, downloadJobs } = createFixture();
   const download = adapter.download('https://catalog.test/1', 'manuals/1.part', () => {});

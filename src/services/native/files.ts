@@ -38,6 +38,10 @@ export function createFilesAdapter(library: FileSystemLibrary): FilesAdapter {
     await library.writeFile(resolvePath(path), content, encoding);
   }
 
+  async function removePath(path: string) {
+    if (await exists(path)) await library.unlink(resolvePath(path));
+  }
+
   function startDownload(
     url: string,
     path: string,
@@ -65,7 +69,12 @@ export function createFilesAdapter(library: FileSystemLibrary): FilesAdapter {
           resumable: () => reject(new Error(`Download of ${url} was interrupted`)),
         });
         cancellation.signal.addEventListener('abort', () => library.stopDownload(job.jobId));
-        resolve({ statusCode: (await job.promise).statusCode });
+        try {
+          resolve({ statusCode: (await job.promise).statusCode });
+        } finally {
+          // Android stops only at its first read, and creates the file before that.
+          if (cancellation.signal.aborted) await removePath(path);
+        }
       }
       runJob().catch(reject);
     });
@@ -90,9 +99,7 @@ export function createFilesAdapter(library: FileSystemLibrary): FilesAdapter {
       await createParentDirectory(destinationPath);
       await library.moveFile(resolvePath(sourcePath), resolvePath(destinationPath));
     },
-    async remove(path) {
-      if (await exists(path)) await library.unlink(resolvePath(path));
-    },
+    remove: removePath,
     download: startDownload,
     getUri: (path) => convertPathToFileUri(resolvePath(path)),
   };
