@@ -130,6 +130,19 @@ describe('a download', () => {
     expect(getFiles()).toEqual([firstContent]);
   });
 
+  it('keeps the screen awake until it ends', async () => {
+    const { downloadPublication, catalog, phone, waitForProgress, getQueue } = await startLibrary();
+    catalog.setFileMode('stalled');
+    const download = downloadPublication();
+    await waitForProgress();
+    expect(phone.device.keepAwakeCount).toBe(1);
+
+    getQueue().cancel(key);
+    await download;
+
+    expect(phone.device.keepAwakeCount).toBe(0);
+  });
+
   it('can start again immediately after a cancellation', async () => {
     const library = await startLibrary();
     library.catalog.setFileMode('stalled');

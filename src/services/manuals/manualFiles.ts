@@ -33,6 +33,8 @@ export function createManualFiles(adapters: DeviceAdapters) {
     async download(manual: Manual, options: TransferOptions): Promise<string> {
       const fileId = system.createUuid();
       const partialPath = `${pdfDirectory}/${fileId}.partial`;
+      // iOS suspends the app when the screen locks, which interrupts the transfer.
+      const releaseScreen = system.keepScreenAwake();
       try {
         await transferManual(adapters, manual, partialPath, options);
         await verifyFile(manual, partialPath);
@@ -43,6 +45,8 @@ export function createManualFiles(adapters: DeviceAdapters) {
         await removePath(partialPath);
         if (cause instanceof AppError) throw cause;
         throw new AppError('PHONE_STORAGE_FAILED', `Storing ${partialPath} failed`, { cause });
+      } finally {
+        releaseScreen();
       }
     },
 
