@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MISSING_VALUE } from '../utils/numberFormat';
@@ -18,6 +19,9 @@ export interface ReadingProps {
   isCentered?: boolean;
 }
 
+// A live reading renders four times a second, mostly with the same label, unit and caption.
+const MemoizedText = memo(Text);
+
 export function Reading({ label, figure, unit, caption, size, color, isCentered }: ReadingProps) {
   const isLarge = size === 'large';
   const spokenValue = figure === null ? 'no reading' : [figure, unit].filter(Boolean).join(' ');
@@ -29,23 +33,23 @@ export function Reading({ label, figure, unit, caption, size, color, isCentered 
       aria-label={[`${label}: ${spokenValue}`, caption].filter(Boolean).join(', ')}
       style={isCentered && styles.centered}
     >
-      <Text variant="caption" color="textMuted" align={isCentered ? 'center' : undefined}>
+      <MemoizedText variant="caption" color="textMuted" align={isCentered ? 'center' : undefined}>
         {label}
-      </Text>
+      </MemoizedText>
       <View style={[styles.figure, isCentered && styles.centeredFigure]}>
-        <Text variant={isLarge ? 'display' : 'value'} color={color} isTabular>
+        <MemoizedText variant={isLarge ? 'display' : 'value'} color={color} isTabular>
           {figure ?? MISSING_VALUE}
-        </Text>
+        </MemoizedText>
         {unit ? (
-          <Text variant={isLarge ? 'heading' : 'label'} weight="medium" color="textMuted">
+          <MemoizedText variant={isLarge ? 'heading' : 'label'} weight="medium" color="textMuted">
             {unit}
-          </Text>
+          </MemoizedText>
         ) : null}
       </View>
       {caption ? (
-        <Text variant="caption" color="textMuted" isTabular>
+        <MemoizedText variant="caption" color="textMuted" isTabular>
           {caption}
-        </Text>
+        </MemoizedText>
       ) : null}
     </View>
   );

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, type RenderOptions } from '@testing-library/react-native';
 import type { Role as AccessibilityRole } from 'react-native';
 
 import { App } from '../../src/App';
@@ -12,12 +12,17 @@ const initialMetrics = {
 };
 
 /** Renders the whole app on a test phone. With `role`, it starts on the Dashboard. */
-export async function renderApp(options: StartOptions = {}) {
+export async function renderApp({
+  wrapper,
+  ...options
+}: StartOptions & Pick<RenderOptions, 'wrapper'> = {}) {
   const site = await startSite({ ...options, runStep: (step) => act(step) });
 
   /** Shows the app of `phone`, in place of the one that is rendered. */
   async function showPhone(phone: TestPhone) {
-    render(<App runtime={phone.app} nativeViews={testViews} initialMetrics={initialMetrics} />);
+    render(<App runtime={phone.app} nativeViews={testViews} initialMetrics={initialMetrics} />, {
+      wrapper,
+    });
     await site.waitUntilIdle();
   }
 

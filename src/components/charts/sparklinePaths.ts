@@ -9,42 +9,47 @@ export interface SparklineGeometry {
   max?: number;
 }
 
+/** Paths use whole tenths of a point, because integers are much faster to format and parse. */
+export const PATH_UNITS_PER_POINT = 10;
+
 // Keeps the stroke inside the view.
-const INSET = 2;
+const INSET = 2 * PATH_UNITS_PER_POINT;
 
 /** SVG paths for the line and the area below it. Each null starts a new subpath. */
 export function createSparklinePaths(geometry: SparklineGeometry) {
-  const { values, width, height, capacity = 0 } = geometry;
+  const { values, capacity = 0 } = geometry;
+  const width = geometry.width * PATH_UNITS_PER_POINT;
+  const height = geometry.height * PATH_UNITS_PER_POINT;
   let min = geometry.min ?? Infinity;
   let max = geometry.max ?? -Infinity;
   for (const value of values) {
     if (value === null) continue;
-    min = Math.min(min, value);
-    max = Math.max(max, value);
+    if (value < min) min = value;
+    if (value > max) max = value;
   }
 
   const stepX = (width - 2 * INSET) / Math.max(1, capacity - 1, values.length - 1);
-  const getX = (index: number) => (width - INSET - (values.length - 1 - index) * stepX).toFixed(1);
+  const firstX = width - INSET - (values.length - 1) * stepX;
+  const scaleY = max > min ? (height - 2 * INSET) / (max - min) : 0;
   // A constant signal lies on the baseline when it is zero, and in the middle otherwise.
-  const constantFraction = min === 0 ? 0 : 0.5;
-  const getY = (value: number) => {
-    const fraction = max > min ? (value - min) / (max - min) : constantFraction;
-    return (height - INSET - fraction * (height - 2 * INSET)).toFixed(1);
-  };
+  const minY = max > min || min === 0 ? height - INSET : height / 2;
 
   let line = '';
   let area = '';
+  let coordinates: number[] = [];
+  function endSubpath() {
+    if (coordinates.length === 0) return;
+    const [startX, startY] = coordinates;
+    const segments = `L${coordinates.join(' ')}`;
+    line += `M${startX} ${startY}${segments}`;
+    area += `M${startX} ${height}${segments}V${height}Z`;
+    coordinates = [];
+  }
+
   values.forEach((value, index) => {
-    if (value === null) return;
-    const x = getX(index);
-    const point = `${x} ${getY(value)}`;
-    if (typeof values[index - 1] !== 'number') {
-      line += `M${point}`;
-      area += `M${x} ${height}`;
-    }
-    line += `L${point}`;
-    area += `L${point}`;
-    if (typeof values[index + 1] !== 'number') area += `V${height}Z`;
+    if (value === null) return endSubpath();
+    coordinates.push(Math.round(firstX + index * stepX), Math.round(minY - (value - min) * scaleY));
   });
+  endSubpath();
   return { line, area };
 }

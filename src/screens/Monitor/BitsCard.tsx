@@ -1,22 +1,15 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Minus from 'lucide-react-native/icons/minus';
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useLiveSelector } from '../../services/queries/liveSignals';
 import { isBitSet } from '../../utils/driveStatus';
-import type { SignalDefinition } from '../../utils/signals';
-
-interface BitsCardProps {
-  signal: SignalDefinition;
-  /** Undefined while the signal is stale. */
-  bits: number | undefined;
-  isPaused: boolean;
-}
+import type { SignalProps } from './SignalRow';
 
 const bitIcons = { on: CircleDot, off: Circle, 'no reading': Minus };
 
@@ -25,7 +18,8 @@ function getBitState(bits: number | undefined, bitIndex: number) {
   return isBitSet(bits, bitIndex) ? 'on' : 'off';
 }
 
-export const BitsCard = memo(function BitsCard({ signal, bits, isPaused }: BitsCardProps) {
+export function BitsCard({ signal, heldSnapshot }: SignalProps) {
+  const bits = useLiveSelector((liveSnapshot) => (heldSnapshot ?? liveSnapshot).values[signal.id]);
   return (
     <Card>
       <Text variant="caption" color="textMuted">
@@ -39,7 +33,7 @@ export const BitsCard = memo(function BitsCard({ signal, bits, isPaused }: BitsC
               <Badge
                 label={label}
                 icon={bitIcons[state]}
-                tone={state === 'on' && !isPaused ? 'accent' : 'neutral'}
+                tone={state === 'on' && !heldSnapshot ? 'accent' : 'neutral'}
                 variant={state === 'on' ? 'tinted' : 'muted'}
               />
             </View>
@@ -48,4 +42,4 @@ export const BitsCard = memo(function BitsCard({ signal, bits, isPaused }: BitsC
       </Stack>
     </Card>
   );
-});
+}

@@ -2,8 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 
 import { Section } from '../../components/Section';
 import { getChartColorName } from '../../components/theme/colors';
-import type { LiveSnapshot } from '../../services/module/liveSignals';
-import { useLiveSnapshot } from '../../services/queries/liveSignals';
+import { emptySnapshot, type LiveSnapshot } from '../../services/module/liveSignals';
 import type { SignalDefinition } from '../../utils/signals';
 import { BitsCard } from './BitsCard';
 import { SignalRow } from './SignalRow';
@@ -13,11 +12,9 @@ interface SignalListProps {
   pausedSnapshot: LiveSnapshot | null;
 }
 
-/** The only part of the screen that renders on every tick. */
 export function SignalList({ signals, pausedSnapshot }: SignalListProps) {
-  const isPaused = pausedSnapshot !== null;
-  const liveSnapshot = useLiveSnapshot(useIsFocused() && !isPaused);
-  const snapshot = pausedSnapshot ?? liveSnapshot;
+  // A covered screen gets no readings, and so no renders.
+  const heldSnapshot = useIsFocused() ? pausedSnapshot : emptySnapshot;
   const analogSignals = signals.filter(({ bitLabels }) => !bitLabels);
   const bitSignals = signals.filter(({ bitLabels }) => bitLabels);
 
@@ -29,20 +26,14 @@ export function SignalList({ signals, pausedSnapshot }: SignalListProps) {
             <SignalRow
               key={signal.id}
               signal={signal}
-              snapshot={snapshot}
+              heldSnapshot={heldSnapshot}
               color={getChartColorName(index)}
-              isPaused={isPaused}
             />
           ))}
         </Section>
       )}
       {bitSignals.map((signal) => (
-        <BitsCard
-          key={signal.id}
-          signal={signal}
-          bits={snapshot.values[signal.id]}
-          isPaused={isPaused}
-        />
+        <BitsCard key={signal.id} signal={signal} heldSnapshot={heldSnapshot} />
       ))}
     </>
   );

@@ -5,45 +5,70 @@ import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import type { ColorName } from '../../components/theme/colors';
 import { getChartTickCount, type LiveSnapshot } from '../../services/module/liveSignals';
+import { useLiveSelector } from '../../services/queries/liveSignals';
 import type { SignalDefinition } from '../../utils/signals';
 
-interface SignalRowProps {
+export interface SignalProps {
   signal: SignalDefinition;
-  snapshot: LiveSnapshot;
-  color: ColorName;
-  isPaused: boolean;
+  /** Shown in place of the live samples. */
+  heldSnapshot: LiveSnapshot | null;
 }
 
-export function SignalRow({ signal, snapshot, color, isPaused }: SignalRowProps) {
+interface SignalRowProps extends SignalProps {
+  color: ColorName;
+}
+
+function findRange(ticks: LiveSnapshot['ticks'], signalId: string) {
+  let min = Infinity;
+  let max = -Infinity;
+  for (const tick of ticks) {
+    const value = tick[signalId];
+    if (value === undefined) continue;
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return min <= max ? { min, max } : null;
+}
+
+function SignalReading({ signal, heldSnapshot }: SignalProps) {
   const { formatMeasurement, convertUnit } = useFormatter();
+  const { values, ticks } = useLiveSelector((liveSnapshot) => heldSnapshot ?? liveSnapshot);
   const formatFigure = (value: number) =>
     formatMeasurement(value, signal.unit, signal.decimals).figure;
-  const value = snapshot.values[signal.id];
-  const history = snapshot.ticks.map((tick) => tick[signal.id] ?? null);
-  const samples = history.filter((sample) => sample !== null);
-  const isLive = value !== undefined && !isPaused;
+  const value = values[signal.id];
+  const range = findRange(ticks, signal.id);
 
+  return (
+    <Reading
+      label={signal.name}
+      figure={value === undefined ? null : formatFigure(value)}
+      unit={convertUnit(signal.unit)}
+      color={value === undefined || heldSnapshot ? 'textMuted' : 'text'}
+      caption={range ? `${formatFigure(range.min)} to ${formatFigure(range.max)}` : undefined}
+    />
+  );
+}
+
+function SignalSparkline({ signal, heldSnapshot, color }: SignalRowProps) {
+  const { values, ticks } = useLiveSelector((liveSnapshot) => heldSnapshot ?? liveSnapshot);
+  return (
+    <Sparkline
+      values={ticks.map((tick) => tick[signal.id] ?? null)}
+      capacity={getChartTickCount(ticks)}
+      color={values[signal.id] === undefined || heldSnapshot ? 'textMuted' : color}
+    />
+  );
+}
+
+/** The reading and the sparkline subscribe separately, so that a tick renders none of the layout. */
+export function SignalRow({ signal, heldSnapshot, color }: SignalRowProps) {
   return (
     <Row>
       <Stack isFlexible>
-        <Reading
-          label={signal.name}
-          figure={value === undefined ? null : formatFigure(value)}
-          unit={convertUnit(signal.unit)}
-          color={isLive ? 'text' : 'textMuted'}
-          caption={
-            samples.length > 0
-              ? `${formatFigure(Math.min(...samples))} to ${formatFigure(Math.max(...samples))}`
-              : undefined
-          }
-        />
+        <SignalReading signal={signal} heldSnapshot={heldSnapshot} />
       </Stack>
       <Stack isFlexible>
-        <Sparkline
-          values={history}
-          capacity={getChartTickCount(snapshot.ticks)}
-          color={isLive ? color : 'textMuted'}
-        />
+        <SignalSparkline signal={signal} heldSnapshot={heldSnapshot} color={color} />
       </Stack>
     </Row>
   );
