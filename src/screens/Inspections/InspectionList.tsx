@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { CardRow } from '../../components/CardRow';
+import { ListContainer } from '../../components/ListContainer';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SyncStateBadge } from '../../components/SyncStateBadge';
@@ -26,14 +26,9 @@ const pageSize = 50;
 const getMonth = (inspection: Inspection | undefined) => inspection?.date.slice(0, 7);
 
 export function InspectionList({ inspections, header, hasFooter, onOpen }: InspectionListProps) {
-  const navigation = useNavigation();
+  const contentStyle = useListContentStyle({ hasFooter });
   const [rowLimit, setRowLimit] = useState(pageSize);
   const rows = useMemo(() => inspections.slice(0, rowLimit), [inspections, rowLimit]);
-
-  function extendList() {
-    // The rows of a covered screen can measure zero, which looks like the end of the list.
-    if (navigation.isFocused()) setRowLimit(rows.length + pageSize);
-  }
 
   function renderItem({ item, index }: { item: Inspection; index: number }) {
     const isFirst = getMonth(inspections[index - 1]) !== getMonth(item);
@@ -61,16 +56,18 @@ export function InspectionList({ inspections, header, hasFooter, onOpen }: Inspe
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={({ id }) => id}
-      renderItem={renderItem}
-      ListHeaderComponent={header}
-      contentContainerStyle={useListContentStyle({ hasFooter })}
-      onEndReached={extendList}
-      onEndReachedThreshold={2}
-      // By default a new first row is inserted above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-    />
+    <ListContainer>
+      <FlashList
+        data={rows}
+        keyExtractor={({ id }) => id}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        contentContainerStyle={contentStyle}
+        onEndReached={() => setRowLimit(rows.length + pageSize)}
+        onEndReachedThreshold={2}
+        // By default a new first row is inserted above the visible area.
+        maintainVisibleContentPosition={{ disabled: true }}
+      />
+    </ListContainer>
   );
 }
