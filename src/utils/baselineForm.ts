@@ -6,6 +6,7 @@ import {
   type BaselineKind,
   type LoadSpectrum,
 } from './duty';
+import { omitValidFields, type FormErrors } from './formErrors';
 import { validateWholeNumber } from './wholeNumberInput';
 
 export interface BaselineFormValues {
@@ -18,7 +19,7 @@ export interface BaselineFormValues {
   actualSpectrum: LoadSpectrum | null;
 }
 
-export type BaselineFormErrors = Partial<Record<keyof BaselineFormValues, string>>;
+export type BaselineFormErrors = FormErrors<BaselineFormValues>;
 
 /** FEM 9.755's factor for use that was estimated instead of recorded. */
 export const estimateFactor = 1.2;
@@ -32,22 +33,20 @@ export const emptyBaselineFormValues: BaselineFormValues = {
   actualSpectrum: null,
 };
 
-/** Has a key only for an invalid field of the chosen kind, as Formik requires. */
+/** Validates only the fields of the chosen kind. */
 export function validateBaselineForm(values: BaselineFormValues): BaselineFormErrors {
   switch (values.kind) {
     case null:
       return { kind: 'Choose what is known about the hoist’s use so far' };
-    case 'logbook': {
-      const logbookFullLoadH = validateWholeNumber(values.logbookFullLoadH, 0, MAX_HOURS);
-      return logbookFullLoadH ? { logbookFullLoadH } : {};
-    }
-    case 'estimate': {
-      const pastRunH = validateWholeNumber(values.pastRunH, 1, MAX_HOURS);
-      return {
-        ...(pastRunH && { pastRunH }),
-        ...(!values.actualSpectrum && { actualSpectrum: 'Choose how hard the hoist has worked' }),
-      };
-    }
+    case 'logbook':
+      return omitValidFields<BaselineFormValues>({
+        logbookFullLoadH: validateWholeNumber(values.logbookFullLoadH, 0, MAX_HOURS),
+      });
+    case 'estimate':
+      return omitValidFields<BaselineFormValues>({
+        pastRunH: validateWholeNumber(values.pastRunH, 1, MAX_HOURS),
+        actualSpectrum: values.actualSpectrum ? undefined : 'Choose how hard the hoist has worked',
+      });
     case 'new':
     case 'overhaul':
       return {};

@@ -1,6 +1,7 @@
 import { getTableDesignLifeH, type DutyRating, type HoistClass, type LoadSpectrum } from './duty';
 import { formatHoistClass, formatHours, formatLoadSpectrum } from './dutyText';
 import type { Formatter } from './formatter';
+import { omitValidFields, type FormErrors } from './formErrors';
 import { formatPlainNumber } from './numberFormat';
 import { validateWholeNumber } from './wholeNumberInput';
 
@@ -12,7 +13,7 @@ export interface DutyFormValues {
   designLifeH: string;
 }
 
-export type DutyFormErrors = Partial<Record<keyof DutyFormValues, string>>;
+export type DutyFormErrors = FormErrors<DutyFormValues>;
 
 /** The coordinates of a cell in the design life table. */
 export type DutyClassification = Pick<DutyFormValues, 'hoistClass' | 'designSpectrum'>;
@@ -65,15 +66,12 @@ export function validateDesignLife(text: string, classification: DutyClassificat
   return validateWholeNumber(text, 1, maxH);
 }
 
-/** Has a key only for an invalid field, as Formik requires. */
 export function validateDutyForm(values: DutyFormValues): DutyFormErrors {
-  const ratedLoad = validateWholeNumber(values.ratedLoad, 1, MAX_RATED_LOAD);
-  const designLifeH = validateDesignLife(values.designLifeH, values);
-  return {
-    ...(values.hoistClass === null && { hoistClass: 'Choose the class on the hoist’s nameplate' }),
-    ...(ratedLoad && { ratedLoad }),
-    ...(designLifeH && { designLifeH }),
-  };
+  return omitValidFields<DutyFormValues>({
+    hoistClass: values.hoistClass ? undefined : 'Choose the class on the hoist’s nameplate',
+    ratedLoad: validateWholeNumber(values.ratedLoad, 1, MAX_RATED_LOAD),
+    designLifeH: validateDesignLife(values.designLifeH, values),
+  });
 }
 
 /** `values` must be valid. A rated load that still shows `initialLoadKg` keeps that exact value. */

@@ -1,4 +1,5 @@
 import { isCalendarDate, type CalendarDate } from './calendarDate';
+import { omitValidFields, type FormErrors } from './formErrors';
 import type { InspectionContent, InspectionItem } from './inspection';
 import { countUncheckedItems, type DraftItem, type InspectionValues } from './inspectionDraft';
 import { formatCount, formatNumber } from './numberFormat';
@@ -6,8 +7,6 @@ import { formatCount, formatNumber } from './numberFormat';
 export const maxNotesLength = 2000;
 const maxItemCount = 100;
 const maxLabelLength = 200;
-
-export type InspectionErrors = Partial<Record<keyof InspectionValues, string>>;
 
 /** The module counts code points, not UTF-16 units. */
 export const countCharacters = (text: string) => [...text].length;
@@ -46,15 +45,14 @@ function validateNotes(notes: string): string | undefined {
 export function validateInspection(
   values: InspectionValues,
   today: CalendarDate,
-): InspectionErrors {
-  const errors: InspectionErrors = {
+): FormErrors<InspectionValues> {
+  return omitValidFields<InspectionValues>({
     date: validateDate(values.date, today),
     inspector: validateInspector(values.inspector),
     items: validateItems(values.items),
     notes: validateNotes(values.notes),
     nextDue: validateNextDue(values),
-  };
-  return Object.fromEntries(Object.entries(errors).filter(([, message]) => message));
+  });
 }
 
 export function validateAddedLabel(text: string, items: readonly DraftItem[]): string | undefined {
