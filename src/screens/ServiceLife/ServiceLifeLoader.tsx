@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 
@@ -21,6 +22,7 @@ interface ServiceLifeLoaderProps {
 
 /** Renders `children` with the open crane's service life, or a screen that says why there is none. */
 export function ServiceLifeLoader({ fallbackFooter, children }: ServiceLifeLoaderProps) {
+  const { navigate } = useNavigation();
   const life = useServiceLife(useOpenCrane().serial);
   const { assessment, isLoading, error, refetch } = life;
   if (assessment) return children({ ...life, assessment });
@@ -42,6 +44,7 @@ export function ServiceLifeLoader({ fallbackFooter, children }: ServiceLifeLoade
           icon={Hourglass}
           title="No duty data yet"
           message="The service life appears once the crane has been set up."
+          action={{ label: 'Set up', onPress: () => navigate('Setup') }}
         />
       )}
     </Screen>

@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { cranePresets } from '../../../dev/simulator';
 import { createBaseline, createDuty, createUsedDuty } from '../../../test/support/dutyFactory';
 import { openServiceLife } from '../../../test/support/openServiceLife';
+import { renderApp } from '../../../test/support/renderApp';
 
 const listDutyWrites = (crane) =>
   crane.getRequests().filter(({ method, path }) => method === 'PUT' && path === '/duty');
@@ -34,6 +36,17 @@ describe('Service Life', () => {
 
     expect(screen.getByLabelText('Remaining: 3,900 h')).toBeOnTheScreen();
     expect(screen.getByText('Copy on this phone · Today 14:30')).toBeOnTheScreen();
+  });
+
+  it('leads to the setup while the crane has no duty data', async () => {
+    const { press } = await renderApp({ role: 'technician', crane: cranePresets.uncommissioned });
+    await press('Set up later');
+    await press(/^Service life/);
+    expect(screen.getByText('No duty data yet')).toBeOnTheScreen();
+
+    await press('Set up');
+
+    expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
   });
 });
 
