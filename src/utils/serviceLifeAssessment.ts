@@ -21,15 +21,18 @@ export type Forecast =
   | { kind: 'date'; date: CalendarDate }
   | { kind: 'insufficientHistory' | 'beyondHorizon' | 'thresholdReached' };
 
+export interface LifeClassification {
+  level: ServiceLifeLevel;
+  /** The used hours beyond the design life. */
+  overrunH: number;
+}
+
 /** A service life with its inputs. */
-export interface ServiceLifeAssessment extends ServiceLife {
+export interface ServiceLifeAssessment extends ServiceLife, LifeClassification {
   duty: Duty;
   usage: UsageCounters;
   /** When `usage` was read from the module. */
   calculatedAtMs: number;
-  level: ServiceLifeLevel;
-  /** The used hours beyond the design life. */
-  overrunH: number;
   fullLoadSinceBaselineH: number;
   forecast: Forecast;
 }
@@ -38,9 +41,10 @@ export function calculateDutyLife(duty: Duty, loadBins: readonly LoadBin[]): Ser
   return calculateServiceLife({ ...duty, ...getNewestBaseline(duty) }, loadBins);
 }
 
-function classifyLife({ remainingPct }: ServiceLife): ServiceLifeLevel {
-  if (remainingPct === 0) return 'overhaulDue';
-  return remainingPct < warningThresholdPct ? 'low' : 'normal';
+export function classifyLife(life: ServiceLife, designLifeH: number): LifeClassification {
+  const { remainingPct, usedHours } = life;
+  if (remainingPct === 0) return { level: 'overhaulDue', overrunH: usedHours - designLifeH };
+  return { level: remainingPct < warningThresholdPct ? 'low' : 'normal', overrunH: 0 };
 }
 
 function calculateForecast(
@@ -71,11 +75,10 @@ export function assessServiceLife(
   const fullLoadSinceBaselineH = calculateFullLoadHoursSince(recordedAtBaselineH, usage.loadBins);
   return {
     ...life,
+    ...classifyLife(life, duty.designLifeH),
     duty,
     usage,
     calculatedAtMs,
-    level: classifyLife(life),
-    overrunH: Math.max(0, life.usedHours - duty.designLifeH),
     fullLoadSinceBaselineH,
     forecast: calculateForecast(duty, life, fullLoadSinceBaselineH, toCalendarDate(calculatedAtMs)),
   };

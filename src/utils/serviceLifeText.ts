@@ -7,6 +7,7 @@ import {
   minForecastHistoryDays,
   warningThresholdPct,
   type Forecast,
+  type LifeClassification,
   type ServiceLifeAssessment,
   type ServiceLifeLevel,
 } from './serviceLifeAssessment';
@@ -46,7 +47,7 @@ export function describeRemainingLife(assessment: ServiceLifeAssessment) {
 }
 
 /** Null while the level is normal. */
-export function describeLifeWarning({ level, overrunH }: ServiceLifeAssessment) {
+export function describeLifeWarning({ level, overrunH }: LifeClassification) {
   switch (level) {
     case 'normal':
       return null;

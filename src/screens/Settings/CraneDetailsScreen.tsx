@@ -52,6 +52,7 @@ export function CraneDetailsScreen({ navigation }: ScreenProps<'CraneDetails'>) 
       />
       <DateField
         label="Installation date"
+        hint="The day this module was fitted."
         maximumDate={getToday()}
         value={form.values.installDate}
         error={form.errors.installDate}

@@ -9,17 +9,19 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
+import { UnitsRow } from '../../components/UnitsRow';
 import { WriteAccessNotice } from '../../components/WriteAccessNotice';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
+import { useUnitSystemSave } from '../../redux/useUnitSystemSave';
 import { ClockRow } from './ClockRow';
 import { CommissioningSetOffer } from './CommissioningSetOffer';
 import { ForgetModuleRow } from './ForgetModuleRow';
-import { UnitsRow } from './UnitsRow';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { formatCalendarDate } = useFormatter();
   const crane = useOpenCrane();
+  const unitSystemSave = useUnitSystemSave();
   const { craneName, installDate, ssid, commissioned, canWrite } = crane;
 
   // Before commissioning, the wizard sets these as one unit.
@@ -68,7 +70,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         />
       </Section>
       <Section title="This phone">
-        <UnitsRow />
+        <UnitsRow error={unitSystemSave.error} onChange={unitSystemSave.mutate} />
         <ForgetModuleRow />
       </Section>
     </Screen>

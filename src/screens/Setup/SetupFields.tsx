@@ -4,8 +4,11 @@ import { CraneNameField } from '../../components/CraneNameField';
 import { DateField } from '../../components/DateField';
 import { DutyFields } from '../../components/DutyFields';
 import { useFormatter } from '../../components/FormatterContext';
+import { Section } from '../../components/Section';
 import { SectionTitle } from '../../components/SectionTitle';
+import { UnitsRow } from '../../components/UnitsRow';
 import { WifiFields } from '../../components/WifiFields';
+import { useUnitSystemSave } from '../../redux/useUnitSystemSave';
 import type { FormErrors } from '../../utils/formErrors';
 import type { SetupFormValues, SetupStep } from '../../utils/setupForm';
 import { SetupSummary } from './SetupSummary';
@@ -19,6 +22,7 @@ interface SetupFieldsProps {
 
 export function SetupFields({ step, values, errors, onChange }: SetupFieldsProps) {
   const { getToday } = useFormatter();
+  const unitSystemSave = useUnitSystemSave();
   const changeText = (field: keyof SetupFormValues, text: string) => onChange({ [field]: text });
 
   switch (step) {
@@ -40,7 +44,7 @@ export function SetupFields({ step, values, errors, onChange }: SetupFieldsProps
       return (
         <DateField
           label="Installation date"
-          hint="It appears on the Dashboard and in service reports."
+          hint="The day this module was fitted. An older hoist’s earlier use comes in the next step."
           maximumDate={getToday()}
           value={values.installDate}
           error={errors.installDate}
@@ -50,6 +54,9 @@ export function SetupFields({ step, values, errors, onChange }: SetupFieldsProps
     case 'duty':
       return (
         <>
+          <Section>
+            <UnitsRow error={unitSystemSave.error} onChange={unitSystemSave.mutate} />
+          </Section>
           <DutyFields values={values} errors={errors} onChange={onChange} />
           <SectionTitle title="Earlier use" />
           <BaselineFields values={values} errors={errors} onChange={onChange} />

@@ -9,7 +9,6 @@ import {
   newAccessCodes,
   pickInstallDate,
 } from '../../../test/support/setupInput';
-import { saveUnitSystem } from '../../redux/preferences';
 
 const renderWizard = (role = 'technician') =>
   renderApp({ role, crane: cranePresets.uncommissioned });
@@ -59,10 +58,20 @@ describe('the steps', () => {
     expect(screen.getByLabelText('Crane name')).toHaveDisplayValue('Bay 7 main hoist');
   });
 
-  it('takes the rated load in pounds with imperial units', async () => {
-    const app = await renderWizard();
-    await app.runToCompletion(() => app.phone.app.store.dispatch(saveUnitSystem('imperial')));
-    await fillSetupWizard(app);
+  it('warns before finishing when the earlier use exceeds the design life', async () => {
+    const { press, type } = await renderConfirmation();
+    await press('Back');
+    await type('Full-load hours used', '1200');
+    await press('Next');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/General overhaul due.*3,300 h over/);
+  });
+
+  it('takes the rated load in pounds once imperial units are chosen', async () => {
+    const app = await renderConfirmation();
+    await app.press('Back');
+    await app.press('Imperial', 'radio');
+    await app.press('Next');
     expect(screen.getByText('5,000 lb')).toBeOnTheScreen();
 
     await finishSetup(app);

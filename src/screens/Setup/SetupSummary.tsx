@@ -14,6 +14,14 @@ import {
   formatHours,
   formatLoadSpectrum,
 } from '../../utils/dutyText';
+import { calculateServiceLife } from '../../utils/serviceLife';
+import { classifyLife } from '../../utils/serviceLifeAssessment';
+import {
+  describeLifeWarning,
+  formatRemainingPercent,
+  levelTones,
+  roundServiceLife,
+} from '../../utils/serviceLifeText';
 import type { SetupFormValues } from '../../utils/setupForm';
 
 /** Every step of `values` must be valid. */
@@ -21,10 +29,20 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
   const formatter = useFormatter();
   const { serial } = useOpenCrane();
   const rating = parseDutyForm(values, formatter);
-  const baselineFullLoadH = calculateBaselineHours(values);
+  const baselineFullLoadH = calculateBaselineHours(values) ?? 0;
+  const life = calculateServiceLife({ ...rating, baselineFullLoadH, recordedAtBaselineH: 0 }, []);
+  const classification = classifyLife(life, rating.designLifeH);
+  const warning = describeLifeWarning(classification);
 
   return (
     <>
+      {warning && (
+        <Notice
+          tone={levelTones[classification.level]}
+          title={warning.title}
+          text={`${warning.text} If you did not expect this, go back and check the hours.`}
+        />
+      )}
       <Notice
         tone="accent"
         icon={KeyRound}
@@ -48,9 +66,13 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
         <ValueRow label="Rated load" value={formatter.formatMass(rating.ratedLoadKg).text} />
         <ValueRow label="Design life" value={formatHours(rating.designLifeH)} />
         <ValueRow label="Use so far" value={values.kind && baselineKindLabels[values.kind]} />
-        {baselineFullLoadH ? (
+        {baselineFullLoadH > 0 && (
           <ValueRow label="Full-load hours used" value={formatHours(baselineFullLoadH, 1)} />
-        ) : null}
+        )}
+        <ValueRow
+          label="Remaining life"
+          value={`${formatRemainingPercent(life)} · ${formatHours(roundServiceLife(life).remainingH)}`}
+        />
       </Section>
     </>
   );
