@@ -55,6 +55,16 @@ describe('the duty form', () => {
     );
   });
 
+  it('shows typed pounds again as typed', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 9_999_999 }).map(String), (ratedLoad) => {
+        const rating = parseDutyForm({ ...validValues, ratedLoad }, imperial);
+        expect(createDutyFormValues(rating, imperial).ratedLoad).toBe(ratedLoad);
+      }),
+      { seed: 1 },
+    );
+  });
+
   it('keeps a rated load exactly when it is shown in pounds and saved unchanged', () => {
     fc.assert(
       fc.property(fc.double({ min: 1, max: 1_000_000, noNaN: true }), (ratedLoadKg) => {

@@ -18,7 +18,7 @@ export type DutyFormErrors = FormErrors<DutyFormValues>;
 /** The coordinates of a cell in the design life table. */
 export type DutyClassification = Pick<DutyFormValues, 'hoistClass' | 'designSpectrum'>;
 
-type MassFormat = Pick<Formatter, 'convertValue' | 'parseMassInput'>;
+type MassFormat = Pick<Formatter, 'convertValue' | 'convertToKilograms'>;
 
 const MAX_RATED_LOAD = 9_999_999;
 
@@ -86,9 +86,9 @@ export function parseDutyForm(
     ratedLoad.trim() === formatRatedLoadInput(initialLoadKg, massFormat);
   const ratedLoadKg = isLoadUnchanged
     ? initialLoadKg
-    : massFormat.parseMassInput(String(Number(ratedLoad)));
+    : massFormat.convertToKilograms(Number(ratedLoad));
   const invalidFields = Object.keys(validateDutyForm(values));
-  if (hoistClass === null || ratedLoadKg === null || invalidFields.length > 0) {
+  if (hoistClass === null || invalidFields.length > 0) {
     throw new Error(`parseDutyForm received invalid fields: ${invalidFields.join(', ')}`);
   }
   return { hoistClass, designSpectrum, ratedLoadKg, designLifeH: Number(values.designLifeH) };

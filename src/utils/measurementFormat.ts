@@ -12,9 +12,6 @@ export interface FormattedMeasurement {
 const KILOGRAMS_PER_POUND = 0.45359237;
 const KILOWATTS_PER_HORSEPOWER = 0.745699872;
 
-// One decimal at most, so that "10,000" and "10.000" are refused and never read as 10.
-const MASS_INPUT_PATTERN = /^\d{1,9}([.,]\d)?$/;
-
 const imperialConversions = new Map([
   ['kg', { unit: 'lb', convert: (massKg: number) => massKg / KILOGRAMS_PER_POUND }],
   ['°C', { unit: '°F', convert: (temperatureC: number) => temperatureC * 1.8 + 32 }],
@@ -46,21 +43,8 @@ export function createMeasurementFormat(unitSystem: UnitSystem) {
     return formatQuantity(convertValue(value, unit), convertUnit(unit), decimals);
   }
 
-  function formatMassInput(massKg: number): string {
-    return String(Number(convertValue(massKg, 'kg').toFixed(1)));
-  }
-
-  /**
-   * Returns kilograms, or null when `text` is not a mass. Text that still shows `initialMassKg`
-   * returns exactly that value, so that rounding never changes a mass that was not edited.
-   */
-  function parseMassInput(text: string, initialMassKg?: number | null): number | null {
-    const trimmedText = text.trim();
-    if (!MASS_INPUT_PATTERN.test(trimmedText)) return null;
-    const mass = Number(trimmedText.replace(',', '.'));
-    if (typeof initialMassKg === 'number' && mass === Number(formatMassInput(initialMassKg))) {
-      return initialMassKg;
-    }
+  /** Takes a mass in the unit of `unitSystem`. Two decimals return every whole pound unchanged. */
+  function convertToKilograms(mass: number): number {
     return unitSystem === 'imperial' ? Number((mass * KILOGRAMS_PER_POUND).toFixed(2)) : mass;
   }
 
@@ -70,7 +54,6 @@ export function createMeasurementFormat(unitSystem: UnitSystem) {
     convertValue,
     formatMeasurement,
     formatMass: (massKg: number) => formatMeasurement(massKg, 'kg'),
-    formatMassInput,
-    parseMassInput,
+    convertToKilograms,
   };
 }
