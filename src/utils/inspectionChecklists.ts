@@ -1,5 +1,5 @@
 import { addDays, addMonths, type CalendarDate } from './calendarDate';
-import type { InspectionType } from './inspection';
+import type { InspectionContent, InspectionType } from './inspection';
 
 // The items and intervals follow OSHA 1910.179(j) and ASME B30.2 and B30.16.
 const dailyLabels = [
@@ -36,11 +36,29 @@ const periodicLabels = [
   'Service life recorded',
 ];
 
-export const checklistLabels: Record<InspectionType, readonly string[]> = {
+export type Checklists = Record<InspectionType, readonly string[]>;
+
+export const standardChecklists: Checklists = {
   daily: dailyLabels,
   frequent: frequentLabels,
   periodic: periodicLabels,
 };
+
+/**
+ * The standard items and the added ones of each type's latest inspection. Without them, the next
+ * inspection would clear a failed added item unchecked. `inspections` are newest first.
+ */
+export function createCraneChecklists(inspections: readonly InspectionContent[]): Checklists {
+  function listLabels(type: InspectionType) {
+    const latestItems = inspections.find((inspection) => inspection.type === type)?.items ?? [];
+    return [...new Set([...standardChecklists[type], ...latestItems.map(({ label }) => label)])];
+  }
+  return {
+    daily: listLabels('daily'),
+    frequent: listLabels('frequent'),
+    periodic: listLabels('periodic'),
+  };
+}
 
 export function suggestNextDue(type: InspectionType, date: CalendarDate): CalendarDate {
   switch (type) {

@@ -1,3 +1,5 @@
+import { createInspection } from '../../test/fixtures/inspections';
+import { createCraneChecklists, standardChecklists } from './inspectionChecklists';
 import { changeDate, changeType, createBlankValues } from './inspectionDraft';
 
 describe('createBlankValues', () => {
@@ -16,13 +18,27 @@ describe('changing the type or the date', () => {
   const frequent = createBlankValues('frequent', '2027-01-13');
 
   it('moves the suggested due date', () => {
-    expect(changeType(frequent, 'periodic').nextDue).toBe('2028-01-13');
+    expect(changeType(frequent, 'periodic', standardChecklists).nextDue).toBe('2028-01-13');
     expect(changeDate(frequent, '2027-01-10').nextDue).toBe('2027-02-10');
   });
 
   it.each(['2027-03-01', null])('keeps the due date %s that the user chose', (nextDue) => {
-    const values = changeDate(changeType({ ...frequent, nextDue }, 'daily'), '2027-01-10');
+    const values = changeDate(
+      changeType({ ...frequent, nextDue }, 'daily', standardChecklists),
+      '2027-01-10',
+    );
     expect(values.nextDue).toBe(nextDue);
+  });
+
+  it('lists an item that was added to an earlier inspection under that type only', () => {
+    const checklists = createCraneChecklists([
+      createInspection({ type: 'periodic', items: [{ label: 'Load test', result: 'pass' }] }),
+    ]);
+
+    const periodic = changeType(frequent, 'periodic', checklists);
+
+    expect(periodic.items.at(-1)).toEqual({ label: 'Load test', result: null });
+    expect(changeType(periodic, 'frequent', checklists)).toEqual(frequent);
   });
 
   it('keeps results and added items, and drops unchecked items of the earlier type', () => {
@@ -32,7 +48,7 @@ describe('changing the type or the date', () => {
       result: results[label] ?? null,
     }));
 
-    const daily = changeType({ ...frequent, items }, 'daily');
+    const daily = changeType({ ...frequent, items }, 'daily', standardChecklists);
 
     expect(daily.items[0]).toEqual({ label: 'Controls', result: 'pass' });
     expect(daily.items.slice(7)).toEqual([

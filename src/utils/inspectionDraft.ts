@@ -8,7 +8,7 @@ import {
   type InspectionContent,
   type InspectionType,
 } from './inspection';
-import { checklistLabels, suggestNextDue } from './inspectionChecklists';
+import { standardChecklists, suggestNextDue, type Checklists } from './inspectionChecklists';
 import { calendarDateSchema, serialSchema } from './schemas';
 
 const inspectionValuesSchema = v.object({
@@ -35,8 +35,12 @@ export type InspectionValues = v.InferOutput<typeof inspectionValuesSchema>;
 export type InspectionDraft = v.InferOutput<typeof inspectionDraftSchema>;
 export type DraftItem = InspectionValues['items'][number];
 
-export function createBlankValues(type: InspectionType, date: CalendarDate): InspectionValues {
-  const items = checklistLabels[type].map((label) => ({ label, result: null }));
+export function createBlankValues(
+  type: InspectionType,
+  date: CalendarDate,
+  checklists = standardChecklists,
+): InspectionValues {
+  const items = checklists[type].map((label) => ({ label, result: null }));
   return { date, type, inspector: '', items, notes: '', nextDue: suggestNextDue(type, date) };
 }
 
@@ -49,8 +53,8 @@ export function countUncheckedItems(items: readonly DraftItem[]): number {
   return items.filter(({ result }) => result === null).length;
 }
 
-export function isChecklistLabel(type: InspectionType, label: string): boolean {
-  return checklistLabels[type].includes(label);
+export function isStandardLabel(type: InspectionType, label: string): boolean {
+  return standardChecklists[type].includes(label);
 }
 
 /** The suggestion follows the type and the date until the user chooses a due date. */
@@ -64,12 +68,16 @@ export function changeDate(values: InspectionValues, date: CalendarDate): Inspec
 }
 
 /** Switches the checklist. Added items, and items that already have a result, are kept. */
-export function changeType(values: InspectionValues, type: InspectionType): InspectionValues {
-  const checklistItems = checklistLabels[type].map(
+export function changeType(
+  values: InspectionValues,
+  type: InspectionType,
+  checklists: Checklists,
+): InspectionValues {
+  const checklistItems = checklists[type].map(
     (label) => values.items.find((item) => item.label === label) ?? { label, result: null },
   );
   const extraItems = values.items
     .filter((item) => !checklistItems.includes(item))
-    .filter(({ label, result }) => result !== null || !isChecklistLabel(values.type, label));
+    .filter(({ label, result }) => result !== null || !checklists[values.type].includes(label));
   return updateNextDue(values, { ...values, type, items: [...checklistItems, ...extraItems] });
 }

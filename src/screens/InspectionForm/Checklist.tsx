@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { itemResultLabels, type InspectionType, type ItemResult } from '../../utils/inspection';
-import { isChecklistLabel, type DraftItem } from '../../utils/inspectionDraft';
+import { isStandardLabel, type DraftItem } from '../../utils/inspectionDraft';
 import { describeProgress } from '../../utils/inspectionText';
 import { AddItemSheet } from './AddItemSheet';
 
@@ -44,7 +44,7 @@ export const Checklist = memo(function Checklist({ type, items, onChange }: Chec
             key={index}
             title={item.label}
             leading={
-              !isChecklistLabel(type, item.label) && (
+              !isStandardLabel(type, item.label) && (
                 <IconButton
                   icon={X}
                   tone="neutral"

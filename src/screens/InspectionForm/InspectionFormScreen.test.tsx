@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createModuleInspection } from '../../../test/fixtures/inspections';
 import { renderInspections } from '../../../test/support/inspectionScreens';
 import { errorTexts } from '../../utils/errorText';
 
@@ -52,6 +53,16 @@ describe('the inspection form', () => {
       label: 'Radio remote',
       result: 'fail',
     });
+  });
+
+  it('asks again for an added item that failed in the previous inspection', async () => {
+    const previous = createModuleInspection({ items: [{ label: 'Radio remote', result: 'fail' }] });
+    const { press } = await renderInspections({ crane: { inspections: [previous] } });
+
+    await press('Add inspection');
+
+    expect(screen.getByText('Checklist · 0 of 8 done')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Remove Radio remote' })).toBeOnTheScreen();
   });
 
   it('shows a failed storage write, and saves the same content on the next attempt', async () => {

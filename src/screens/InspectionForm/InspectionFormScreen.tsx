@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useLayoutEffect } from 'react';
 
 import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/DateField';
@@ -8,8 +8,6 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import type { ScreenProps } from '../../navigation/routes';
-import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
-import { openDraft } from '../../redux/inspections/drafts';
 import { describeError } from '../../utils/errorText';
 import { inspectionTypeLabels, inspectionTypes } from '../../utils/inspection';
 import { suggestNextDue } from '../../utils/inspectionChecklists';
@@ -20,16 +18,13 @@ import { Checklist } from './Checklist';
 import { DraftGuard } from './DraftGuard';
 import { FormFooter } from './FormFooter';
 import { useInspectionForm } from './useInspectionForm';
+import { useOpenedDraft } from './useOpenedDraft';
 
 const typeOptions = inspectionTypes.map((value) => ({ value, label: inspectionTypeLabels[value] }));
 
 export function InspectionFormScreen({ navigation, route }: ScreenProps<'InspectionForm'>) {
-  const dispatch = useAppDispatch();
-  const { serial } = useOpenCrane();
   const today = useFormatter().getToday();
-  const [{ draft, isResumed }] = useState(() =>
-    dispatch(openDraft(serial, route.params?.inspectionId)),
-  );
+  const { draft, isResumed, checklists } = useOpenedDraft(route.params?.inspectionId);
   const { form, hasDraft, isSaved, saveError, isDraftUnstored, setItems } = useInspectionForm(
     draft,
     isResumed,
@@ -63,7 +58,7 @@ export function InspectionFormScreen({ navigation, route }: ScreenProps<'Inspect
         label="Inspection type"
         options={typeOptions}
         value={values.type}
-        onChange={(type) => void form.setValues(changeType(values, type))}
+        onChange={(type) => void form.setValues(changeType(values, type, checklists))}
       />
       <Columns>
         <DateField
