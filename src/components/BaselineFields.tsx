@@ -41,7 +41,7 @@ function EstimateFields({ values, errors, onChange, disabled }: BaselineFieldsPr
     <>
       <TextField
         label="Past run hours"
-        hint="All the time that the hoist has run, up to today."
+        hint="Since it was new or last overhauled, up to today."
         unit="h"
         keyboardType="number-pad"
         value={values.pastRunH}
@@ -51,7 +51,7 @@ function EstimateFields({ values, errors, onChange, disabled }: BaselineFieldsPr
       />
       <LoadSpectrumField
         label="Actual load spectrum"
-        hint="How the hoist really worked, whatever it was designed for."
+        hint="How the hoist really worked, whatever its design."
         value={values.actualSpectrum}
         error={errors.actualSpectrum}
         disabled={disabled}

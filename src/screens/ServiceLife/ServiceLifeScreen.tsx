@@ -48,7 +48,7 @@ function InputSection({ assessment }: { assessment: ServiceLifeAssessment }) {
       <ValueRow label="Hoist class" value={formatClassAndSpectrum(duty)} />
       <ValueRow label="Rated load" value={formatMass(duty.ratedLoadKg).text} />
       <ValueRow label="Design life" value={formatHours(duty.designLifeH)} />
-      <ValueRow label="Run time" value={formatHours(usage.runSeconds / 3600, 1)} />
+      <ValueRow label="Recorded run time" value={formatHours(usage.runSeconds / 3600, 1)} />
       <ValueRow label="Load-spectrum factor" value={formatNumber(spectrumFactorKm, 3)} />
       <ValueRow label="Calculated" value={formatDateTime(calculatedAtMs)} />
     </Section>

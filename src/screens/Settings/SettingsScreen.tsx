@@ -69,7 +69,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={createOpener('AccessCodeSettings')}
         />
       </Section>
-      <Section title="This phone">
+      <Section title="This phone" footnote="Parameters and CSV files keep the drive’s own units.">
         <UnitsRow error={unitSystemSave.error} onChange={unitSystemSave.mutate} />
         <ForgetModuleRow />
       </Section>

@@ -81,8 +81,8 @@ export function renderUsageSection(sources: UsageSources, installDate: CalendarD
   const { usage } = sources;
   const totals = usage
     ? renderFacts([
-        ['Total run time', formatHours(usage.value.runSeconds / 3600, 1)],
-        ['Total runs', formatNumber(usage.value.runCount)],
+        ['Recorded run time', formatHours(usage.value.runSeconds / 3600, 1)],
+        ['Recorded runs', formatNumber(usage.value.runCount)],
         ['Power-on time', formatHours(usage.value.powerOnSeconds / 3600)],
       ])
     : renderMissingData('the lifetime counters');

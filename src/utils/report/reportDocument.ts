@@ -63,7 +63,7 @@ export function createReportDocument(
     ['Module serial', serial],
     ['Drive model', driveModel],
     ['Firmware', firmware],
-    ['Installed', installDate ? formatCalendarDate(installDate) : 'Not recorded'],
+    ['Module installed', installDate ? formatCalendarDate(installDate) : 'Not recorded'],
   ]);
   const page = html`<!doctype html>
     <html lang="en">
