@@ -23,7 +23,8 @@ interface ServiceLifeLoaderProps {
 /** Renders `children` with the open crane's service life, or a screen that says why there is none. */
 export function ServiceLifeLoader({ fallbackFooter, children }: ServiceLifeLoaderProps) {
   const { navigate } = useNavigation();
-  const life = useServiceLife(useOpenCrane().serial);
+  const { serial, commissioned } = useOpenCrane();
+  const life = useServiceLife(serial);
   const { assessment, isLoading, error, refetch } = life;
   if (assessment) return children({ ...life, assessment });
 
@@ -44,7 +45,7 @@ export function ServiceLifeLoader({ fallbackFooter, children }: ServiceLifeLoade
           icon={Hourglass}
           title="No duty data yet"
           message="The service life appears once the crane has been set up."
-          action={{ label: 'Set up', onPress: () => navigate('Setup') }}
+          action={commissioned ? undefined : { label: 'Set up', onPress: () => navigate('Setup') }}
         />
       )}
     </Screen>

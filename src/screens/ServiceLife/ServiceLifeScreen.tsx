@@ -75,7 +75,7 @@ export function ServiceLifeScreen({ navigation, route }: ScreenProps<'ServiceLif
   }, [navigation]);
 
   return (
-    <ServiceLifeLoader fallbackFooter={<ShareReportButton />}>
+    <ServiceLifeLoader fallbackFooter={<ShareReportButton variant="secondary" />}>
       {(life) => (
         <Screen
           toolbar={savedChange && <Notice tone="run" text={savedTexts[savedChange]} />}

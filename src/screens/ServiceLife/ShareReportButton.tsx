@@ -1,7 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import FileText from 'lucide-react-native/icons/file-text';
 
-import { Button } from '../../components/Button';
+import { Button, type ButtonProps } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
 import { shareServiceReport } from '../../redux/reports';
@@ -9,7 +9,7 @@ import { readReportData } from '../../services/queries/reportData';
 import { useServices } from '../../services/ServicesContext';
 import { describeError } from '../../utils/errorText';
 
-export function ShareReportButton() {
+export function ShareReportButton({ variant }: Pick<ButtonProps, 'variant'>) {
   const { serial } = useOpenCrane();
   const services = useServices();
   const queryClient = useQueryClient();
@@ -25,6 +25,7 @@ export function ShareReportButton() {
       <Button
         label={share.isPending ? 'Preparing the report…' : 'Share service report'}
         icon={FileText}
+        variant={variant}
         isBusy={share.isPending}
         onPress={() => share.mutate()}
       />

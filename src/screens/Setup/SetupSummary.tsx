@@ -39,8 +39,8 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
       {warning && (
         <Notice
           tone={levelTones[classification.level]}
-          title={warning.title}
-          text={`${warning.text} If you did not expect this, go back and check the hours.`}
+          title={`Service life: ${warning.title}`}
+          text={`${warning.text} If this is unexpected, check the hours in step 3.`}
         />
       )}
       <Notice
@@ -53,7 +53,7 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
         <ValueRow label="Module serial" value={serial} />
         <ValueRow label="Wi-Fi name" value={parseWifiForm(values).ssid} />
         <ValueRow
-          label="Installed"
+          label="Module installed"
           value={formatter.formatCalendarDate(values.installDate, 'long')}
         />
       </Section>
@@ -61,6 +61,10 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
         title="Hoist"
         footnote="Finishing also sets the module’s clock, restarts its Wi-Fi and saves the drive’s parameters as the set “As commissioned”."
       >
+        <ValueRow
+          label="Remaining life"
+          value={`${formatRemainingPercent(life)} · ${formatHours(roundServiceLife(life).remainingH)}`}
+        />
         <ValueRow label="Hoist class" value={formatHoistClass(rating.hoistClass)} />
         <ValueRow label="Load spectrum" value={formatLoadSpectrum(rating.designSpectrum)} />
         <ValueRow label="Rated load" value={formatter.formatMass(rating.ratedLoadKg).text} />
@@ -69,10 +73,6 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
         {baselineFullLoadH > 0 && (
           <ValueRow label="Full-load hours used" value={formatHours(baselineFullLoadH, 1)} />
         )}
-        <ValueRow
-          label="Remaining life"
-          value={`${formatRemainingPercent(life)} · ${formatHours(roundServiceLife(life).remainingH)}`}
-        />
       </Section>
     </>
   );
