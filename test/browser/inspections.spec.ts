@@ -55,7 +55,7 @@ test('a technician drafts, saves and deletes an inspection', async ({
   await expect.poll(() => crane.getInspections()).toEqual([]);
 });
 
-test('a technician unlocks the list, and resolves a refusal and a conflict', async ({
+test('a technician edits a record through a refusal, a conflict and a power loss', async ({
   openApp,
   user,
   inspect,
@@ -89,6 +89,13 @@ test('a technician unlocks the list, and resolves a refusal and a conflict', asy
   await user.press('Keep the other version');
   await user.press('Keep version');
   await user.expectText('Stored');
+
+  crane.powerOff();
+  await user.press('Edit');
+  await user.type('Notes', 'Measured with the main disconnect locked out.');
+  await user.press('Save');
+  await user.expectText(/^Saved on this phone\. It will be sent/);
+  await inspect('inspections-pending');
 });
 
 test('a list of 1000 inspections renders one window of rows, and scrolls past its first page', async ({

@@ -9,10 +9,19 @@ async function fillWifiFields(user: ReturnType<typeof createPreviewUser>) {
   await user.type('Repeat password', 'correct horse');
 }
 
-test('an installer commissions a module', async ({ openApp, user, inspect }) => {
+test('an installer commissions a module on a ten-year-old hoist', async ({
+  openApp,
+  user,
+  inspect,
+}) => {
   const { crane } = await openApp({ cranes: [cranePresets.uncommissioned], role: 'operator' });
   await user.expectText('Setting it up needs the technician code.');
   await inspect('setup-operator');
+  await user.press('Set up later');
+  await user.press(/^Service life/);
+  await user.expectText('No duty data yet');
+  await inspect('service-life-no-duty');
+  await user.press('Set up');
   await user.press('Enter technician code');
   await user.enterCode(testLogins.technicianCode);
 
@@ -30,11 +39,17 @@ test('an installer commissions a module', async ({ openApp, user, inspect }) => 
 
   await user.press(/^Hoist class: /);
   await user.press(/^M4/, 'radio');
-  await user.type('Rated load', '5000');
-  await user.press(/^Use so far: /);
-  await user.press(/^New hoist/, 'radio');
+  await user.press('Imperial', 'radio');
+  await user.type('Rated load', '10000');
   await inspect('setup-duty');
+  await user.press(/^Use so far: /);
+  await user.press(/^Estimate/, 'radio');
+  // 10 years of 240 h at the medium spectrum: 2400 × 0.25 × 1.2 ÷ 0.125 = 5760 of 6300 h.
+  await user.type('Past run hours', '2400');
+  await user.press(/^Actual load spectrum/);
+  await user.press(/^L2 medium/, 'radio');
   await user.press('Next');
+  await user.expectText('8% · 540 h');
   await inspect('setup-confirmation');
 
   crane.setStorageFull(true);
@@ -44,7 +59,11 @@ test('an installer commissions a module', async ({ openApp, user, inspect }) => 
   crane.setStorageFull(false);
   await user.press('Try again');
   await user.expectText(/^Installed /);
+  await user.expectText('8% · 540 h left');
+  await user.expectText(/ of 10,000 lb$/);
+  await inspect('setup-dashboard');
   expect(crane.getStatus()).toMatchObject({ commissioned: true, ssid: 'Bay 7 hoist' });
+  expect(crane.getSets()).toMatchObject([{ name: 'As commissioned' }]);
 });
 
 test('a technician uses Support and changes the settings', async ({ openApp, user, inspect }) => {
