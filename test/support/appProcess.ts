@@ -4,7 +4,7 @@ import { createStorageStandIn, type BackingStore } from '../../dev/standIns/stor
 import { sampleSupportContact } from '../../dev/standIns/supportContact';
 import { createRuntime } from '../../src/createRuntime';
 import type { DeviceAdapters, WifiAdapter } from '../../src/services/deviceAdapters';
-import type { Clock } from '../../src/utils/clock';
+import { waitForDelay, type Clock } from '../../src/utils/clock';
 import { createNodeHttp, createNodeTransport } from './nodeTransport';
 import { assertDiskHasSpace, createSystemStandIns, type TestDevice } from './testDevice';
 
@@ -23,18 +23,27 @@ export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: Ap
   const transport = createNodeTransport(link);
   const catalogHttp = createNodeHttp();
   let isKilled = false;
+  const processClock: Clock = {
+    now: clock.now,
+    setTimeout: (callback, delayMs) => clock.setTimeout(() => isKilled || callback(), delayMs),
+  };
 
   async function runIfAlive<Result>(action: () => Result | Promise<Result>): Promise<Result> {
     return isKilled ? new Promise<never>(() => undefined) : action();
+  }
+
+  async function writeToDisk(write: () => void): Promise<void> {
+    await runIfAlive(write);
+    if (device.diskLatencyMs > 0) await waitForDelay(processClock, device.diskLatencyMs);
   }
 
   function createStore<Value>(entries: Map<string, Value>): BackingStore<Value> {
     return {
       get: (key) => runIfAlive(() => entries.get(key)),
       keys: () => runIfAlive(() => [...entries.keys()]),
-      delete: (key) => runIfAlive(() => void entries.delete(key)),
+      delete: (key) => writeToDisk(() => void entries.delete(key)),
       set: (key, value) =>
-        runIfAlive(() => {
+        writeToDisk(() => {
           assertDiskHasSpace(device);
           entries.set(key, value);
         }),
@@ -49,10 +58,7 @@ export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: Ap
       catalogOrigin,
       support: sampleSupportContact,
     },
-    clock: {
-      now: clock.now,
-      setTimeout: (callback, delayMs) => clock.setTimeout(() => isKilled || callback(), delayMs),
-    },
+    clock: processClock,
     wifi: {
       ...wifi,
       joinNetwork: (...parameters) => runIfAlive(() => wifi.joinNetwork(...parameters)),

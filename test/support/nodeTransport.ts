@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
+import { createSecureContext } from 'node:tls';
 import type { AxiosAdapter, AxiosStatic } from 'axios';
 import { WebSocket } from 'ws';
 
@@ -16,7 +17,9 @@ export type NodeTransport = ReturnType<typeof createNodeTransport>;
 
 /** The module transport over real TLS. It knows what is in flight, so that no test needs a sleep. */
 export function createNodeTransport(link: Pick<PhoneLink, 'caCertificate' | 'getHeldRequestIds'>) {
-  const httpsAgent = new Agent({ ca: link.caCertificate, keepAlive: true });
+  const secureContext = createSecureContext({ ca: link.caCertificate });
+  const httpsAgent = new Agent({ secureContext, keepAlive: true });
+  const socketAgent = new Agent({ secureContext });
   const pendingIds = new Set<string>();
   const sockets = new Set<WebSocket>();
   let isDestroyed = false;
@@ -34,7 +37,7 @@ export function createNodeTransport(link: Pick<PhoneLink, 'caCertificate' | 'get
   const openSocket: ModuleTransport['openSocket'] = (url, token, handlers) => {
     const requestId = randomUUID();
     const headers = { Authorization: `Bearer ${token}`, 'X-Request-Id': requestId };
-    const socket = new WebSocket(url, { ca: link.caCertificate, headers });
+    const socket = new WebSocket(url, { agent: socketAgent, headers });
     let isClosedByApp = false;
     pendingIds.add(requestId);
     sockets.add(socket);
@@ -69,7 +72,7 @@ export function createNodeTransport(link: Pick<PhoneLink, 'caCertificate' | 'get
   }
 
   return {
-    http: axios.create({ adapter: sendTrackedRequest, httpsAgent, proxy: false }),
+    http: axios.create({ adapter: sendTrackedRequest, httpsAgent, proxy: false, maxRedirects: 0 }),
     openSocket,
     flushSockets: () => Promise.all([...sockets].map(flushSocket)),
 

@@ -16,6 +16,8 @@ export function createTestDevice() {
     files: new Map<string, Uint8Array>(),
     /** While true, every write to storage, and every export, rejects. */
     isDiskFull: false,
+    /** A write to storage is applied at once, and resolves after this time on the clock. */
+    diskLatencyMs: 0,
     wifiPermission: 'granted' as Awaited<ReturnType<PermissionsAdapter['requestWifiPermission']>>,
     /** What the user picks next. Null cancels the picker. */
     fileToPick: null as { fileName: string; bytes: Uint8Array } | null,

@@ -35,6 +35,8 @@ export interface SiteOptions {
   cranes?: Partial<CraneOptions>[];
   /** Wraps each step that can change state. Screen tests pass React's `act`. */
   runStep?(step: () => Promise<void>): Promise<void>;
+  /** Default: a timer of 0 ms, which React and react-query need in order to notify. */
+  yieldToEventLoop?(): Promise<void>;
 }
 
 export type TestSite = ReturnType<typeof createTestSite>;
@@ -45,7 +47,9 @@ export function getAccessCode(role: Role): string {
 }
 
 /** Simulated cranes and the phones near them, on one manual clock and real TLS on loopback. */
-export function createTestSite({ cranes: craneOptions = [{}], runStep }: SiteOptions = {}) {
+export function createTestSite(options: SiteOptions = {}) {
+  const { cranes: craneOptions = [{}], runStep } = options;
+  const { yieldToEventLoop = () => yieldToTimers(0) } = options;
   const clock = createManualClock(testStartAtMs);
   const cranes = craneOptions.map((options) =>
     createCrane({ clock, ...cranePresets.empty, ...options }),
@@ -60,7 +64,7 @@ export function createTestSite({ cranes: craneOptions = [{}], runStep }: SiteOpt
       await run(async () => {
         await Promise.all(phones.map(({ app }) => app.transport.flushSockets()));
         const wasIdle = phones.every(({ app }) => app.transport.isIdle());
-        await yieldToTimers(0);
+        await yieldToEventLoop();
         idleRoundCount = wasIdle ? idleRoundCount + 1 : 0;
       });
       if (!phones.every(({ app }) => app.transport.isIdle())) idleRoundCount = 0;

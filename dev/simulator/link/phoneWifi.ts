@@ -63,6 +63,14 @@ export function createPhoneWifi(cranes: readonly SimulatedCrane[], onJoinEnded: 
       roamingTarget = { ...lastJoined, crane };
       if (joined) joined = roamingTarget;
     },
+    /** Ends `roamTo`. A phone that has roamed returns to the owner of the SSID, if it is up. */
+    endRoaming(): void {
+      const roamedPoint = joined === roamingTarget ? joined : null;
+      roamingTarget = null;
+      if (!roamedPoint) return;
+      joined = listAccessPoints().find(({ ssid }) => ssid === roamedPoint.ssid) ?? null;
+      if (!joined) leaveNetwork();
+    },
     handleNetworkRestart(crane: SimulatedCrane): void {
       if (roamingTarget?.crane === crane) roamingTarget = null;
       if (joined?.crane === crane) leaveNetwork();
