@@ -118,3 +118,13 @@ describe('an untrusted module', () => {
     expect(phone.link.getRequests()).toEqual([]);
   });
 });
+
+it('sends no write to the module’s records or settings for an operator', async () => {
+  const { link, connection, runToCompletion } = await openConnection({ role: 'operator' });
+  const request = { method: 'PUT', path: '/access-codes', body: { technicianCode: '8642' } };
+
+  await expect(runToCompletion(() => connection.write(request, v.unknown()))).rejects.toMatchObject(
+    { code: 'FORBIDDEN' },
+  );
+  expect(link.getRequests()).toEqual([]);
+});

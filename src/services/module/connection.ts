@@ -78,7 +78,7 @@ export function createConnection(options: ConnectionOptions) {
   }
 
   /** Checks the serial, then sends the request once. `NOT_CONNECTED` means that it was not sent. */
-  async function write<Value>(request: WriteRequest, schema: Schema<Value>): Promise<Value> {
+  async function sendWrite<Value>(request: WriteRequest, schema: Schema<Value>): Promise<Value> {
     await refreshStatus();
     request.checkPrecondition?.();
     return sendRequest(() =>
@@ -91,7 +91,14 @@ export function createConnection(options: ConnectionOptions) {
     role,
     isOpen: () => !closedSignal.aborted,
     refreshStatus,
-    write,
+
+    /** A write to the module's records or settings, all of which need the technician role. */
+    async write<Value>(request: WriteRequest, schema: Schema<Value>): Promise<Value> {
+      if (role !== 'technician') {
+        throw new AppError('FORBIDDEN', `Role ${role} cannot ${request.method} ${request.path}`);
+      }
+      return sendWrite(request, schema);
+    },
 
     read: <Value>(path: string, schema: Schema<Value>, readOptions: ReadOptions = {}) =>
       sendRequest(() => httpClient.requestJson(createReadRequest(path, readOptions), schema)),
@@ -99,7 +106,7 @@ export function createConnection(options: ConnectionOptions) {
     readBytes: (path: string, readOptions: ReadOptions = {}) =>
       sendRequest(() => httpClient.requestBytes(createReadRequest(path, readOptions))),
 
-    /** A `write` that affects the drive. While readings are stale it is not sent. */
+    /** A write that affects the drive. While readings are stale it is not sent. */
     writeToDrive<Value>(request: WriteRequest, schema: Schema<Value>): Promise<Value> {
       function checkPrecondition() {
         if (!liveSignals.getDriveStatus()) {
@@ -107,7 +114,7 @@ export function createConnection(options: ConnectionOptions) {
         }
         request.checkPrecondition?.();
       }
-      return write({ ...request, checkPrecondition }, schema);
+      return sendWrite({ ...request, checkPrecondition }, schema);
     },
   };
 }
