@@ -144,6 +144,21 @@ describe('the background', () => {
     expect(liveSignals.getDriveStatus()).not.toBeNull();
   });
 
+  it('keeps the connection after two returns in quick succession', async () => {
+    const { phone, link, serial, session, liveSignals, advanceTime } = await startConnectedSite();
+    const connection = session.getConnection(serial);
+    link.setLatencyMs(200);
+
+    for (const isForeground of [false, true, false, true]) {
+      await phone.setForeground(isForeground);
+      await advanceTime(50);
+    }
+    await advanceTime(1000);
+
+    expect(connection.isOpen()).toBe(true);
+    expect(liveSignals.getDriveStatus()).not.toBeNull();
+  });
+
   it('uses up no reconnect attempts', async () => {
     const { phone, crane, session, advanceTime, advanceToState } = await startConnectedSite();
     crane.powerOff();

@@ -43,6 +43,7 @@ export function createConnectionManager(options: ConnectionManagerOptions) {
   let login: Login | null = null;
   let connection: ModuleConnection | null = null;
   let isForeground = true;
+  let foregroundChangeCount = 0;
   let isRecoverySuspended = false;
 
   /** Ends the current operation, with its connection and stream, and returns the next one's signal. */
@@ -132,6 +133,7 @@ export function createConnectionManager(options: ConnectionManagerOptions) {
   function handleForegroundChange(isNowForeground: boolean) {
     if (isNowForeground === isForeground) return;
     isForeground = isNowForeground;
+    foregroundChangeCount += 1;
     if (!isForeground) suspend();
     else if (isRecoverySuspended) reconnectNow();
     else void resumeStream();
@@ -151,11 +153,15 @@ export function createConnectionManager(options: ConnectionManagerOptions) {
   async function resumeStream() {
     const resumedConnection = connection;
     if (!resumedConnection || !login) return;
+    // A later return to the foreground opens its own stream, which would end this one.
+    const changeCountAtStart = foregroundChangeCount;
+    const isCurrent = () =>
+      foregroundChangeCount === changeCountAtStart && resumedConnection.isOpen();
     try {
       await resumedConnection.refreshStatus();
-      if (isForeground && resumedConnection.isOpen()) await stream.open(login.token, handleLoss);
+      if (isCurrent()) await stream.open(login.token, handleLoss);
     } catch {
-      if (isForeground && resumedConnection.isOpen()) reconnectNow();
+      if (isCurrent()) reconnectNow();
     }
   }
 
