@@ -10,11 +10,9 @@ import { createRecordSlice } from './recordSlice';
 import { storageHealthSlice } from './storageHealth';
 import type { AppThunk } from './store';
 
-export const savedModules = createRecordSlice({
-  name: 'savedModules',
-  version: 1,
-  schema: savedModuleSchema,
-});
+const savedModuleKind = { name: 'savedModules', version: 1, schema: savedModuleSchema } as const;
+
+export const savedModules = createRecordSlice(savedModuleKind);
 
 /** The most recently connected first. */
 export const selectSavedModules = createSelector([savedModules.selectAll], (modulesBySerial) =>
@@ -22,6 +20,15 @@ export const selectSavedModules = createSelector([savedModules.selectAll], (modu
     right.lastConnectedAt.localeCompare(left.lastConnectedAt),
   ),
 );
+
+/** Unlike `update`, this dispatches nothing, which would undo a status that arrived meanwhile. */
+function storeModule(serial: string): AppThunk<Promise<void>> {
+  return (_dispatch, getState, { records }) =>
+    records.runExclusive(async () => {
+      const module = savedModules.selectAll(getState())[serial];
+      if (module) await records.write(savedModuleKind, serial, module);
+    });
+}
 
 /** Unlike other records, this one enters the state first: a full disk must not stop a connection. */
 export function rememberModule(status: ModuleStatus, connectedAt: string): AppThunk<void> {
@@ -34,7 +41,7 @@ export function rememberModule(status: ModuleStatus, connectedAt: string): AppTh
 
     const finishSave = (isSaved: boolean) =>
       dispatch(storageHealthSlice.actions.craneSaveFinished({ isSaved }));
-    dispatch(savedModules.update(status.serial, (module) => module && { ...module })).then(
+    dispatch(storeModule(status.serial)).then(
       () => finishSave(true),
       () => finishSave(false),
     );
