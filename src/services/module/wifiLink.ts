@@ -162,17 +162,20 @@ export function createWifiLink(
       }
     },
 
-    saveCandidates: (serial: string) => credentialStore.save(serial, candidates),
+    async saveCandidates(serial: string) {
+      // No candidates can mean that the stored ones could not be read.
+      if (candidates.length > 0) await credentialStore.save(serial, candidates);
+    },
 
     /** Stores the new pair ahead of the current one. Rejects without a change if that fails. */
     async addCandidate(serial: string, credentials: WifiCredentials) {
       const previousCandidates = candidates;
       const allCandidates = [credentials, ...previousCandidates];
       await credentialStore.save(serial, allCandidates);
-      candidates = allCandidates;
+      // After each wait, the user may have joined another crane.
+      if (candidates === previousCandidates) candidates = allCandidates;
 
       function replaceCandidates(nextCandidates: readonly WifiCredentials[]) {
-        // The user may have joined another crane in the meantime.
         if (candidates.includes(credentials)) candidates = nextCandidates;
       }
 
