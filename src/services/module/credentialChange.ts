@@ -5,9 +5,14 @@ import type { ModuleConnection } from './connection';
 import type { ConnectionManager } from './connectionManager';
 import type { WifiLink } from './wifiLink';
 
-export interface CredentialChange {
+interface NewCredentials {
   wifi?: WifiCredentials;
   technicianCode?: string;
+}
+
+/** Has only functions, because react-query keeps a mutation's variable in its cache. */
+export interface CredentialChange {
+  getCredentials(): NewCredentials;
   /** Sends the request after which the module restarts its network. */
   sendRequest(connection: ModuleConnection): Promise<unknown>;
 }
@@ -21,7 +26,7 @@ interface ChangeContext {
 /** After a lost response, the credentials that connected again show what the module did. */
 function inferOutcome(
   { manager, wifiLink }: ChangeContext,
-  { wifi, technicianCode }: CredentialChange,
+  { wifi, technicianCode }: NewCredentials,
   previousAccessCode: string | undefined,
 ): CredentialChangeOutcome {
   if (technicianCode && technicianCode !== previousAccessCode) {
@@ -42,6 +47,7 @@ export async function changeCredentials(
 ): Promise<CredentialChangeOutcome> {
   const { connection, manager, wifiLink } = context;
   const { serial } = connection;
+  const credentials = change.getCredentials();
   const previousAccessCode = manager.getLogin()?.accessCode;
 
   function setPendingAccessCode(pendingAccessCode: string | undefined) {
@@ -49,8 +55,8 @@ export async function changeCredentials(
     if (login?.serial === serial) manager.setLogin({ ...login, pendingAccessCode });
   }
 
-  const candidate = change.wifi && (await wifiLink.addCandidate(serial, change.wifi));
-  setPendingAccessCode(change.technicianCode);
+  const candidate = credentials.wifi && (await wifiLink.addCandidate(serial, credentials.wifi));
+  setPendingAccessCode(credentials.technicianCode);
   let hasResponse = true;
   try {
     await change.sendRequest(connection);
@@ -73,5 +79,5 @@ export async function changeCredentials(
     candidate?.enableFallbacks();
     return 'notRejoined';
   }
-  return hasResponse ? 'applied' : inferOutcome(context, change, previousAccessCode);
+  return hasResponse ? 'applied' : inferOutcome(context, credentials, previousAccessCode);
 }

@@ -23,20 +23,22 @@ function createSender(method: 'PUT' | 'POST', path: string, body: unknown) {
 }
 
 export function createWifiChange(wifi: WifiCredentials): CredentialChange {
-  return { wifi, sendRequest: createSender('PUT', '/wifi', wifi) };
+  return { getCredentials: () => ({ wifi }), sendRequest: createSender('PUT', '/wifi', wifi) };
 }
 
 export function createAccessCodeChange(codes: AccessCodesWrite): CredentialChange {
   return {
-    technicianCode: codes.technicianCode,
+    getCredentials: () => ({ technicianCode: codes.technicianCode }),
     sendRequest: createSender('PUT', '/access-codes', codes),
   };
 }
 
 export function createCommissionChange(request: CommissionRequest): CredentialChange {
   return {
-    wifi: request.wifi,
-    technicianCode: request.accessCodes.technicianCode,
+    getCredentials: () => ({
+      wifi: request.wifi,
+      technicianCode: request.accessCodes.technicianCode,
+    }),
     sendRequest: createSender('POST', '/commission', request),
   };
 }
