@@ -43,8 +43,9 @@ export const faults = {
     link.setLatencyMs(selectItem([300, 900, 2500, 6000], choice) ?? baseLatencyMs);
     scheduleEnd(() => link.setLatencyMs(baseLatencyMs));
   },
-  congestStream({ model, phone, choice }) {
-    phone.user.congestedUntilMs = model.site.clock.now() + (choice % 3500);
+  congestStream({ phone: { user }, choice, scheduleEnd }) {
+    user.streamDelayMs = 300 + (choice % 1500);
+    scheduleEnd(() => (user.streamDelayMs = 0));
   },
   closeStream: ({ phone }) => phone.link.closeStreams(),
   expireTokens: ({ crane }) => crane.expireTokens(),

@@ -58,28 +58,24 @@ export function observeLink(model: ModelState, phone: ModelPhone): () => void {
 
   const openObservedSocket: ModuleTransport['openSocket'] = (url, token, handlers) => {
     const serial = link.getJoinedCrane()?.serial;
-    const openedAtMs = clock.now();
-    const bufferedTexts: string[] = [];
     let firstMessageAtMs = Infinity;
+    let lastDeliveryAtMs = -Infinity;
 
-    function deliverMessages() {
-      for (const text of bufferedTexts.splice(0)) {
-        if (!openSockets.has(socket)) return;
-        recordSample(text, serial);
-        handlers.onMessage(text);
-      }
+    function deliverMessage(text: string) {
+      if (!openSockets.has(socket)) return;
+      recordSample(text, serial);
+      handlers.onMessage(text);
     }
 
     const socket = openSocket(url, token, {
       onMessage(text) {
-        firstMessageAtMs = Math.min(firstMessageAtMs, clock.now());
-        bufferedTexts.push(text);
+        const nowMs = clock.now();
+        firstMessageAtMs = Math.min(firstMessageAtMs, nowMs);
         // The first tick is the app's only reference for the delay of later ones.
-        if (clock.now() === firstMessageAtMs || clock.now() >= user.congestedUntilMs) {
-          deliverMessages();
-        } else if (bufferedTexts.length === 1) {
-          clock.setTimeout(deliverMessages, user.congestedUntilMs - clock.now());
-        }
+        const delayMs = nowMs === firstMessageAtMs ? 0 : user.streamDelayMs;
+        if (delayMs === 0 && nowMs > lastDeliveryAtMs) return deliverMessage(text);
+        lastDeliveryAtMs = Math.max(lastDeliveryAtMs, nowMs + delayMs);
+        clock.setTimeout(() => deliverMessage(text), lastDeliveryAtMs - nowMs);
       },
       onClose() {
         openSockets.delete(socket);
@@ -87,7 +83,7 @@ export function observeLink(model: ModelState, phone: ModelPhone): () => void {
       },
     });
     openSockets.add(socket);
-    if (openSockets.size > 1) reportViolation(6, `A second socket opened at ${openedAtMs}`);
+    if (openSockets.size > 1) reportViolation(6, 'A second socket opened');
     return {
       close() {
         openSockets.delete(socket);

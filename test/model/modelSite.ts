@@ -30,7 +30,7 @@ const createUserState = (): UserState => ({
   isDisconnected: false,
   isForeground: true,
   activeJoinCount: 0,
-  congestedUntilMs: 0,
+  streamDelayMs: 0,
 });
 
 /** Two cranes with the same passwords and codes, and two phones whose adapters are observed. */

@@ -24,8 +24,8 @@ export interface UserState {
   isDisconnected: boolean;
   isForeground: boolean;
   activeJoinCount: number;
-  /** Until this time, the samples of an established stream are buffered. */
-  congestedUntilMs: number;
+  /** How late the samples of an established stream arrive. */
+  streamDelayMs: number;
 }
 
 export type ModelPhone = TestPhone & { user: UserState };

@@ -35,10 +35,9 @@ function createRunner(site: ModelSite) {
 
   function endFaults() {
     faultEndings.forEach((endFault) => endFault());
-    for (const { link, user } of phones) {
+    for (const { link } of phones) {
       link.clearFaults();
       link.setLatencyMs(baseLatencyMs);
-      user.congestedUntilMs = 0;
     }
   }
 
