@@ -1,4 +1,4 @@
-import { queryOptions, useQuery } from '@tanstack/react-query';
+import { queryOptions, replaceEqualDeep, useQuery } from '@tanstack/react-query';
 
 import { AppError } from '../../utils/appError';
 import type { RecordKind } from '../../utils/recordKind';
@@ -13,6 +13,26 @@ export interface CopiedResource<Value> extends RecordKind<Value> {
   staleTimeMs?: number;
   /** `previous` lets a log fetch only what is new. */
   fetch(connection: ModuleConnection, previous: Value | undefined): Promise<Value>;
+}
+
+export interface CachedCopy<Value> extends Copy<Value> {
+  /** The connection over which the query read `value`. Absent for any other source. */
+  connection?: ModuleConnection;
+}
+
+export function isDeepEqual(left: unknown, right: unknown): boolean {
+  return replaceEqualDeep(left, right) === left;
+}
+
+const getMinuteIndex = ({ copiedAtMs }: Copy<unknown>) => Math.floor(copiedAtMs / 60_000);
+
+/** The time of a copy is shown to the minute, so an equal copy of the same minute adds nothing. */
+function isAlreadyWritten<Value>(copy: Copy<Value>, previous: CachedCopy<Value> | undefined) {
+  return (
+    previous?.connection !== undefined &&
+    getMinuteIndex(previous) === getMinuteIndex(copy) &&
+    isDeepEqual(previous.value, copy.value)
+  );
 }
 
 export function getResourceKey(moduleSerial: string, resource: { name: string }) {
@@ -34,8 +54,8 @@ export function createCopiedQueryOptions<Value>(
     staleTime: resource.staleTimeMs,
     // Comparing thousands of log entries costs more than the render that it would save.
     structuralSharing: false,
-    async queryFn({ client, queryKey, signal }): Promise<Copy<Value>> {
-      const cachedCopy = client.getQueryData<Copy<Value>>(queryKey);
+    async queryFn({ client, queryKey, signal }): Promise<CachedCopy<Value>> {
+      const cachedCopy = client.getQueryData<CachedCopy<Value>>(queryKey);
       const previous = cachedCopy ?? (await copies.read(directory, resource));
       const connection = session.findConnection(moduleSerial);
       if (!connection) {
@@ -46,9 +66,11 @@ export function createCopiedQueryOptions<Value>(
 
       const value = await resource.fetch(connection, previous?.value);
       const copy = { value, copiedAtMs: adapters.clock.now() };
-      // A full disk must not hide what was just read. The older file keeps its own time.
-      if (!signal.aborted) copies.write(directory, resource, copy).catch(() => undefined);
-      return copy;
+      if (!signal.aborted && !isAlreadyWritten(copy, cachedCopy)) {
+        // A full disk must not hide what was just read. The older file keeps its own time.
+        copies.write(directory, resource, copy).catch(() => undefined);
+      }
+      return { ...copy, connection };
     },
   });
 }

@@ -1,13 +1,21 @@
 import { useQueries, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import type { DriveStatus } from '../../utils/driveStatus';
+import type { ModuleConnection } from '../module/connection';
 import { useServices } from '../ServicesContext';
 import { activeFaultsResource } from './activeFaults';
-import { createCopiedQueryOptions, getResourceKey, type CopiedResource } from './copiedResource';
+import {
+  createCopiedQueryOptions,
+  getResourceKey,
+  isDeepEqual,
+  type CachedCopy,
+  type CopiedResource,
+} from './copiedResource';
 import { dutyResource } from './duty';
 import { faultCatalogResource } from './faultCatalog';
 import { faultLogResources, runLogResource } from './logs';
+import { moduleSetsResource } from './parameterSets';
 import { refreshQueries } from './queryClient';
 import { signalsResource } from './signals';
 import { trendLogResource } from './trendLog';
@@ -16,13 +24,22 @@ import { useInterval } from './useInterval';
 
 /** Catches what no status bit shows: a second alarm, or a change made on another phone. */
 const pollIntervalMs = 5000;
+/** Catches a run or a fault that fell between two samples, and a log that was reset. */
+export const logCheckIntervalMs = 30_000;
 
 type AnyResource = CopiedResource<unknown>;
 
-const faultResources: AnyResource[] = [activeFaultsResource, ...Object.values(faultLogResources)];
+const faultLogs: AnyResource[] = Object.values(faultLogResources);
+const allLogs: AnyResource[] = [...faultLogs, runLogResource, trendLogResource];
+const faultResources: AnyResource[] = [activeFaultsResource, ...faultLogs];
 const runResources: AnyResource[] = [usageResource, runLogResource, trendLogResource];
-const staticResources: AnyResource[] = [signalsResource, faultCatalogResource, dutyResource];
-const allResources = [...faultResources, ...staticResources, ...runResources];
+const otherResources: AnyResource[] = [
+  signalsResource,
+  faultCatalogResource,
+  dutyResource,
+  moduleSetsResource,
+];
+const allResources = [...faultResources, ...otherResources, ...runResources];
 
 function listChangedResources(previous: DriveStatus, current: DriveStatus): AnyResource[] {
   const hasFaultChanged =
@@ -39,6 +56,7 @@ export function useCraneSync(moduleSerial: string): void {
   const services = useServices();
   const queryClient = useQueryClient();
   const { session, liveSignals } = services;
+  const getKey = (resource: AnyResource) => getResourceKey(moduleSerial, resource);
 
   useQueries({
     queries: allResources.map((resource) => ({
@@ -47,17 +65,49 @@ export function useCraneSync(moduleSerial: string): void {
     })),
   });
 
+  function refreshResources(resources: AnyResource[]) {
+    for (const resource of resources) void refreshQueries(queryClient, getKey(resource));
+  }
+
+  /** Reads beside the query, so that an unchanged log causes no render and no file write. */
+  async function refreshLogIfChanged(connection: ModuleConnection, log: AnyResource) {
+    const query = queryClient.getQueryState<CachedCopy<unknown>>(getKey(log));
+    if (!query?.data || query.fetchStatus !== 'idle') return;
+    const { value } = query.data;
+    // After a failed read the next check tries again.
+    if (isDeepEqual(value, await log.fetch(connection, value).catch(() => value))) return;
+    refreshResources(log === runLogResource ? [log, usageResource] : [log]);
+  }
+
+  function checkLogs(logs: AnyResource[]) {
+    const connection = session.findConnection(moduleSerial);
+    if (!connection || !liveSignals.getDriveStatus()) return;
+    for (const log of logs) void refreshLogIfChanged(connection, log);
+  }
+
+  const handleStatus = useEffectEvent((previous: DriveStatus | null, current: DriveStatus) => {
+    if (previous) return refreshResources(listChangedResources(previous, current));
+    // The stream paused, as it does in the background, so anything may have happened.
+    refreshResources([activeFaultsResource]);
+    checkLogs(allLogs);
+  });
+
   useEffect(() => {
     let previousStatus = liveSignals.getDriveStatus();
+    let previousConnection = previousStatus && session.findConnection(moduleSerial);
     return liveSignals.subscribe(() => {
       const status = liveSignals.getDriveStatus();
-      if (!status) return;
-      for (const resource of listChangedResources(previousStatus ?? status, status)) {
-        void refreshQueries(queryClient, getResourceKey(moduleSerial, resource));
+      const connection = session.findConnection(moduleSerial);
+      // A new connection reads everything by itself.
+      if (status && connection && connection === previousConnection) {
+        handleStatus(previousStatus, status);
       }
       previousStatus = status;
+      if (status) previousConnection = connection;
     });
-  }, [liveSignals, moduleSerial, queryClient]);
+  }, [liveSignals, moduleSerial, session]);
+
+  useInterval(() => checkLogs(allLogs), logCheckIntervalMs);
 
   useInterval(() => {
     const connection = session.findConnection(moduleSerial);
@@ -65,13 +115,13 @@ export function useCraneSync(moduleSerial: string): void {
     if (!connection || !status) return;
     // A failed probe ends the connection, which the session reports.
     connection.refreshStatus().catch(() => undefined);
-    const polledResources = status.hasFault || status.hasAlarm ? faultResources : [];
     for (const resource of allResources) {
-      const queryKey = getResourceKey(moduleSerial, resource);
+      const queryKey = getKey(resource);
       const hasFailed = queryClient.getQueryState(queryKey)?.status === 'error';
-      if (hasFailed || resource === activeFaultsResource || polledResources.includes(resource)) {
+      if (hasFailed || resource === activeFaultsResource) {
         void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
       }
     }
+    if (status.hasFault || status.hasAlarm) checkLogs(faultLogs);
   }, pollIntervalMs);
 }

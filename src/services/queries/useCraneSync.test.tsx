@@ -1,0 +1,78 @@
+import { renderApp } from '../../../test/support/renderApp';
+import { logCheckIntervalMs } from './useCraneSync';
+
+async function openCrane(crane = {}) {
+  const app = await renderApp({ role: 'operator', crane });
+  const getFile = (name) => app.phone.device.files.get(`modules/${app.serial}/${name}.json`);
+  const readCopy = (name) => JSON.parse(Buffer.from(getFile(name)).toString()).data;
+  const refetchAll = () =>
+    app.runToCompletion(() => app.phone.app.queryClient.refetchQueries({ queryKey: [app.serial] }));
+  return { ...app, getFile, readCopy, refetchAll };
+}
+
+describe('the copies of the open crane', () => {
+  it('include the list of sets on the module', async () => {
+    const { readCopy } = await openCrane();
+    expect(readCopy('moduleSets').value.sets).toEqual([]);
+  });
+
+  it('gain a run that no sample showed, with its counters', async () => {
+    const { crane, advanceTime, readCopy } = await openCrane();
+
+    crane.recordRun({ durationS: 5 });
+    await advanceTime(logCheckIntervalMs);
+
+    expect(readCopy('runLog').value.entries).toHaveLength(1);
+    expect(readCopy('usage').value.runCount).toBe(1);
+  });
+
+  it('follow a reset of a log', async () => {
+    const { crane, advanceTime, readCopy } = await openCrane({ runCount: 3 });
+
+    crane.resetLog('runs');
+    await advanceTime(logCheckIntervalMs);
+
+    expect(readCopy('runLog').value.entries).toEqual([]);
+  });
+
+  it('gain at once a fault that came and went while the app was in the background', async () => {
+    const { crane, phone, advanceTime, readCopy } = await openCrane();
+    await phone.setForeground(false);
+    crane.raiseFault('oV');
+    crane.clearFault();
+
+    await phone.setForeground(true);
+    await advanceTime(500);
+
+    expect(readCopy('faultLog').value.entries).toMatchObject([{ code: 'oV' }]);
+  });
+});
+
+describe('the file of an unchanged log', () => {
+  it('is not written again by polling', async () => {
+    const { advanceTime, getFile } = await openCrane({ activeFault: { code: 'oV' } });
+    const file = getFile('faultLog');
+
+    await advanceTime(65_000);
+
+    expect(getFile('faultLog')).toBe(file);
+  });
+
+  it('is not written again by a refetch in the same minute', async () => {
+    const { refetchAll, getFile } = await openCrane({ runCount: 3 });
+    const file = getFile('runLog');
+
+    await refetchAll();
+
+    expect(getFile('runLog')).toBe(file);
+  });
+
+  it('gets the time of a refetch in a later minute', async () => {
+    const { clock, advanceTime, refetchAll, readCopy } = await openCrane({ runCount: 3 });
+    await advanceTime(60_000);
+
+    await refetchAll();
+
+    expect(readCopy('runLog').copiedAtMs).toBe(clock.now());
+  });
+});
