@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 
 import { useOpenCrane } from '../redux/hooks';
 import { useCurrentFaults } from '../services/queries/activeFaults';
@@ -9,27 +9,28 @@ import { useServices } from '../services/ServicesContext';
 import { formatFaultTitle } from '../utils/faults';
 import { useInspectionSync } from './useInspectionSync';
 
-function useFaultAnnouncement(moduleSerial: string, isConnected: boolean) {
+/** Announces each trip once, however often the connection drops while it is active. */
+function useFaultAnnouncement(moduleSerial: string) {
   const { system } = useServices().adapters;
-  const { fault } = useCurrentFaults(moduleSerial);
-  const announcement = isConnected && fault ? `Fault ${formatFaultTitle(fault)}` : null;
-  const faultIndex = fault?.index;
+  const { fault, isLive } = useCurrentFaults(moduleSerial);
+  const announcedIndexRef = useRef<number>(undefined);
 
   useEffect(() => {
-    if (!announcement) return;
-    system.announce(announcement);
+    if (!isLive || !fault || fault.index === announcedIndexRef.current) return;
+    announcedIndexRef.current = fault.index;
+    system.announce(`Fault ${formatFaultTitle(fault)}`);
     system.playHaptic('warning');
-  }, [announcement, faultIndex, system]);
+  }, [fault, isLive, system]);
 }
 
 /** What runs for as long as a crane is open, whichever screen is shown. */
 export function CraneEffects() {
-  const { serial, isConnected } = useOpenCrane();
+  const { serial } = useOpenCrane();
   useCraneSync(serial);
   // Read on every visit, for the offline report and for "Changed since your last visit".
   useParameters(serial);
   useCommissioningSet(serial);
   useInspectionSync();
-  useFaultAnnouncement(serial, isConnected);
+  useFaultAnnouncement(serial);
   return null;
 }

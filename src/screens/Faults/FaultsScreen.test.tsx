@@ -47,6 +47,34 @@ describe('an active fault', () => {
     expect(phone.device.announcements).toEqual(['Fault oV · DC bus overvoltage']);
   });
 
+  it('is not announced again after a reconnect', async () => {
+    const { crane, phone, advanceTime } = await openFaults();
+
+    crane.powerOff();
+    await advanceTime(3000);
+    crane.powerOn();
+    await advanceTime(15_000);
+
+    expect(screen.getByRole('button', { name: 'Fault Reset' })).toBeEnabled();
+    expect(phone.device.announcements).toHaveLength(1);
+  });
+
+  it('is only the last known one until the new connection has read it', async () => {
+    const { crane, phone, advanceTime, advanceUntil } = await openFaults();
+    crane.powerOff();
+    await advanceTime(3000);
+    crane.powerOn();
+    crane.clearFault();
+    crane.raiseFault('BE1');
+    phone.link.setLatencyMs(300);
+
+    await advanceUntil(() => screen.queryByText('Connected') !== null);
+    await advanceTime(50);
+
+    expect(screen.getByText('Last known fault')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Fault Reset' })).toBeDisabled();
+  });
+
   it('gives an error state when its description is malformed', async () => {
     const { crane, phone, advanceTime } = await openFaults({});
     phone.link.corruptNextResponse({ pathPrefix: '/fault' });
@@ -116,6 +144,33 @@ describe('a fault reset', () => {
     await advanceTime(8000);
 
     expect(screen.getByText('Reset unconfirmed')).toBeOnTheScreen();
+  });
+
+  it('does not report success again after a later fault has cleared', async () => {
+    const { crane, resetFault, advanceTime } = await openFaults();
+    await resetFault();
+    await advanceTime(3000);
+
+    crane.raiseFault('oV');
+    await advanceTime(500);
+    crane.clearFault();
+    await advanceTime(500);
+
+    expect(screen.queryByText(/did not return/)).toBeNull();
+  });
+
+  it('does not report a later fault as still present', async () => {
+    const { crane, resetFault, advanceTime } = await openFaults();
+    crane.setFaultPersistent(true);
+    await resetFault();
+    await advanceTime(3000);
+
+    crane.clearFault();
+    await advanceTime(500);
+    crane.raiseFault('BE1');
+    await advanceTime(500);
+
+    expect(screen.queryByText('Fault still present')).toBeNull();
   });
 
   it('is disabled while the readings are stale', async () => {

@@ -8,11 +8,11 @@ import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import { useOpenCrane } from '../../redux/hooks';
 import { useActiveFaults, useCurrentFaults } from '../../services/queries/activeFaults';
-import { useFaultReset } from '../../services/queries/faultReset';
 import { ActiveFaultView } from './ActiveFaultView';
 import { ReferenceLinks } from './ReferenceLinks';
 import { ResetButton } from './ResetButton';
 import { ResetResultNotice } from './ResetResultNotice';
+import { useResetState } from './useResetState';
 
 /** What to show while there is no fault or alarm to describe. */
 function NoFaultView({ moduleSerial }: { moduleSerial: string }) {
@@ -39,16 +39,8 @@ function NoFaultView({ moduleSerial }: { moduleSerial: string }) {
 export function FaultsScreen() {
   const { serial, isConnected } = useOpenCrane();
   const query = useActiveFaults(serial);
-  const { fault: currentFault, alarms, isLive } = useCurrentFaults(serial);
-  const reset = useFaultReset(serial);
-
-  // The drive clears a fault for a moment even when its cause persists.
-  const fault = reset.isPending ? reset.variables : currentFault;
-  const result = reset.error ? ({ outcome: 'refused', error: reset.error } as const) : reset.data;
-  const hasNewFault = fault !== null && fault.index !== reset.variables?.index;
-  const isResultOutdated =
-    (result?.outcome === 'cleared' && hasNewFault) ||
-    (result?.outcome === 'stillPresent' && !fault);
+  const { alarms, isLive } = useCurrentFaults(serial);
+  const { reset, fault, result } = useResetState(serial);
   const entries = [...(fault ? [fault] : []), ...alarms];
 
   return (
@@ -56,7 +48,9 @@ export function FaultsScreen() {
       // A reset scrolls back to the top, where its result appears.
       key={reset.submittedAt}
       footer={
-        fault && (
+        // Without a connection, the steps need the space more than a disabled button does.
+        fault &&
+        (isConnected || reset.isPending) && (
           <ResetButton
             fault={fault}
             isLive={isLive}
@@ -66,7 +60,7 @@ export function FaultsScreen() {
         )
       }
     >
-      {result && reset.variables && !isResultOutdated && (
+      {result && reset.variables && (
         <ResetResultNotice result={result} code={reset.variables.code} />
       )}
       <CopyNotice isConnected={isConnected} query={query} />

@@ -28,7 +28,7 @@ export function ResetButton({ fault, isLive, isResetting, onReset }: ResetButton
 
   return (
     <>
-      {!isLive && <Footnote text="A reset needs a live connection to the crane." />}
+      {!isLive && <Footnote text="Waiting for a live reading from the crane." />}
       <Button
         label={isResetting ? 'Checking the drive…' : 'Fault Reset'}
         icon={RotateCcw}

@@ -25,16 +25,19 @@ function useStatusFlag(flag: 'hasFault' | 'hasAlarm'): boolean | null {
 
 /**
  * The status bits say whether a fault is active, because they arrive first; the query says which.
- * While readings are stale this is the last known state, and `isLive` is false.
+ * While readings are stale, or the description dates from an earlier connection, this is the last
+ * known state, and `isLive` is false.
  */
 export function useCurrentFaults(moduleSerial: string) {
-  const lastRead = useActiveFaults(moduleSerial).data?.value;
+  const copy = useActiveFaults(moduleSerial).data;
+  const lastRead = copy?.value;
   const faultBit = useStatusFlag('hasFault');
   const alarmBit = useStatusFlag('hasAlarm');
   const fault = faultBit === false ? null : (lastRead?.fault ?? null);
   const alarms = alarmBit === false ? [] : (lastRead?.alarms ?? []);
+  const isDescriptionOld = (fault !== null || alarms.length > 0) && !copy?.connection?.isOpen();
   return {
-    isLive: faultBit !== null,
+    isLive: faultBit !== null && !isDescriptionOld,
     hasFault: faultBit ?? fault !== null,
     hasAlarm: alarmBit ?? alarms.length > 0,
     fault,
