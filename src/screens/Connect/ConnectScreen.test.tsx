@@ -4,6 +4,7 @@ import { cranePresets } from '../../../dev/simulator';
 import { createWifiStandIn } from '../../../dev/standIns/wifi';
 import { testLogins } from '../../../dev/testLogins';
 import { renderApp } from '../../../test/support/renderApp';
+import { rescanIntervalMs } from '../../services/queries/networkScan';
 
 const { wifiPassword, operatorCode, technicianCode } = testLogins;
 const expectConnected = () => expect(screen.getByText('Connected')).toBeOnTheScreen();
@@ -36,6 +37,29 @@ describe('finding a crane', () => {
 
     crane.powerOn();
     await press('Scan again');
+
+    expect(screen.getByText('CRANE-0931')).toBeOnTheScreen();
+  });
+
+  it('lists a module that comes into range without a request', async () => {
+    const { crane, press, advanceTime } = await renderApp();
+    crane.powerOff();
+    await press('Scan again');
+
+    crane.powerOn();
+    await advanceTime(rescanIntervalMs);
+
+    expect(screen.getByText('CRANE-0931')).toBeOnTheScreen();
+  });
+
+  it('scans on the return from the settings in which access was granted', async () => {
+    const { phone, press } = await renderApp();
+    phone.device.wifiPermission = 'blocked';
+    await press('Scan again');
+
+    await phone.setForeground(false);
+    phone.device.wifiPermission = 'granted';
+    await phone.setForeground(true);
 
     expect(screen.getByText('CRANE-0931')).toBeOnTheScreen();
   });
@@ -186,6 +210,27 @@ describe('a saved crane', () => {
     await app.enterCode(operatorCode);
 
     expectConnected();
+  });
+
+  it('is in range under the name of an unconfirmed Wi-Fi change', async () => {
+    const { crane, phone, serial, restartApp } = await renderWithSavedCrane();
+    const newWifi = { ssid: 'Bay 2', password: 'another-password' };
+    await phone.app.services.credentials.save(serial, [newWifi, crane.getWifi()]);
+    crane.setWifi(newWifi);
+
+    await restartApp();
+
+    expect(screen.getByRole('button', { name: /Bay 2 main/ })).toHaveTextContent(/Strong signal/);
+  });
+
+  it('opens offline when the phone has no password for it', async () => {
+    const { phone, press } = await renderWithSavedCrane();
+    phone.device.secrets.clear();
+    await press(/Bay 2 main hoist/);
+
+    await press('Open without connecting');
+
+    expect(screen.getByText('Not connected')).toBeOnTheScreen();
   });
 
   it('names another crane that answers behind its SSID', async () => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Files from 'lucide-react-native/icons/files';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,7 +18,7 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../redux/hooks';
 import { selectSavedModules } from '../../redux/savedModules';
-import { useNetworkScan } from '../../services/queries/networkScan';
+import { useModuleSsids, useNetworkScan } from '../../services/queries/networkScan';
 import { useServices } from '../../services/ServicesContext';
 import { NearbyNetworks } from './NearbyNetworks';
 import { SavedCraneRow } from './SavedCraneRow';
@@ -25,9 +26,9 @@ import { SavedCraneRow } from './SavedCraneRow';
 export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
   const { discovery } = useServices().adapters.wifi;
   const { formatCount } = useFormatter();
-  const modules = useAppSelector(selectSavedModules);
+  const savedCranes = useModuleSsids(useAppSelector(selectSavedModules));
   const unreadableCount = useAppSelector((state) => state.storageHealth.unreadableRecordCount);
-  const { data: scan, isFetching, refetch } = useNetworkScan();
+  const { data: scan, isFetching, refetch } = useNetworkScan(useIsFocused());
   const networks = scan?.outcome === 'scanned' ? scan.networks : null;
 
   return (
@@ -61,10 +62,15 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
             text={`${formatCount(unreadableCount, 'saved item')} could not be read. Nothing was deleted. Update Hoistline, or contact support.`}
           />
         )}
-        {modules.length > 0 && (
+        {savedCranes.length > 0 && (
           <Section title="Saved">
-            {modules.map((module) => (
-              <SavedCraneRow key={module.serial} module={module} networks={networks} />
+            {savedCranes.map(({ module, ssids }) => (
+              <SavedCraneRow
+                key={module.serial}
+                module={module}
+                ssids={ssids}
+                networks={networks}
+              />
             ))}
           </Section>
         )}
@@ -72,7 +78,7 @@ export function ConnectScreen({ navigation }: ScreenProps<'Connect'>) {
           <NearbyNetworks
             scan={scan}
             isScanning={isFetching}
-            savedSsids={modules.map(({ ssid }) => ssid)}
+            savedSsids={savedCranes.flatMap(({ ssids }) => ssids)}
             onScan={() => void refetch()}
           />
         )}

@@ -15,13 +15,14 @@ import { getSignalDisplay } from './signalDisplay';
 
 interface SavedCraneRowProps {
   module: SavedModule;
+  ssids: readonly string[];
   /** Null without a scan. */
   networks: readonly WifiNetwork[] | null;
 }
 
-function getRangeDisplay({ module, networks }: SavedCraneRowProps) {
+function getRangeDisplay({ module, ssids, networks }: SavedCraneRowProps) {
   if (!networks) return { icon: Wifi, label: module.ssid, tone: 'accent' } as const;
-  const network = networks.find(({ ssid }) => ssid === module.ssid);
+  const network = networks.find(({ ssid }) => ssids.includes(ssid));
   if (!network) return { icon: WifiOff, label: 'Out of range', tone: 'neutral' } as const;
   return { ...getSignalDisplay(network.signalDbm), tone: 'accent' } as const;
 }
@@ -33,10 +34,12 @@ export function SavedCraneRow(props: SavedCraneRowProps) {
   const today = useFormatter().getToday();
   const { assessment } = useServiceLife(serial);
   const { alerts } = useAppSelector((state) => selectInspectionSummary(state, serial, today));
-  const phrases: StatusPhrase[] = [
-    ...(incompleteWrite ? [{ text: 'Parameter write not finished', tone: 'fault' } as const] : []),
+  const summary: StatusPhrase[] = [
     { text: label, tone: 'neutral' },
     ...(assessment ? [describeRemainingLife(assessment)] : []),
+  ];
+  const warnings: StatusPhrase[] = [
+    ...(incompleteWrite ? [{ text: 'Parameter write not finished', tone: 'fault' } as const] : []),
     ...alerts,
   ];
 
@@ -45,7 +48,13 @@ export function SavedCraneRow(props: SavedCraneRowProps) {
       icon={icon}
       tone={tone}
       title={craneName}
-      subtitle={<StatusPhrases phrases={phrases} separator=" · " />}
+      subtitle={
+        <>
+          <StatusPhrases phrases={summary} separator=" · " />
+          {warnings.length > 0 && '\n'}
+          <StatusPhrases phrases={warnings} separator={'\n'} />
+        </>
+      }
       onPress={() => navigation.navigate('Join', { kind: 'saved', moduleSerial: serial })}
     />
   );

@@ -59,7 +59,8 @@ export function JoinScreen({ navigation, route: { params } }: ScreenProps<'Join'
   }
 
   const isIos = adapters.wifi.discovery === 'prefixJoin';
-  const failureText = failure && describeJoinFailure(failure, isIos);
+  const failureText =
+    failure && describeJoinFailure(failure, { isIos, isPasswordSaved: view === 'saved' });
 
   if (view === 'system') {
     return (
@@ -93,6 +94,7 @@ export function JoinScreen({ navigation, route: { params } }: ScreenProps<'Join'
       isJoining={isJoining}
       failureText={failureText}
       onSubmit={joinWithCredentials}
+      onOpenOffline={module && (() => openOffline(module.serial))}
     />
   );
 }

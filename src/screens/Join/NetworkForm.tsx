@@ -17,6 +17,8 @@ interface NetworkFormProps {
   isJoining: boolean;
   failureText: { title: string; message: string } | null;
   onSubmit(credentials: WifiCredentials): void;
+  /** Given for a saved crane. */
+  onOpenOffline?(): void;
 }
 
 export function NetworkForm(props: NetworkFormProps) {
@@ -55,6 +57,7 @@ export function NetworkForm(props: NetworkFormProps) {
       <TextField
         label="Wi-Fi password"
         isSecure
+        autoFocus={!hasSsidField}
         returnKeyType="join"
         disabled={isJoining}
         value={form.values.password}
@@ -64,6 +67,9 @@ export function NetworkForm(props: NetworkFormProps) {
       />
       {failureText && !isJoining && (
         <Notice tone="fault" title={failureText.title} text={failureText.message} />
+      )}
+      {props.onOpenOffline && (
+        <Button label="Open without connecting" variant="secondary" onPress={props.onOpenOffline} />
       )}
     </Screen>
   );

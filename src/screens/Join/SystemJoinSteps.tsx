@@ -31,17 +31,17 @@ export function SystemJoinSteps(props: SystemJoinStepsProps) {
         icon={Settings}
         size="regular"
         title="Join in the phone’s settings"
-        message="Without location access, Hoistline cannot join the network for you."
+        message="Hoistline can join for you only with Wi-Fi on, location on, and access to your location."
       />
       {failureText && !isJoining && (
         <Notice tone="fault" title={failureText.title} text={failureText.message} />
       )}
-      <StepList steps={steps.map((text) => ({ text }))} />
       <Button
         label="Open Wi-Fi settings"
         variant="secondary"
         onPress={() => void permissions.openWifiSettings()}
       />
+      <StepList steps={steps.map((text) => ({ text }))} />
       {onOpenOffline && (
         <Button label="Open without connecting" variant="secondary" onPress={onOpenOffline} />
       )}

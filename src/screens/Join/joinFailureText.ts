@@ -4,12 +4,16 @@ import { describeError } from '../../utils/errorText';
 import type { JoinFailure } from './useJoin';
 
 const wrongPasswordAdvice = `The password may be wrong. ${noModuleAdvice}.`;
+const savedPasswordAdvice = `${noModuleAdvice}. If its Wi-Fi was changed, edit the name or password.`;
 
 // iOS reports a join with a wrong password as possibly joined, and blocks the module until the
 // user allows the local network.
 const iosNoAnswerAdvice = `${wrongPasswordAdvice} Also check that Hoistline is on in Settings > Local Network.`;
 
-export function describeJoinFailure(failure: JoinFailure, isIos: boolean) {
+export function describeJoinFailure(
+  failure: JoinFailure,
+  context: { isIos: boolean; isPasswordSaved: boolean },
+) {
   switch (failure.outcome) {
     case 'error': {
       const isOtherCrane = hasErrorCode(failure.error, 'SERIAL_MISMATCH');
@@ -22,10 +26,13 @@ export function describeJoinFailure(failure: JoinFailure, isIos: boolean) {
     case 'unavailable':
       return {
         title: 'The module did not answer',
-        message: isIos ? iosNoAnswerAdvice : `${noModuleAdvice}.`,
+        message: context.isIos ? iosNoAnswerAdvice : `${noModuleAdvice}.`,
       };
     case 'failed':
       // Android reports a wrong password and an absent module alike.
-      return { title: 'Could not join the network', message: wrongPasswordAdvice };
+      return {
+        title: 'Could not join the network',
+        message: context.isPasswordSaved ? savedPasswordAdvice : wrongPasswordAdvice,
+      };
   }
 }
