@@ -7,7 +7,7 @@ import { Text } from './Text';
 import type { Tone } from './theme/tones';
 
 export interface HeroProps {
-  icon: LucideIcon;
+  icon?: LucideIcon;
   tone?: Tone;
   title: string;
   /** A string, or text with nested `Text` spans. */
@@ -19,7 +19,7 @@ export interface HeroProps {
 export function Hero({ icon, tone = 'accent', title, message, size = 'large' }: HeroProps) {
   return (
     <Stack align="center">
-      <IconTile icon={icon} tone={tone} size="large" />
+      {icon && <IconTile icon={icon} tone={tone} size="large" />}
       <Stack gap="sm">
         <Text role="heading" variant={size === 'large' ? 'title' : 'heading'} align="center">
           {title}

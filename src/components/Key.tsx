@@ -1,11 +1,12 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { opacity, radius, sizes } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface KeyProps {
   /** Shown unless there is an icon; always read by screen readers. */
@@ -16,12 +17,10 @@ interface KeyProps {
   disabled?: boolean;
 }
 
-const SHORT_WINDOW_HEIGHT = 700;
-
 /** A large key. It shares the width of its row with its siblings. */
 export function Key({ label, icon, onPress, variant = 'raised', disabled }: KeyProps) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const color = variant === 'primary' ? 'onAccent' : 'text';
   const variantStyles = {
     raised: { backgroundColor: colors.surface, borderColor: colors.border },
@@ -36,7 +35,7 @@ export function Key({ label, icon, onPress, variant = 'raised', disabled }: KeyP
       onPress={() => onPress()}
       style={[
         styles.key,
-        { minHeight: height < SHORT_WINDOW_HEIGHT ? sizes.touchTarget : 72 },
+        { minHeight: isShortWindow ? sizes.touchTarget : 72 },
         variantStyles[variant],
         disabled && styles.disabled,
       ]}

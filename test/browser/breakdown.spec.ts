@@ -59,6 +59,24 @@ test('a breakdown stays readable after the power is locked out', async ({
   await user.expectText('Active fault');
 });
 
+test('three banners leave room for the screen', async ({ openApp, user, inspect }) => {
+  const incompleteWrite = {
+    setName: 'Winter',
+    backupSetId: '0b0e7a52-5d0c-4f0a-9d55-3f6f1c2a7e10',
+    startedAt: '2027-01-08T09:00:00.000Z',
+  };
+  const craneName = 'Slab yard east gantry main hoist';
+  const { crane } = await openApp({
+    cranes: [{ craneName, incompleteWrite, activeFault: { code: 'oV' } }],
+    role: 'operator',
+  });
+  await user.expectText('Active fault');
+  await user.openTab('Monitor');
+  crane.powerOff();
+  await user.expectText('Reconnecting…');
+  await inspect('monitor-three-banners');
+});
+
 test('the live monitor pauses, and shows the signals that the user pins', async ({
   openApp,
   user,

@@ -6,6 +6,7 @@ import { useFormatter } from '../../components/FormatterContext';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useInterval } from '../../services/queries/useInterval';
 import { useServices } from '../../services/ServicesContext';
 import { hasErrorCode } from '../../utils/appError';
@@ -37,6 +38,7 @@ export function CodeEntry({ title, message, submitCode }: CodeEntryProps) {
   const { system } = useServices().adapters;
   const { formatCountdown } = useFormatter();
   const { remainingS, startLockout } = useLockout();
+  const isShortWindow = useIsShortWindow();
   const [code, setCode] = useState('');
   const [errorText, setErrorText] = useState<string>();
 
@@ -59,7 +61,11 @@ export function CodeEntry({ title, message, submitCode }: CodeEntryProps) {
   return (
     <Screen>
       <Stack gap="xl" justify="center" isFlexible>
-        <Hero icon={Lock} title={title} message={message} />
+        {isShortWindow ? (
+          <Hero size="regular" title={title} message={message} />
+        ) : (
+          <Hero icon={Lock} title={title} message={message} />
+        )}
         <CodePad
           value={code}
           length={codeLength}
