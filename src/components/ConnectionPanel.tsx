@@ -24,6 +24,9 @@ export function ConnectionPanel(props: ConnectionPanelProps) {
         {nextStep === 'reconnect' && (
           <Button label="Reconnect" icon={RotateCcw} onPress={props.onReconnect} />
         )}
+        {nextStep === 'rejoin' && (
+          <Button label="Reconnect" icon={RotateCcw} onPress={props.onConnect} />
+        )}
         {nextStep === 'connect' && <Button label="Connect" icon={Wifi} onPress={props.onConnect} />}
         <Button label="Choose another crane" variant="secondary" onPress={props.onDisconnect} />
       </Stack>

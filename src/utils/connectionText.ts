@@ -8,8 +8,11 @@ export interface ConnectionDescription {
   tone: 'neutral' | 'alarm';
   title: string;
   message: string;
-  /** `reconnect` uses the access code in memory; `connect` asks for it. */
-  nextStep: 'wait' | 'reconnect' | 'connect';
+  /**
+   * `reconnect` uses the access code in memory. `connect` and `rejoin` go through the Join screen,
+   * which gives each stored network a minute and lets the user edit it.
+   */
+  nextStep: 'wait' | 'reconnect' | 'connect' | 'rejoin';
 }
 
 function describeLoss(reason: LossReason | null): Omit<ConnectionDescription, 'tone'> {
@@ -30,7 +33,7 @@ function describeLoss(reason: LossReason | null): Omit<ConnectionDescription, 't
       return {
         title: 'The module’s network did not come back',
         message: powerCycleSteps.join(' '),
-        nextStep: 'reconnect',
+        nextStep: 'rejoin',
       };
     default:
       return { title: 'Connection lost', message: `${noModuleAdvice}.`, nextStep: 'reconnect' };
