@@ -1,6 +1,8 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useContext } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { StateView } from './StateView';
 import { spacing } from './theme/metrics';
@@ -9,10 +11,14 @@ import { useTheme } from './theme/useTheme';
 /** Needs no provider, because a provider may be what failed. */
 export function CrashView({ onRestart }: { onRestart(): void }) {
   const { colors } = useTheme();
+  const insets = useContext(SafeAreaInsetsContext);
   return (
     <ScrollView
       style={{ backgroundColor: colors.background }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[
+        styles.content,
+        { paddingTop: insets?.top, paddingBottom: insets?.bottom },
+      ]}
     >
       <StateView
         icon={TriangleAlert}
