@@ -1,4 +1,5 @@
 const { readdirSync } = require('node:fs');
+const { builtinModules } = require('node:module');
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
@@ -20,7 +21,7 @@ const layerZones = Object.entries(allowedImports).map(([layer, allowed]) => ({
   target: `./src/${layer}`,
   from: './src',
   except: [layer, ...allowed].map((directory) => `./${directory}`),
-  message: `src/${layer} may import only itself and [${allowed.join(', ')}].`,
+  message: `src/${layer} may import only ${[layer, ...allowed].join(', ')}.`,
 }));
 
 const screenZones = readdirSync(`${__dirname}/src/screens`).map((screen) => ({
@@ -55,7 +56,10 @@ const missingGlobals = Object.keys({ ...globals.browser, ...globals.node }).filt
 );
 
 function restrictImports(...patterns) {
-  const nodeModulePattern = { group: ['node:*'], message: 'A phone has no Node modules.' };
+  const nodeModulePattern = {
+    regex: `^(node:.*|${builtinModules.join('|')})$`,
+    message: 'A phone has no Node modules.',
+  };
   return {
     '@typescript-eslint/no-restricted-imports': [
       'error',
@@ -94,7 +98,14 @@ module.exports = defineConfig([
         'error',
         { basePath: __dirname, zones: [...layerZones, ...screenZones, shippedCodeZone] },
       ],
-      'no-restricted-globals': ['error', ...missingGlobals],
+      'no-restricted-globals': ['error', ...missingGlobals, '__DEV__'],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "BinaryExpression[left.property.name='OS'][right.value='web']",
+          message: 'Shipped code never knows the preview. An entry point passes in stand-ins.',
+        },
+      ],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': [
@@ -117,7 +128,7 @@ module.exports = defineConfig([
     files: ['src/utils/**'],
     ignores: testFiles,
     rules: restrictImports({
-      group: ['react', 'react-native', 'react-native-*', 'expo', 'expo-*'],
+      regex: '^(?!\\.).*(react|expo)',
       message: 'src/utils holds no React and no React Native.',
     }),
   },
