@@ -2,9 +2,9 @@ import { addDays, getStartOfDayMs, toCalendarDate, type CalendarDate } from './c
 import { isClockSet, listDates, type DateRange } from './dateRange';
 import type { RunLogEntry } from './eventLog';
 
-/** Where the run log's knowledge begins. */
+/** The start of the period that the run log covers. */
 export interface RunLogCoverage {
-  /** Null when the log says nothing about any day. */
+  /** Null when the log covers no day. */
   firstDate: CalendarDate | null;
   /** True when earlier runs were overwritten or reset, so that `firstDate` may be incomplete. */
   isTruncated: boolean;

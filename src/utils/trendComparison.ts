@@ -14,7 +14,7 @@ const SIMILAR_RUN_COUNT = 3;
 const NEARBY_RUN_COUNT = 20;
 const SIMILAR_LOAD_TOLERANCE_PCT = 10;
 
-/** `runs` is a complete log. The start time tells a run from its namesake after a log reset. */
+/** `runs` is a complete log. A log reset reuses indexes, so `startAt` must match too. */
 export function findRunOfTrend(runs: readonly RunLogEntry[], entry: TrendLogEntry) {
   const run = runs[entry.runIndex - (runs[0]?.index ?? 0)];
   return run && Date.parse(run.startAt) === Date.parse(entry.startAt) ? run : undefined;

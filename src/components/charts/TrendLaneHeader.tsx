@@ -27,8 +27,8 @@ export function TrendLaneHeader({ lane, cursorS, top, height }: TrendLaneHeaderP
   const valueText = formatValue(findValueAtTime(trace, cursorS));
   const comparedText = comparedTrace && formatValue(findValueAtTime(comparedTrace, cursorS));
   const comparisonLabel = comparedText ? `, compared run ${comparedText}` : '';
-  // The backing keeps the cursor and the trip line from crossing the text.
-  const backingStyle = [styles.backing, { backgroundColor: colors.surface }];
+  // The background keeps the cursor and the trip line from crossing the text.
+  const labelStyle = [styles.label, { backgroundColor: colors.surface }];
 
   return (
     <View
@@ -37,10 +37,10 @@ export function TrendLaneHeader({ lane, cursorS, top, height }: TrendLaneHeaderP
       aria-label={`${signal.name}: ${valueText}${comparisonLabel}`}
       style={[styles.header, { top, height }]}
     >
-      <Text {...textProps} color="textMuted" style={[backingStyle, styles.name]}>
+      <Text {...textProps} color="textMuted" style={[labelStyle, styles.name]}>
         {unit && !comparedText ? `${signal.name} (${unit})` : signal.name}
       </Text>
-      <Text {...textProps} isTabular style={backingStyle}>
+      <Text {...textProps} isTabular style={labelStyle}>
         <Text variant="label" weight="semibold" color={getChartColorName(lane.channelIndex)}>
           {valueText}
         </Text>
@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   name: { flexShrink: 1 },
-  backing: { paddingHorizontal: spacing.xs, borderRadius: spacing.xs },
+  label: { paddingHorizontal: spacing.xs, borderRadius: spacing.xs },
 });

@@ -12,6 +12,7 @@ import { useOpenCrane } from '../../redux/hooks';
 import { useRunLog } from '../../services/queries/logs';
 import { useDownloadedTrends } from '../../services/queries/trendFiles';
 import { useTrendLog } from '../../services/queries/trendLog';
+import { formatRunTitle } from '../../utils/runText';
 import {
   describeTrendRun,
   findRunOfTrend,
@@ -47,7 +48,7 @@ function useCandidates(referenceId: number): TrendRun[] {
 
 export function ComparisonPicker({ reference, onSelect, onClose }: ComparisonPickerProps) {
   const { isConnected } = useOpenCrane();
-  const { formatNumber, formatDateTime } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const candidates = useCandidates(reference.entry.id);
   const [searchText, setSearchText] = useState('');
 
@@ -63,7 +64,7 @@ export function ComparisonPicker({ reference, onSelect, onClose }: ComparisonPic
     return (
       <ListRow
         key={entry.id}
-        title={`Run ${formatNumber(entry.runIndex)}`}
+        title={formatRunTitle(entry.runIndex)}
         subtitle={
           <>
             {formatDateTime(entry.startAt)} · {describeTrendRun(candidate)}

@@ -8,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useTheme } from '../../components/theme/useTheme';
 import type { TrendFileQuery } from '../../services/queries/trendFiles';
+import { formatRunTitle } from '../../utils/runText';
 import { describeTrendRun, type TrendRun } from '../../utils/trendComparison';
 import { DownloadCard } from './DownloadCard';
 import { canRetryDownload, describeTrendError } from './trendErrorText';
@@ -21,9 +22,9 @@ interface ComparisonStatusProps {
 /** The overlaid run: its download, its failure, or its legend. */
 export function ComparisonStatus({ comparedRun, query, onClear }: ComparisonStatusProps) {
   const { colors } = useTheme();
-  const { formatNumber, formatDateTime } = useFormatter();
+  const { formatDateTime } = useFormatter();
   const { runIndex, startAt } = comparedRun.entry;
-  const runName = `run ${formatNumber(runIndex)}`;
+  const runName = formatRunTitle(runIndex).toLowerCase();
 
   if (query.progress && !query.data) {
     const title = `Downloading ${runName}`;

@@ -20,6 +20,7 @@ import type { LoadedTrend } from '../../services/module/trendLoader';
 import { useRunLog } from '../../services/queries/logs';
 import { useTrendFile } from '../../services/queries/trendFiles';
 import { describeError, errorTexts } from '../../utils/errorText';
+import { formatRunTitle } from '../../utils/runText';
 import type { SignalDefinition } from '../../utils/signals';
 import { describeTrendRun, findRunOfTrend } from '../../utils/trendComparison';
 import type { TrendLogEntry } from '../../utils/trendEntry';
@@ -64,15 +65,15 @@ export function TrendView({ trend, copiedAtMs, signals, onRetrySave, onRemove }:
     [lanes, hiddenSignalIds],
   );
 
-  const { mutate: exportTrend, isPending, error } = useTrendExport(craneName, trend, signals);
+  const { exportTrend, isPending, error } = useTrendExport(craneName, trend, signals);
   useLayoutEffect(() => {
     navigation.setOptions({
-      title: `Run ${formatter.formatNumber(entry.runIndex)}`,
+      title: formatRunTitle(entry.runIndex),
       headerRight: () => (
         <IconButton icon={Share} label="Export as CSV" isBusy={isPending} onPress={exportTrend} />
       ),
     });
-  }, [navigation, formatter, entry.runIndex, isPending, exportTrend]);
+  }, [navigation, entry.runIndex, isPending, exportTrend]);
 
   return (
     <Screen

@@ -1,7 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
-import { useServices } from '../../services/ServicesContext';
-import { AppError } from '../../utils/appError';
+import { useCsvExport } from '../../services/queries/csvExport';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { createExportFileName } from '../../utils/exportFileName';
 import type { SignalDefinition } from '../../utils/signals';
@@ -14,20 +13,13 @@ export function useTrendExport(
   trend: Trend,
   signals: readonly SignalDefinition[],
 ) {
-  const { share } = useServices().adapters;
-  return useMutation({
-    // A finished mutation holds on to the samples.
-    gcTime: 0,
-    async mutationFn() {
-      const { runIndex, startAt } = trend.entry;
-      const nameParts = [craneName, `trend run ${runIndex}`, toCalendarDate(startAt)];
-      const fileName = createExportFileName(nameParts, 'csv');
-      const text = writeTrendCsv(trend, signals);
-      await share
-        .shareTextFile({ fileName, mimeType: 'text/csv', text })
-        .catch((cause: unknown) => {
-          throw new AppError('SHARE_FAILED', `Could not share ${fileName}`, { cause });
-        });
-    },
-  });
+  const { mutate, isPending, error } = useCsvExport();
+  const { runIndex, startAt } = trend.entry;
+  const nameParts = [craneName, `trend run ${runIndex}`, toCalendarDate(startAt)];
+  const fileName = createExportFileName(nameParts, 'csv');
+  const exportTrend = useCallback(
+    () => mutate(() => ({ fileName, text: writeTrendCsv(trend, signals) })),
+    [mutate, fileName, trend, signals],
+  );
+  return { exportTrend, isPending, error };
 }

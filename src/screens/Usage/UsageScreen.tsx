@@ -36,7 +36,7 @@ export function UsageScreen() {
     );
   }
 
-  // A copy knows nothing about the days after it was made, so its period ends on that day.
+  // A copy has no runs after `copiedAtMs`, so its period ends on that day.
   const isCurrent = isConnected && !runLog.error;
   const endDate = isCurrent ? getToday() : toCalendarDate(runLog.data.copiedAtMs);
 

@@ -7,7 +7,7 @@ import { useServices } from '../ServicesContext';
 export function useCsvExport() {
   const { share } = useServices().adapters;
   return useMutation({
-    // A finished mutation holds on to the exported entries.
+    // A cached mutation would retain the exported data.
     gcTime: 0,
     async mutationFn(createFile: () => { fileName: string; text: string }) {
       const file = createFile();
