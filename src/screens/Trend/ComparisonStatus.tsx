@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import Svg, { Line } from 'react-native-svg';
 
+import { Button } from '../../components/Button';
 import { useFormatter } from '../../components/FormatterContext';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -31,12 +32,17 @@ export function ComparisonStatus({ comparedRun, query, onClear }: ComparisonStat
     return <DownloadCard title={title} progress={query.progress} onCancel={onClear} />;
   }
   if (query.error && !query.data) {
-    const action = canRetryDownload(query.error)
-      ? { label: 'Try again', onPress: () => void query.refetch() }
-      : { label: 'Dismiss', onPress: onClear };
-    const title = `Could not load ${runName}`;
+    const retryAction = { label: 'Try again', onPress: () => void query.refetch() };
     return (
-      <Notice tone="fault" title={title} text={describeTrendError(query.error)} action={action} />
+      <>
+        <Notice
+          tone="fault"
+          title={`Could not load ${runName}`}
+          text={describeTrendError(query.error)}
+          action={canRetryDownload(query.error) ? retryAction : undefined}
+        />
+        <Button label="End comparison" variant="secondary" onPress={onClear} />
+      </>
     );
   }
   return (

@@ -133,6 +133,17 @@ describe('comparing two runs', () => {
     expectLabel('Load: 96%');
   });
 
+  it('can be ended after a failed download', async () => {
+    const { phone, press } = await renderTrend();
+    phone.link.truncateNextTrend();
+    await press('Compare with another run');
+    await press(/^Run 1/);
+
+    await press('End comparison');
+
+    expect(screen.queryByText('Could not load run 1')).toBeNull();
+  });
+
   it('offers no run that is only on an unreachable module', async () => {
     const { press, loseConnection } = await renderTrend();
     await loseConnection();
