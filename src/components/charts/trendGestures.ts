@@ -20,9 +20,14 @@ export function createTrendGesture(plotWidth: number, handlers: TrendGestureHand
     .withTestId('trend-pinch')
     .runOnJS(true)
     .onChange(({ scaleChange, focalX }) => {
-      // The scale is 0 or not a number while the two fingers coincide.
-      if (scaleChange > 0) handlers.onZoom(scaleChange, focalX / plotWidth);
+      // While the two fingers coincide the scale is 0, so its change is 0, NaN or infinite.
+      const isValidChange = scaleChange > 0 && Number.isFinite(scaleChange);
+      if (isValidChange) handlers.onZoom(scaleChange, focalX / plotWidth);
     });
+
+  // Activates on the first two-finger move, which cancels scrolling. The pinch activates later
+  // than the scroll view does, so without this a diagonal pinch would scroll the screen.
+  const scrollBlocker = Gesture.Pan().runOnJS(true).minPointers(2).minDistance(0);
 
   // A vertical drag fails the gesture, and scrolls the screen.
   const pan = Gesture.Pan()
@@ -47,5 +52,5 @@ export function createTrendGesture(plotWidth: number, handlers: TrendGestureHand
     .maxDistance(DRAG_THRESHOLD)
     .onStart(moveCursor);
 
-  return Gesture.Race(Gesture.Simultaneous(pinch, pan), cursorDrag, tap);
+  return Gesture.Race(Gesture.Simultaneous(pinch, pan, scrollBlocker), cursorDrag, tap);
 }

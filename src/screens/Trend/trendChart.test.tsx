@@ -59,6 +59,17 @@ describe('the trend chart', () => {
     expectLabel('Trend from -0.50 s to 2.00 s');
   });
 
+  it('keeps its range when the fingers of a pinch coincide', async () => {
+    await renderTrend();
+
+    fireGesture(
+      'trend-pinch',
+      [1, 1, 0, 0, 1].map((scale) => ({ scale, focalX: 0 })),
+    );
+
+    expectLabel('Trend from -2.00 s to 8.00 s');
+  });
+
   it('pans with a drag, and keeps the cursor in view', async () => {
     const { press } = await renderTrend();
     await press('Zoom in');
