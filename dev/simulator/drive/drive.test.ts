@@ -72,6 +72,14 @@ describe('a fault', () => {
     expect(crane.getTrendSamples(1)[2][10 * 50]).toBe(822);
   });
 
+  test('between two samples has a trend offset that is not after it', async () => {
+    const { clock, crane } = await connectToCrane();
+    crane.startRun();
+    clock.advanceBy(7997);
+    crane.raiseFault('oV');
+    expect(crane.getTrendLog().entries).toMatchObject([{ tripOffsetS: 9.99 }]);
+  });
+
   test('is cleared by a reset', async () => {
     const { clock, crane, sendRequest } = await connectToCrane({ activeFault: { code: 'oC' } });
     await sendRequest('POST', '/fault/reset', { code: 'oC' });

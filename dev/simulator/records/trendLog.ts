@@ -22,6 +22,12 @@ export function calculateRunDuration(trendSampleCount: number): number {
   return trendSampleCount / SAMPLE_HZ - PRE_RUN_S - POST_RUN_S;
 }
 
+/** Rounded down to 0.01 s, so that the sample at this offset is never after the trip. */
+function calculateTripOffsetS({ durationS }: RunProfile): number {
+  // The inner rounding removes the floating-point error of an exact multiple of 0.01 s.
+  return Math.floor(roundTo((PRE_RUN_S + durationS) * 100, 6)) / 100;
+}
+
 /** Keeps the profile of each run and calculates its samples on request. */
 export function createTrendLog(name: string, capacity: number, capacityBytes: number) {
   const log = createCappedLog<Schemas['TrendLogEntry']>(name, capacity);
@@ -77,7 +83,7 @@ export function createTrendLog(name: string, capacity: number, capacityBytes: nu
         sizeBytes,
         preRunS: PRE_RUN_S,
         postRunS: POST_RUN_S,
-        tripOffsetS: profile.tripCode ? roundTo(PRE_RUN_S + profile.durationS, 2) : null,
+        tripOffsetS: profile.tripCode ? calculateTripOffsetS(profile) : null,
         tripCode: profile.tripCode,
       }));
       releaseEntry(overwrittenEntry);
