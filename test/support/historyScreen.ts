@@ -15,6 +15,15 @@ export async function openHistory(tabName: string, crane: StartOptions['crane'] 
   return app;
 }
 
+export async function chooseOption(
+  { press }: Awaited<ReturnType<typeof renderApp>>,
+  chipName: string,
+  optionName: string,
+) {
+  await press(new RegExp(`^${chipName}: `));
+  await press(new RegExp(optionName), 'radio');
+}
+
 /** Each log row as its texts joined by " | ", from the top until FlashList recycles a row. */
 export function listRowTexts(): string[] {
   return screen.queryAllByRole('button', { name: timePattern }).map((row) =>

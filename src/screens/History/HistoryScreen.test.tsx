@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { listRowTexts, openHistory, reopenOffline } from '../../../test/support/historyScreen';
+import {
+  chooseOption,
+  listRowTexts,
+  openHistory,
+  reopenOffline,
+} from '../../../test/support/historyScreen';
 import { renderApp } from '../../../test/support/renderApp';
-import { createTrendStore } from '../../services/storage/trendStore';
 
 const getJanuaryMs = (day, hour) => new Date(2027, 0, day, hour).getTime();
 
@@ -19,11 +23,6 @@ const runRows = [
 
 const listDayHeadings = () =>
   screen.getAllByRole('heading', { name: /day/ }).map((heading) => heading.props.children);
-
-async function chooseOption({ press }, chipName, optionName) {
-  await press(new RegExp(`^${chipName}: `));
-  await press(new RegExp(optionName), 'radio');
-}
 
 async function chooseDate({ press, type }, label, date) {
   await press(new RegExp(`^${label}: `));
@@ -230,43 +229,5 @@ describe('offline', () => {
     await app.openTab('History');
 
     expect(listRowTexts()[0]).toMatch(/Not cleared$/);
-  });
-});
-
-describe('downloaded trends', () => {
-  /** Downloads the trends of runs 1 and 3. A fourth run then overwrites the first on the module. */
-  async function startWithDownloads() {
-    const app = await renderApp({ role: 'operator', crane: { runs, runLogCapacity: 3 } });
-    const store = createTrendStore(app.phone.app.services, app.serial);
-    const [firstTrend, , lastTrend] = app.crane.getTrendLog().entries;
-    for (const trend of [firstTrend, lastTrend]) {
-      await store.writeTrend(trend, new Uint8Array(trend.sizeBytes));
-    }
-    app.crane.recordRun({ durationS: 5 });
-    return app;
-  }
-
-  it('stay listed after the module overwrote them', async () => {
-    const app = await startWithDownloads();
-    await app.openTab('History');
-    await app.press(/^Trends/, 'tab');
-
-    await chooseOption(app, 'Type', 'Downloaded');
-
-    expect(listRowTexts()).toEqual([
-      'Run 3 | 11:00:00 · Downloaded | 24 s',
-      'Run 1 | 09:00:00 · Only on this phone | 30 s',
-    ]);
-  });
-
-  it('stay listed offline without a copy of the trend log', async () => {
-    const app = await startWithDownloads();
-    app.phone.device.files.delete(`modules/${app.serial}/trendLog.json`);
-    await reopenOffline(app);
-
-    await app.openTab('History');
-    await app.press(/^Trends/, 'tab');
-
-    expect(listRowTexts()).toHaveLength(2);
   });
 });

@@ -26,6 +26,8 @@ interface LogTabProps<Entry> {
   filter: LogFilter<Entry>;
   emptyIcon: LucideIcon;
   emptyMessage: string;
+  /** Shown also when the log is empty. */
+  notice?: ReactNode;
   /** Shown above the entries. */
   summary?: ReactNode;
   getKey(entry: Entry): string;
@@ -51,11 +53,16 @@ export function LogTab<Entry>(props: LogTabProps<Entry>) {
     );
   }
 
-  const copyNotice = <CopyNotice isConnected={isConnected} query={query} />;
+  const notices = (
+    <>
+      <CopyNotice isConnected={isConnected} query={query} />
+      {props.notice}
+    </>
+  );
   if (filter.entries.length === 0) {
     return (
       <Screen>
-        {copyNotice}
+        {notices}
         <StateView icon={emptyIcon} title={`No ${noun}s logged`} message={emptyMessage} />
       </Screen>
     );
@@ -86,7 +93,7 @@ export function LogTab<Entry>(props: LogTabProps<Entry>) {
         onRefresh={isConnected ? query.refetch : undefined}
         header={
           <Stack gap="sm">
-            {copyNotice}
+            {notices}
             {query.data && isLogFull(query.data.value) && (
               <Notice text="Log full: oldest entries overwritten" />
             )}

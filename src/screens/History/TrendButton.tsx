@@ -22,7 +22,7 @@ export function TrendButton({ runIndex, timestamp }: TrendButtonProps) {
   const { data, error, isPending } = useTrendLog(serial);
   const downloads = useDownloadedTrends(serial);
   const loggedTrends = data?.value.entries ?? [];
-  const trend = findRunTrend(loggedTrends, downloads.data ?? [], { runIndex, timestamp });
+  const trend = findRunTrend(loggedTrends, downloads.data?.entries ?? [], { runIndex, timestamp });
 
   if (trend || isPending || downloads.isPending) {
     return (

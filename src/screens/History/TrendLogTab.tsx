@@ -15,6 +15,7 @@ import { formatRunTitle } from '../../utils/runText';
 import type { TrendLogEntry } from '../../utils/trendEntry';
 import { mergeDownloadedTrends } from '../../utils/trendListing';
 import { getRunDurationS } from '../../utils/trendTime';
+import { CorruptDownloadsNotice } from './CorruptDownloadsNotice';
 import { LogTab } from './LogTab';
 import type { PeriodProps } from './period';
 import { useLogFilter, type EntryType } from './useLogFilter';
@@ -44,7 +45,7 @@ export function TrendLogTab(periodProps: PeriodProps) {
   const { serial } = useOpenCrane();
   const query = useTrendLog(serial);
   const loggedTrends = query.data?.value.entries;
-  const downloadedTrends = useDownloadedTrends(serial).data;
+  const { entries: downloadedTrends, corruptIds = [] } = useDownloadedTrends(serial).data ?? {};
   // Downloads stay reachable when the copy of the log is missing or corrupt.
   const isListable = loggedTrends !== undefined || (query.isError && !!downloadedTrends?.length);
 
@@ -89,6 +90,7 @@ export function TrendLogTab(periodProps: PeriodProps) {
       filter={filter}
       emptyIcon={ChartLine}
       emptyMessage="The module records a trend before, during and after every run."
+      notice={corruptIds.length > 0 && <CorruptDownloadsNotice trendIds={corruptIds} />}
       getKey={getKey}
       renderRow={renderRow}
       writeCsv={writeTrendLogCsv}

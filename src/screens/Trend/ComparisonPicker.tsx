@@ -32,7 +32,7 @@ interface ComparisonPickerProps {
 function useCandidates(referenceId: number): TrendRun[] {
   const { serial, isConnected } = useOpenCrane();
   const logEntries = useTrendLog(serial).data?.value.entries;
-  const downloadedEntries = useDownloadedTrends(serial).data;
+  const downloadedEntries = useDownloadedTrends(serial).data?.entries;
   const runs = useRunLog(serial).data?.value.entries;
 
   return useMemo(() => {

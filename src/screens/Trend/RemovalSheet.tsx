@@ -29,7 +29,7 @@ export function RemovalSheet({ trendId, onRemoved, onCancel }: RemovalSheetProps
       message={message}
       confirmLabel="Remove"
       isBusy={removal.isPending}
-      onConfirm={() => removal.mutate(trendId, { onSuccess: onRemoved })}
+      onConfirm={() => removal.mutate([trendId], { onSuccess: onRemoved })}
       onCancel={onCancel}
     >
       {removal.isError && <Notice tone="fault" text="The trend could not be removed. Try again." />}

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { AppError, hasErrorCode } from '../../utils/appError';
+import { hasErrorCode } from '../../utils/appError';
 import { loadTrend, type DownloadProgress } from '../module/trendLoader';
 import { useServices } from '../ServicesContext';
 import { createTrendStore } from '../storage/trendStore';
@@ -11,15 +11,12 @@ import { trendLogResource } from './trendLog';
 
 const getDownloadedTrendsKey = (moduleSerial: string) => [moduleSerial, 'downloadedTrends'];
 
-/**
- * The log entries of the trends that are on the phone, oldest first (by `id`, which the module
- * never reuses). It includes those that the module has overwritten since.
- */
+/** The trends on the phone, including those that the module has overwritten since. */
 export function useDownloadedTrends(moduleSerial: string) {
   const services = useServices();
   return useQuery({
     queryKey: getDownloadedTrendsKey(moduleSerial),
-    queryFn: () => createTrendStore(services, moduleSerial).listEntries(),
+    queryFn: () => createTrendStore(services, moduleSerial).listTrends(),
   });
 }
 
@@ -65,19 +62,15 @@ export function useTrendFile(moduleSerial: string, trendId: number | null) {
   return { data: data ?? undefined, error, progress, refetch };
 }
 
-/** Removes the phone's copy of a trend. The module's logs cannot be changed. */
+/** Removes the phone's copies of trends. The module's logs cannot be changed. */
 export function useTrendRemoval(moduleSerial: string) {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (trendId: number) =>
-      createTrendStore(services, moduleSerial)
-        .removeTrend(trendId)
-        .catch((cause: unknown) => {
-          throw new AppError('PHONE_STORAGE_FAILED', `Could not remove trend ${trendId}`, {
-            cause,
-          });
-        }),
+    async mutationFn(trendIds: readonly number[]) {
+      const store = createTrendStore(services, moduleSerial);
+      for (const trendId of trendIds) await store.removeTrend(trendId);
+    },
     onSettled: () => refreshQueries(queryClient, getDownloadedTrendsKey(moduleSerial)),
   });
 }

@@ -40,19 +40,28 @@ describe('the trend store', () => {
     ]);
   });
 
-  it('lists the trends in numeric order, without one whose descriptor is corrupt', async () => {
-    const { store, writeTrend, files, directory } = await openStore();
+  it('lists the trends in numeric order', async () => {
+    const { store, writeTrend } = await openStore();
     for (const id of [10, 9, 11]) await writeTrend(id);
-    files.set(`${directory}/11.json`, Uint8Array.of(123));
 
-    expect((await store.listEntries()).map(({ id }) => id)).toEqual([9, 10]);
+    expect((await store.listTrends()).entries.map(({ id }) => id)).toEqual([9, 10, 11]);
+  });
+
+  it('lists only the id of a trend whose descriptor is corrupt', async () => {
+    const { store, writeTrend, files, directory } = await openStore();
+    for (const id of [1, 2]) await writeTrend(id);
+    files.set(`${directory}/2.json`, Uint8Array.of(123));
+
+    expect(await store.listTrends()).toMatchObject({ entries: [{ id: 1 }], corruptIds: [2] });
   });
 
   it("does not list another module's trends", async () => {
     const { phone, writeTrend } = await openStore();
     await writeTrend(1);
 
-    expect(await createTrendStore(phone.app.services, 'other').listEntries()).toEqual([]);
+    const { entries } = await createTrendStore(phone.app.services, 'other').listTrends();
+
+    expect(entries).toEqual([]);
   });
 
   it('reports a changed bit as corrupt', async () => {

@@ -14,6 +14,13 @@ export type StoredTrend =
   | { status: 'corrupt'; entry: TrendLogEntry }
   | { status: 'absent' };
 
+interface StoredTrendList {
+  /** Oldest first. */
+  entries: TrendLogEntry[];
+  /** The trends whose descriptor cannot be read, and which therefore have no entry. */
+  corruptIds: number[];
+}
+
 /**
  * One module's downloaded trends. `<id>.bin` is the module's file, unchanged. `<id>.json` holds
  * its log entry and checksum, and is written last, so an interrupted save lists no trend.
@@ -42,13 +49,15 @@ export function createTrendStore({ adapters, copies }: CoreServices, moduleSeria
   return {
     removeTrend,
 
-    /** Oldest first. */
-    async listEntries(): Promise<TrendLogEntry[]> {
+    async listTrends(): Promise<StoredTrendList> {
       const fileNames = await files.listFiles(directory);
       const idTexts = fileNames.flatMap((name) => descriptorFilePattern.exec(name)?.[1] ?? []);
       const trendIds = [...new Set(idTexts)].map(Number).sort((left, right) => left - right);
       const descriptors = await Promise.all(trendIds.map(readDescriptor));
-      return descriptors.flatMap((descriptor) => descriptor?.value.entry ?? []);
+      return {
+        entries: descriptors.flatMap((descriptor) => descriptor?.value.entry ?? []),
+        corruptIds: trendIds.filter((_trendId, index) => !descriptors[index]),
+      };
     },
 
     async readTrend(trendId: number): Promise<StoredTrend> {
