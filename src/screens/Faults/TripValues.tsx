@@ -7,16 +7,16 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { SignalValues } from '../../components/SignalValues';
+import { useRunTrendFinder } from '../../services/queries/runTrends';
 import { useSignals } from '../../services/queries/signals';
-import { useTrendLog } from '../../services/queries/trendLog';
 import type { ActiveFault } from '../../utils/faults';
 import { summarizeSignals } from '../../utils/signals';
 
 export function TripValues({ moduleSerial, fault }: { moduleSerial: string; fault: ActiveFault }) {
   const { navigate } = useNavigation();
   const signals = useSignals(moduleSerial).data?.value.signals;
-  const trends = useTrendLog(moduleSerial).data?.value.entries;
-  const trend = trends?.find(({ runIndex }) => runIndex === fault.runIndex);
+  const findTrend = useRunTrendFinder(moduleSerial);
+  const trend = findTrend(fault.runIndex, fault.occurredAt);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const title = `At the moment of the ${fault.kind}`;
 

@@ -1,12 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { CodeTile } from '../../components/CodeTile';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { spacing } from '../../components/theme/metrics';
 import { formatTime } from '../../utils/dateFormat';
 import { getFaultDurationS } from '../../utils/faultRanking';
 import type { FaultLogEntry } from '../../utils/faults';
 import { formatDuration, MISSING_VALUE } from '../../utils/numberFormat';
+import { formatRunTitle } from '../../utils/runText';
+import type { TrendLogEntry } from '../../utils/trendEntry';
 
 interface FaultLogRowProps {
   logId: string;
@@ -14,6 +20,8 @@ interface FaultLogRowProps {
   name: string;
   /** An open entry of an old copy may have cleared since, so it is not called active. */
   isLogCurrent: boolean;
+  /** Adds a button that opens this trend, in place of the chevron. */
+  trend?: TrendLogEntry;
 }
 
 function renderDuration({ entry, isLogCurrent }: FaultLogRowProps) {
@@ -26,15 +34,37 @@ function renderDuration({ entry, isLogCurrent }: FaultLogRowProps) {
 
 export function FaultLogRow(props: FaultLogRowProps) {
   const { navigate } = useNavigation();
-  const { logId, entry, name } = props;
+  const { logId, entry, name, trend } = props;
   const { code, kind, index, occurredAt } = entry;
   return (
-    <ListRow
-      leading={<CodeTile code={code} tone={kind} />}
-      title={name}
-      subtitle={formatTime(occurredAt, 'seconds')}
-      trailing={renderDuration(props)}
-      onPress={() => navigate('FaultLogEntry', { kind, logId, index })}
-    />
+    <View style={styles.row}>
+      <View style={styles.entry}>
+        <ListRow
+          leading={<CodeTile code={code} tone={kind} />}
+          title={name}
+          subtitle={formatTime(occurredAt, 'seconds')}
+          trailing={renderDuration(props)}
+          hasChevron={!trend}
+          onPress={() => navigate('FaultLogEntry', { kind, logId, index })}
+        />
+      </View>
+      {trend && (
+        <View style={styles.trendButton}>
+          <IconButton
+            icon={ChartLine}
+            variant="plain"
+            label={`Trend of ${formatRunTitle(trend.runIndex).toLowerCase()}`}
+            onPress={() => navigate('Trend', { trendId: trend.id })}
+          />
+        </View>
+      )}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  entry: { flex: 1 },
+  // Overlaps the row's right padding, which leaves the title the width that it has with a chevron.
+  trendButton: { marginLeft: -spacing.md },
+});

@@ -4,6 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { useOpenCrane } from '../../redux/hooks';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
 import { useFaultLog } from '../../services/queries/logs';
+import { useRunTrendFinder } from '../../services/queries/runTrends';
 import { useSignals } from '../../services/queries/signals';
 import type { FaultKind, FaultLogEntry } from '../../utils/faults';
 import { writeFaultLogCsv } from '../../utils/logCsv';
@@ -38,6 +39,7 @@ export function FaultLogTab({ kind, ...periodProps }: PeriodProps & { kind: Faul
   const catalog = useFaultCatalog(serial).data?.value.entries;
   const signals = useSignals(serial).data?.value.signals;
   const getName = useFaultNames(serial, kind);
+  const findTrend = useRunTrendFinder(serial);
   const { entries, logId = '' } = query.data?.value ?? {};
   const types = useMemo(() => listCodeTypes(entries ?? [], getName), [entries, getName]);
   const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
@@ -61,6 +63,7 @@ export function FaultLogTab({ kind, ...periodProps }: PeriodProps & { kind: Faul
           logId={logId}
           entry={entry}
           name={getName(entry.code)}
+          trend={findTrend(entry.runIndex, entry.occurredAt)}
           isLogCurrent={isConnected && !query.error}
         />
       )}

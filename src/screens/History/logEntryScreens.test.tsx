@@ -29,7 +29,15 @@ it('opens the run of a fault, which lists that fault', async () => {
   expect(screen.getByText('DC bus overvoltage')).toBeOnTheScreen();
 });
 
-it('opens the trend of a fault in one tap', async () => {
+it("opens the trend of a fault in one tap from the fault's row", async () => {
+  const { press } = await openHistory('Faults', trippedCrane);
+
+  await press('Trend of run 3');
+
+  expect(screen.getByText('Trip oV')).toBeOnTheScreen();
+});
+
+it("opens the trend of a fault from the fault's detail", async () => {
   const { crane, press } = await openHistory('Faults', trippedCrane);
   const { id } = crane.getTrendLog().entries.find((trend) => trend.tripCode === 'oV');
   await press(rowNamePattern);

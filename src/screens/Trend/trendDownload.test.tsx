@@ -104,6 +104,8 @@ describe('a trend on the phone', () => {
     const { crane, press, openTrend } = await renderTrend();
     await press('Back');
     crane.resetLog('trends');
+    await press('Back');
+    await press(/Active fault/);
 
     await openTrend();
 
