@@ -54,7 +54,20 @@ test('a technician filters, ranks and exports full logs', async ({
   await user.press(/Downloaded/, 'radio');
   await user.expectText('No matching trends');
   await inspect('history-no-match');
-  await user.press('Clear filters');
+
+  await openLogTab(page, 'Faults');
+  await page
+    .getByRole('button', { name: /^Trend of run/ })
+    .first()
+    .click();
+  await user.expectText(/^Trip /);
+  await user.press('Back');
+  await openLogTab(page, 'Trends');
+  await user.expectText('Downloaded');
+  await user.press('Type: Downloaded');
+  await user.press('All types', 'radio');
+  await user.press('Dates: Last 30 days');
+  await user.press('All dates', 'radio');
 
   await openLogTab(page, 'Runs');
   await user.expectText('5,000 runs');

@@ -11,9 +11,8 @@ import { writeFaultLogCsv } from '../../utils/logCsv';
 import { FaultLogRow } from './FaultLogRow';
 import { FaultRanking } from './FaultRanking';
 import { LogTab } from './LogTab';
-import type { PeriodProps } from './period';
 import { useFaultNames } from './useFaultNames';
-import { useLogFilter, type EntryType } from './useLogFilter';
+import { useLogFilter, type EntryType, type FilterProps } from './useLogFilter';
 
 const getTimestamp = (entry: FaultLogEntry) => entry.occurredAt;
 const getKey = (entry: FaultLogEntry) => String(entry.index);
@@ -33,7 +32,7 @@ function listCodeTypes(
 }
 
 /** The Faults tab and the Alarms tab. */
-export function FaultLogTab({ kind, ...periodProps }: PeriodProps & { kind: FaultKind }) {
+export function FaultLogTab({ kind, ...filterProps }: FilterProps & { kind: FaultKind }) {
   const { serial, isConnected } = useOpenCrane();
   const query = useFaultLog(serial, kind);
   const catalog = useFaultCatalog(serial).data?.value.entries;
@@ -42,7 +41,7 @@ export function FaultLogTab({ kind, ...periodProps }: PeriodProps & { kind: Faul
   const findTrend = useRunTrendFinder(serial);
   const { entries, logId = '' } = query.data?.value ?? {};
   const types = useMemo(() => listCodeTypes(entries ?? [], getName), [entries, getName]);
-  const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
+  const filter = useLogFilter({ entries, types, getTimestamp, ...filterProps });
   const writeCsv = useCallback(
     (rows: readonly FaultLogEntry[]) => writeFaultLogCsv(rows, catalog ?? [], signals ?? []),
     [catalog, signals],

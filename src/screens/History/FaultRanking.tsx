@@ -26,7 +26,7 @@ export function FaultRanking({ filter, getName }: FaultRankingProps) {
 
   function selectCode(code: string) {
     setIsSheetVisible(false);
-    filter.setTypeValue(code);
+    filter.onTypeChange(code);
   }
 
   return (

@@ -38,7 +38,7 @@ export function FilterBar<Entry>({ filter, noun }: { filter: LogFilter<Entry>; n
         title="Type"
         options={[allTypesOption, ...filter.types]}
         value={value}
-        onSelect={filter.setTypeValue}
+        onSelect={filter.onTypeChange}
         onClose={() => setIsTypeSheetVisible(false)}
       />
     </ChipRow>

@@ -11,6 +11,9 @@ import { FaultLogTab } from './FaultLogTab';
 import type { Period } from './period';
 import { RunLogTab } from './RunLogTab';
 import { TrendLogTab } from './TrendLogTab';
+import type { FilterProps } from './useLogFilter';
+
+type TabName = keyof HistoryTabRoutes;
 
 const Tabs = createMaterialTopTabNavigator<HistoryTabRoutes>();
 
@@ -26,7 +29,17 @@ export function HistoryScreen() {
   const { colors } = useTheme();
   // One period for all tabs, so that the day of a fault also shows its alarms and runs.
   const [period, setPeriod] = useState<Period>('all');
-  const periodProps = { period, onPeriodChange: setPeriod };
+  // Kept here, because the pager can unmount a tab while another screen covers it.
+  const [typeValues, setTypeValues] = useState<Partial<Record<TabName, string | null>>>({});
+
+  function getFilterProps(tabName: TabName): FilterProps {
+    return {
+      period,
+      onPeriodChange: setPeriod,
+      typeValue: typeValues[tabName] ?? null,
+      onTypeChange: (typeValue) => setTypeValues({ ...typeValues, [tabName]: typeValue }),
+    };
+  }
 
   const screenOptions: MaterialTopTabNavigationOptions = {
     lazy: true,
@@ -46,16 +59,16 @@ export function HistoryScreen() {
   return (
     <Tabs.Navigator screenOptions={screenOptions}>
       <Tabs.Screen name="FaultLog" options={{ title: 'Faults' }}>
-        {() => <FaultLogTab kind="fault" {...periodProps} />}
+        {() => <FaultLogTab kind="fault" {...getFilterProps('FaultLog')} />}
       </Tabs.Screen>
       <Tabs.Screen name="AlarmLog" options={{ title: 'Alarms' }}>
-        {() => <FaultLogTab kind="alarm" {...periodProps} />}
+        {() => <FaultLogTab kind="alarm" {...getFilterProps('AlarmLog')} />}
       </Tabs.Screen>
       <Tabs.Screen name="RunLog" options={{ title: 'Runs' }}>
-        {() => <RunLogTab {...periodProps} />}
+        {() => <RunLogTab {...getFilterProps('RunLog')} />}
       </Tabs.Screen>
       <Tabs.Screen name="TrendLog" options={{ title: 'Trends' }}>
-        {() => <TrendLogTab {...periodProps} />}
+        {() => <TrendLogTab {...getFilterProps('TrendLog')} />}
       </Tabs.Screen>
     </Tabs.Navigator>
   );

@@ -70,7 +70,7 @@ export function LogTab<Entry>(props: LogTabProps<Entry>) {
 
   function clearFilters() {
     filter.onPeriodChange('all');
-    filter.setTypeValue(null);
+    filter.onTypeChange(null);
   }
 
   return (

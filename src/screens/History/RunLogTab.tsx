@@ -7,9 +7,8 @@ import { writeRunLogCsv } from '../../utils/logCsv';
 import { directionLabels } from '../../utils/runText';
 import { INCHING_LIMIT_S, isInching, isOverload, RATED_LOAD_PCT } from '../../utils/usageFigures';
 import { LogTab } from './LogTab';
-import type { PeriodProps } from './period';
 import { RunLogRow } from './RunLogRow';
-import { useLogFilter, type EntryType } from './useLogFilter';
+import { useLogFilter, type EntryType, type FilterProps } from './useLogFilter';
 
 const getTimestamp = (run: RunLogEntry) => run.startAt;
 const getKey = (run: RunLogEntry) => String(run.index);
@@ -35,10 +34,10 @@ const types: EntryType<RunLogEntry>[] = [
   },
 ];
 
-export function RunLogTab(periodProps: PeriodProps) {
+export function RunLogTab(filterProps: FilterProps) {
   const query = useRunLog(useOpenCrane().serial);
   const { entries, logId = '' } = query.data?.value ?? {};
-  const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
+  const filter = useLogFilter({ entries, types, getTimestamp, ...filterProps });
 
   return (
     <LogTab

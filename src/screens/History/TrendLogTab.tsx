@@ -17,8 +17,7 @@ import { mergeDownloadedTrends } from '../../utils/trendListing';
 import { getRunDurationS } from '../../utils/trendTime';
 import { CorruptDownloadsNotice } from './CorruptDownloadsNotice';
 import { LogTab } from './LogTab';
-import type { PeriodProps } from './period';
-import { useLogFilter, type EntryType } from './useLogFilter';
+import { useLogFilter, type EntryType, type FilterProps } from './useLogFilter';
 
 const getTimestamp = (trend: TrendLogEntry) => trend.startAt;
 const getKey = (trend: TrendLogEntry) => String(trend.id);
@@ -40,7 +39,7 @@ function listTrendTypes(downloadedIds: ReadonlySet<number>): EntryType<TrendLogE
   ];
 }
 
-export function TrendLogTab(periodProps: PeriodProps) {
+export function TrendLogTab(filterProps: FilterProps) {
   const { navigate } = useNavigation();
   const { serial } = useOpenCrane();
   const query = useTrendLog(serial);
@@ -59,7 +58,7 @@ export function TrendLogTab(periodProps: PeriodProps) {
     [downloadedTrends],
   );
   const types = useMemo(() => listTrendTypes(downloadedIds), [downloadedIds]);
-  const filter = useLogFilter({ entries, types, getTimestamp, ...periodProps });
+  const filter = useLogFilter({ entries, types, getTimestamp, ...filterProps });
 
   function describeFile({ id, sizeBytes }: TrendLogEntry): string {
     if (!downloadedIds.has(id)) return formatFileSize(sizeBytes);

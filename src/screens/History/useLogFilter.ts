@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { useFormatter } from '../../components/FormatterContext';
 import { filterByDateRange } from '../../utils/dateRange';
@@ -11,7 +11,13 @@ export interface EntryType<Entry> {
   matchesEntry(entry: Entry): boolean;
 }
 
-interface LogFilterOptions<Entry> extends PeriodProps {
+export interface FilterProps extends PeriodProps {
+  /** The `value` of the selected type. Null for all types. */
+  typeValue: string | null;
+  onTypeChange(typeValue: string | null): void;
+}
+
+interface LogFilterOptions<Entry> extends FilterProps {
   /** Oldest first. Undefined until the log has loaded. */
   entries: readonly Entry[] | undefined;
   types: readonly EntryType<Entry>[];
@@ -22,9 +28,8 @@ export type LogFilter<Entry> = ReturnType<typeof useLogFilter<Entry>>;
 
 /** The date and type filters of one tab. While neither is set, no entry is examined. */
 export function useLogFilter<Entry>(options: LogFilterOptions<Entry>) {
-  const { entries, types, getTimestamp, period } = options;
+  const { entries, types, getTimestamp, period, typeValue } = options;
   const today = useFormatter().getToday();
-  const [typeValue, setTypeValue] = useState<string | null>(null);
   const selectedType = types.find((type) => type.value === typeValue);
   const range = useMemo(() => resolvePeriod(period, today), [period, today]);
 
@@ -37,5 +42,5 @@ export function useLogFilter<Entry>(options: LogFilterOptions<Entry>) {
     [periodEntries, selectedType],
   );
 
-  return { ...options, range, selectedType, setTypeValue, periodEntries, matchingEntries };
+  return { ...options, range, selectedType, periodEntries, matchingEntries };
 }
