@@ -10,7 +10,7 @@ import { spacing } from '../../components/theme/metrics';
 import { formatTime } from '../../utils/dateFormat';
 import { getFaultDurationS } from '../../utils/faultRanking';
 import type { FaultLogEntry } from '../../utils/faults';
-import { formatDuration, MISSING_VALUE } from '../../utils/numberFormat';
+import { formatDuration } from '../../utils/numberFormat';
 import { formatRunTitle } from '../../utils/runText';
 import type { TrendLogEntry } from '../../utils/trendEntry';
 
@@ -24,26 +24,25 @@ interface FaultLogRowProps {
   trend?: TrendLogEntry;
 }
 
-function renderDuration({ entry, isLogCurrent }: FaultLogRowProps) {
-  if (entry.clearedAt === null) {
-    return isLogCurrent ? <Badge label="Active" tone={entry.kind} /> : 'Not cleared';
-  }
+function describeTimes({ entry, isLogCurrent }: FaultLogRowProps): string {
+  const timeText = formatTime(entry.occurredAt, 'seconds');
+  if (entry.clearedAt === null) return isLogCurrent ? timeText : `${timeText} · Not cleared`;
   const durationS = getFaultDurationS(entry);
-  return durationS === null ? MISSING_VALUE : formatDuration(durationS);
+  return durationS === null ? timeText : `${timeText} · ${formatDuration(durationS)}`;
 }
 
 export function FaultLogRow(props: FaultLogRowProps) {
   const { navigate } = useNavigation();
-  const { logId, entry, name, trend } = props;
-  const { code, kind, index, occurredAt } = entry;
+  const { logId, entry, name, isLogCurrent, trend } = props;
+  const { code, kind, index, clearedAt } = entry;
   return (
     <View style={styles.row}>
       <View style={styles.entry}>
         <ListRow
           leading={<CodeTile code={code} tone={kind} />}
           title={name}
-          subtitle={formatTime(occurredAt, 'seconds')}
-          trailing={renderDuration(props)}
+          subtitle={describeTimes(props)}
+          trailing={clearedAt === null && isLogCurrent && <Badge label="Active" tone={kind} />}
           hasChevron={!trend}
           onPress={() => navigate('FaultLogEntry', { kind, logId, index })}
         />
@@ -65,6 +64,6 @@ export function FaultLogRow(props: FaultLogRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   entry: { flex: 1 },
-  // Overlaps the row's right padding, which leaves the title the width that it has with a chevron.
-  trendButton: { marginLeft: -spacing.md },
+  // Overlaps the row's right padding, so that a title fits on one line of a small phone.
+  trendButton: { marginLeft: -spacing.lg },
 });
