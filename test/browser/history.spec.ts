@@ -150,6 +150,11 @@ test('History and Usage show their empty and offline states', async ({
   await openLogTab(page, 'Alarms');
   await user.expectText('Not cleared');
   await inspect('history-offline');
+  await openLogTab(page, 'Trends');
+  await user.press(/^Run 900/);
+  await user.expectText('Not available offline');
+  await inspect('trend-offline');
+  await user.press('Back');
 
   await user.openTab('More');
   await user.press('Usage');

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { TrendChart } from '../../components/charts/TrendChart';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
+import { CopyNotice } from '../../components/CopyNotice';
 import { Footnote } from '../../components/Footnote';
 import { useFormatter } from '../../components/FormatterContext';
 import { IconButton } from '../../components/IconButton';
@@ -80,6 +81,12 @@ export function TrendView({ trend, copiedAtMs, signals, onRetrySave, onRemove }:
       toolbar={error && <Notice tone="fault" text={describeError(error)} />}
       footer={<ViewportControls viewport={viewport} />}
     >
+      {copiedAtMs !== null && (
+        <CopyNotice
+          isConnected={isConnected}
+          query={{ data: { copiedAtMs }, error: null, refetch: onRetrySave }}
+        />
+      )}
       {copiedAtMs === null && (
         <Notice
           tone="alarm"
