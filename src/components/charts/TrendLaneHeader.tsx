@@ -41,7 +41,12 @@ export function TrendLaneHeader({ lane, cursorS, top, height }: TrendLaneHeaderP
         {unit && !comparedText ? `${signal.name} (${unit})` : signal.name}
       </Text>
       <Text {...textProps} isTabular style={labelStyle}>
-        <Text variant="label" weight="semibold" color={getChartColorName(lane.channelIndex)}>
+        <Text
+          variant="label"
+          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+          weight="semibold"
+          color={getChartColorName(lane.channelIndex)}
+        >
           {valueText}
         </Text>
         {comparedText ? ` vs ${comparedText}` : null}
