@@ -73,10 +73,9 @@ describe('a fault', () => {
   });
 
   test('between two samples has a trend offset that is not after it', async () => {
-    const { clock, crane } = await connectToCrane();
-    crane.startRun();
-    clock.advanceBy(7997);
-    crane.raiseFault('oV');
+    const { crane } = await connectToCrane({
+      activeFault: { code: 'oV', run: { durationS: 7.997 } },
+    });
     expect(crane.getTrendLog().entries).toMatchObject([{ tripOffsetS: 9.99 }]);
   });
 
