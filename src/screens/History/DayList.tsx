@@ -17,7 +17,8 @@ interface DayListProps<Entry> {
   renderRow(entry: Entry): ReactElement;
   header: ReactElement;
   emptyView: ReactElement;
-  onRefresh?(): Promise<unknown>;
+  /** Required, because removing the refresh control remounts the scroll view and its content. */
+  onRefresh(): Promise<unknown>;
 }
 
 // FlashList calculates a layout for every item that it is given, so it gets the log in pages.
@@ -57,7 +58,7 @@ export function DayList<Entry>(props: DayListProps<Entry>) {
 
   function refreshList() {
     setIsRefreshing(true);
-    void onRefresh?.().finally(() => setIsRefreshing(false));
+    void onRefresh().finally(() => setIsRefreshing(false));
   }
 
   return (
@@ -74,7 +75,7 @@ export function DayList<Entry>(props: DayListProps<Entry>) {
         onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
         onEndReachedThreshold={2}
         refreshing={isRefreshing}
-        onRefresh={onRefresh && refreshList}
+        onRefresh={refreshList}
       />
     </ListContainer>
   );

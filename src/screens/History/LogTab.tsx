@@ -90,7 +90,7 @@ export function LogTab<Entry>(props: LogTabProps<Entry>) {
         getKey={getKey}
         getTimestamp={filter.getTimestamp}
         renderRow={renderRow}
-        onRefresh={isConnected ? query.refetch : undefined}
+        onRefresh={query.refetch}
         header={
           <Stack gap="sm">
             {notices}
