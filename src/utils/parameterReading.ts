@@ -4,7 +4,7 @@ import { indexByCode, parameterSchema, type Parameter } from './parameter';
 import { listChanges, type ParameterChange } from './parameterChange';
 import { finiteNumberSchema } from './schemas';
 
-/** A value that changed while this phone was not connected. */
+/** A value that differs between two reads, and that no write of this phone has reported. */
 const visitChangeSchema = v.object({
   code: v.string(),
   previousValue: finiteNumberSchema,
@@ -23,14 +23,14 @@ export type ParameterReading = v.InferOutput<typeof parameterReadingSchema>;
 interface NewRead {
   parameters: Parameter[];
   readAtMs: number;
-  /** False for the first read over a connection. */
-  isSameVisit: boolean;
+  /** For the read that follows a write of this phone: the drive before that write. */
+  beforeWrite?: readonly Parameter[];
 }
 
 /** A visit change stays listed until its parameter changes again, so that none goes unseen. */
 export function createNextReading(
   previous: ParameterReading | undefined,
-  { parameters, readAtMs, isSameVisit }: NewRead,
+  { parameters, readAtMs, beforeWrite = [] }: NewRead,
 ): ParameterReading {
   if (!previous) return { parameters, readAtMs, visitChanges: [] };
   const differences = listChanges(previous.parameters, parameters).map(({ parameter }) => ({
@@ -41,7 +41,10 @@ export function createNextReading(
   }));
   const differencesByCode = indexByCode(differences);
   const keptChanges = previous.visitChanges.filter(({ code }) => !differencesByCode.has(code));
-  const visitChanges = isSameVisit ? keptChanges : [...keptChanges, ...differences];
+  const ownCodes = new Set(
+    listChanges(beforeWrite, parameters).map(({ parameter }) => parameter.code),
+  );
+  const visitChanges = [...keptChanges, ...differences].filter(({ code }) => !ownCodes.has(code));
   return { parameters, readAtMs, visitChanges };
 }
 

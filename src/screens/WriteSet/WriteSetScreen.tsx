@@ -51,7 +51,9 @@ export function WriteSetScreen({ navigation, route }: ScreenProps<'WriteSet'>) {
       query={query}
       isCurrent={isCurrent}
       rejection={mutation.error}
-      onConfirm={(confirmedChanges) => startWrite({ set, confirmedChanges })}
+      onConfirm={(confirmedChanges) =>
+        startWrite({ set, confirmedChanges, before: reading.parameters })
+      }
     />
   );
 }

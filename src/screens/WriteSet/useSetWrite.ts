@@ -4,41 +4,50 @@ import { useRef, useState } from 'react';
 import { useAppDispatch } from '../../redux/hooks';
 import { writeSet, type WriteSetOptions } from '../../redux/parameterSets/writeSet';
 import type { SetWriteProgress } from '../../services/module/setWrite';
-import { refreshParameters } from '../../services/queries/parameters';
+import { readAfterWrite, refreshParameters } from '../../services/queries/parameters';
 import { refreshModuleSets } from '../../services/queries/parameterSets';
 import { useServices } from '../../services/ServicesContext';
+import type { Parameter } from '../../utils/parameter';
 import { isFullyWritten } from './writeText';
+
+interface SetWriteRequest extends Pick<WriteSetOptions, 'set' | 'confirmedChanges' | 'signal'> {
+  /** The read of the drive that the preview showed. */
+  before: readonly Parameter[];
+}
 
 export function useSetWrite(moduleSerial: string) {
   const dispatch = useAppDispatch();
   const queryClient = useQueryClient();
-  const { system } = useServices().adapters;
+  const services = useServices();
+  const { system } = services.adapters;
   const [progress, setProgress] = useState<SetWriteProgress>({ step: 'backup' });
   const activeController = useRef<AbortController | null>(null);
 
   const mutation = useMutation({
-    mutationFn(options: Pick<WriteSetOptions, 'set' | 'confirmedChanges' | 'signal'>) {
+    mutationFn({ set, confirmedChanges, signal }: SetWriteRequest) {
       // A locked phone suspends the app, which would interrupt the write.
       const releaseScreen = system.keepScreenAwake();
-      return dispatch(writeSet({ ...options, moduleSerial, onProgress: setProgress })).finally(
-        releaseScreen,
-      );
+      const options = { moduleSerial, set, confirmedChanges, signal, onProgress: setProgress };
+      return dispatch(writeSet(options)).finally(releaseScreen);
     },
-    async onSettled(result, error) {
+    async onSettled(result, _error, { before }) {
       system.playHaptic(result && isFullyWritten(result) ? 'success' : 'warning');
       void refreshModuleSets(queryClient, moduleSerial);
-      const refresh = refreshParameters(queryClient, moduleSerial);
-      // A rejection returns to the preview, which must not offer the old values again.
-      if (error) await refresh;
+      if (result) {
+        void readAfterWrite(services, queryClient, moduleSerial, before);
+      } else {
+        // A rejection returns to the preview, which must not offer the old values again.
+        await refreshParameters(queryClient, moduleSerial);
+      }
       activeController.current = null;
     },
   });
 
-  function startWrite(options: Pick<WriteSetOptions, 'set' | 'confirmedChanges'>) {
+  function startWrite(request: Omit<SetWriteRequest, 'signal'>) {
     if (activeController.current) return;
     activeController.current = new AbortController();
     setProgress({ step: 'backup' });
-    mutation.mutate({ ...options, signal: activeController.current.signal });
+    mutation.mutate({ ...request, signal: activeController.current.signal });
   }
 
   return { mutation, progress, startWrite, cancelWrite: () => activeController.current?.abort() };

@@ -9,7 +9,7 @@ import {
   type WriteResult,
 } from '../../utils/parameterChange';
 import { useServices } from '../ServicesContext';
-import { createParametersQueryOptions } from './parameters';
+import { readAfterWrite } from './parameters';
 
 /** A save from its first write to its summary. `saveState` is null while there is none. */
 export function useParameterSave(moduleSerial: string) {
@@ -20,14 +20,8 @@ export function useParameterSave(moduleSerial: string) {
   /** Reads the whole drive again, for every screen, and shows the summary. */
   const finishSave = useCallback(
     async (before: readonly Parameter[], results: WriteResult[]) => {
-      const options = createParametersQueryOptions(services, moduleSerial);
-      await queryClient.cancelQueries({ queryKey: options.queryKey });
-      const cachedCopy = queryClient.getQueryData(options.queryKey);
-      // The query reports a failure to its screens. Offline it returns the cached copy.
-      const copy = await queryClient.fetchQuery(options).catch(() => cachedCopy);
-      const after = copy === cachedCopy ? undefined : copy?.value.parameters;
-      const isReadAgain = after !== undefined && services.parameters.isCurrent(after);
-      const sideEffects = isReadAgain ? listSideEffects(before, after, results) : null;
+      const after = await readAfterWrite(services, queryClient, moduleSerial, before);
+      const sideEffects = after && listSideEffects(before, after, results);
       const isVerified = results.every(({ outcome }) => outcome === 'verified');
       services.adapters.system.playHaptic(isVerified ? 'success' : 'warning');
       setSaveState({ phase: 'finished', results, sideEffects });

@@ -1,6 +1,7 @@
 import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
+import type { Parameter } from '../../utils/parameter';
 import {
   createNextReading,
   parameterReadingSchema,
@@ -17,7 +18,11 @@ export const parameterReadingKind = {
   schema: parameterReadingSchema,
 };
 
-export function createParametersQueryOptions(services: Services, moduleSerial: string) {
+export function createParametersQueryOptions(
+  services: Services,
+  moduleSerial: string,
+  beforeWrite?: readonly Parameter[],
+) {
   return createCopiedQueryOptions<ParameterReading>(services, moduleSerial, {
     ...parameterReadingKind,
     async fetch(connection, previous) {
@@ -25,7 +30,9 @@ export function createParametersQueryOptions(services: Services, moduleSerial: s
       return createNextReading(previous, {
         parameters,
         readAtMs: services.adapters.clock.now(),
-        isSameVisit: previous !== undefined && services.parameters.isCurrent(previous.parameters),
+        // After a connection loss, anyone may have made the changes.
+        beforeWrite:
+          beforeWrite && services.parameters.isCurrent(beforeWrite) ? beforeWrite : undefined,
       });
     },
   });
@@ -46,7 +53,23 @@ export function useParameters(moduleSerial: string) {
   return { query, reading, isCurrent: isFromOpenConnection && !query.isError };
 }
 
-/** Call after anything that may have changed a value. Resolves once mounted readers have it. */
+/** Reads the whole drive after a write of this phone, for every screen. Null when that fails. */
+export async function readAfterWrite(
+  services: Services,
+  queryClient: QueryClient,
+  moduleSerial: string,
+  beforeWrite: readonly Parameter[],
+): Promise<Parameter[] | null> {
+  const options = createParametersQueryOptions(services, moduleSerial, beforeWrite);
+  await queryClient.cancelQueries({ queryKey: options.queryKey });
+  const cachedCopy = queryClient.getQueryData(options.queryKey);
+  // The query reports a failure to its screens. Offline it returns the cached copy.
+  const copy = await queryClient.fetchQuery(options).catch(() => cachedCopy);
+  if (!copy || copy === cachedCopy) return null;
+  return services.parameters.isCurrent(copy.value.parameters) ? copy.value.parameters : null;
+}
+
+/** Call when someone else may have changed a value. Resolves once mounted readers have it. */
 export function refreshParameters(queryClient: QueryClient, moduleSerial: string): Promise<void> {
   return refreshQueries(queryClient, getResourceKey(moduleSerial, parameterReadingKind));
 }
