@@ -1,17 +1,9 @@
-import { DriveStatusText } from '../../components/DriveStatusText';
 import { AllParametersScreen } from '../../screens/AllParameters/AllParametersScreen';
 import { KeypadScreen } from '../../screens/Keypad/KeypadScreen';
 import { ParameterDetailScreen } from '../../screens/ParameterEditor/ParameterDetailScreen';
 import { QuickSettingsScreen } from '../../screens/ParameterEditor/QuickSettingsScreen';
-import { useDriveStatus } from '../../services/queries/liveSignals';
+import { renderDriveStatus } from '../renderDriveStatus';
 import { RootStack } from '../RootStack';
-
-function LiveDriveStatus() {
-  return <DriveStatusText status={useDriveStatus()} />;
-}
-
-/** Where values are written, whether the drive runs decides what can be changed. */
-const renderDriveStatus = () => <LiveDriveStatus />;
 
 export function renderParameterScreens() {
   return (

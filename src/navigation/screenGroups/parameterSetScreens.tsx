@@ -7,6 +7,7 @@ import {
 import { ParameterSetScreen } from '../../screens/ParameterSets/ParameterSetScreen';
 import { ParameterSetsScreen } from '../../screens/ParameterSets/ParameterSetsScreen';
 import { WriteSetScreen } from '../../screens/WriteSet/WriteSetScreen';
+import { renderDriveStatus } from '../renderDriveStatus';
 import { RootStack } from '../RootStack';
 
 export function renderParameterSetScreens(isCraneOpen: boolean) {
@@ -42,7 +43,7 @@ export function renderParameterSetScreens(isCraneOpen: boolean) {
           <RootStack.Screen
             name="WriteSet"
             component={WriteSetScreen}
-            options={{ title: 'Write set' }}
+            options={{ title: 'Write set', headerRight: renderDriveStatus }}
           />
           <RootStack.Screen
             name="IncompleteWrite"

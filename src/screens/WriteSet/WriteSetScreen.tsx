@@ -1,11 +1,9 @@
 import { useEffect } from 'react';
 
-import { DriveStatusText } from '../../components/DriveStatusText';
 import { SetLoadView } from '../../components/SetLoadView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useParameterSet } from '../../redux/parameterSets/useParameterSet';
-import { useDriveStatus } from '../../services/queries/liveSignals';
 import { useParameters } from '../../services/queries/parameters';
 import { isSameDriveModel } from '../../utils/parameterSet';
 import { ModelMismatchView } from './ModelMismatchView';
@@ -13,10 +11,6 @@ import { useSetWrite } from './useSetWrite';
 import { WritePreview } from './WritePreview';
 import { WriteProgress } from './WriteProgress';
 import { WriteReportView } from './WriteReportView';
-
-function LiveDriveStatus() {
-  return <DriveStatusText status={useDriveStatus()} />;
-}
 
 export function WriteSetScreen({ navigation, route }: ScreenProps<'WriteSet'>) {
   const crane = useOpenCrane();
@@ -27,7 +21,7 @@ export function WriteSetScreen({ navigation, route }: ScreenProps<'WriteSet'>) {
 
   useEffect(() => {
     if (setName === undefined) return;
-    navigation.setOptions({ title: `Write “${setName}”`, headerRight: () => <LiveDriveStatus /> });
+    navigation.setOptions({ title: `Write “${setName}”` });
   }, [navigation, setName]);
 
   if (mutation.isPending) return <WriteProgress progress={progress} onCancel={cancelWrite} />;
