@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { CopyNotice } from '../../components/CopyNotice';
+import { ParameterReadState } from '../../components/ParameterReadState';
 import { SetLoadView } from '../../components/SetLoadView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
@@ -36,20 +36,21 @@ export function CompareSetsScreen({ route: { params } }: ScreenProps<'CompareSet
 export function CompareWithDriveScreen({ route }: ScreenProps<'CompareWithDrive'>) {
   const { serial, driveModel, isConnected } = useOpenCrane();
   const { set, error, refetch } = useParameterSet(route.params);
-  const { query, reading } = useParameters(serial);
+  const { query, reading, isCurrent } = useParameters(serial);
   const definitions = useMemo(() => indexByCode(reading?.parameters ?? []), [reading]);
   if (!set) return <SetLoadView subject="the set" error={error} refetch={refetch} />;
   if (!reading || !query.isFetchedAfterMount) {
     return <SetLoadView subject="the drive" error={query.error} refetch={query.refetch} />;
   }
 
+  // The same direction as in the preview of a write: from the drive's value to the set's.
   return (
     <ComparisonView
-      first={{ ...set, label: `“${set.name}”` }}
-      second={{ label: 'Drive values', driveModel, values: reading.parameters }}
+      first={{ label: 'Drive values', driveModel, values: reading.parameters }}
+      second={{ ...set, label: `“${set.name}”` }}
       definitions={definitions}
     >
-      <CopyNotice isConnected={isConnected} query={query} />
+      <ParameterReadState isConnected={isConnected} isCurrent={isCurrent} query={query} />
     </ComparisonView>
   );
 }
