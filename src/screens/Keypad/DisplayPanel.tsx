@@ -4,7 +4,7 @@ import { radius, spacing } from '../../components/theme/metrics';
 import { keypadLineCount, keypadLineLength, type KeypadDisplay } from '../../utils/keypad';
 
 // The colours of the drive's LCD, in both themes.
-const lcdColors = { backlight: '#C5D6A2', cell: '#B8CB93', ink: '#17210F' };
+const lcdColors = { backlight: '#C5D6A2', cell: '#B8CB93', foreground: '#17210F' };
 const blankLines = Array<string>(keypadLineCount).fill(' '.repeat(keypadLineLength));
 /** The margins of the screen, the card and the panel, on both sides. */
 const horizontalInsets = 82;
@@ -67,11 +67,11 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: lcdColors.cell,
   },
-  cursor: { backgroundColor: lcdColors.ink },
+  cursor: { backgroundColor: lcdColors.foreground },
   character: {
     fontFamily: Platform.OS === 'ios' ? 'Menlo' : 'monospace',
     fontWeight: '700',
-    color: lcdColors.ink,
+    color: lcdColors.foreground,
   },
   cursorCharacter: { color: lcdColors.backlight },
 });

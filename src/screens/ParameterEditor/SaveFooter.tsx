@@ -2,7 +2,7 @@ import { FooterSummary } from '../../components/FooterSummary';
 import { formatCount } from '../../utils/numberFormat';
 import type { ParameterForm } from './useParameterForm';
 
-function describeObstacle({ fields, isLive, isEditable }: ParameterForm): string | undefined {
+function describeBlockReason({ fields, isLive, isEditable }: ParameterForm): string | undefined {
   const invalidCount = fields.filter(({ status }) => status === 'invalid').length;
   const blockedCount = fields.filter(({ status }) => status === 'blockedByRun').length;
   if (invalidCount > 0) return formatCount(invalidCount, 'is not valid', 'are not valid');
@@ -15,7 +15,7 @@ export function SaveFooter({ form }: { form: ParameterForm }) {
   return (
     <FooterSummary
       title={editCount === 0 ? 'No changes' : formatCount(editCount, 'change')}
-      detail={editCount === 0 ? undefined : describeObstacle(form)}
+      detail={editCount === 0 ? undefined : describeBlockReason(form)}
       detailColor="fault"
       action={{
         label: 'Save',
