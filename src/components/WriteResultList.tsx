@@ -32,7 +32,7 @@ function explainResult(result: WriteResult): string | null {
   }
 }
 
-function WriteResultRow({ result, color }: { result: WriteResult; color: ColorName }) {
+export function WriteResultRow({ result, color }: { result: WriteResult; color: ColorName }) {
   const { parameter, newValue } = result;
   const explanation = explainResult(result);
   return (
@@ -47,19 +47,22 @@ function WriteResultRow({ result, color }: { result: WriteResult; color: ColorNa
   );
 }
 
-/** The report of a write: one section for each outcome that occurred. */
-export function WriteResultList({ results }: { results: readonly WriteResult[] }) {
-  return outcomeSections.map(({ outcome, title, color }) => {
-    const sectionResults = sortSafetyFirst(results.filter((result) => result.outcome === outcome));
-    if (sectionResults.length === 0) return null;
-    return (
-      <Section key={outcome} title={`${title} (${sectionResults.length})`}>
-        {sectionResults.map((result) => (
-          <WriteResultRow key={result.parameter.code} result={result} color={color} />
-        ))}
-      </Section>
-    );
+/** One group for each outcome that occurred. */
+export function groupWriteResults(results: readonly WriteResult[]) {
+  return outcomeSections.flatMap(({ outcome, title, color }) => {
+    const members = sortSafetyFirst(results.filter((result) => result.outcome === outcome));
+    return members.length === 0 ? [] : [{ title: `${title} (${members.length})`, color, members }];
   });
+}
+
+export function WriteResultList({ results }: { results: readonly WriteResult[] }) {
+  return groupWriteResults(results).map(({ title, color, members }) => (
+    <Section key={title} title={title}>
+      {members.map((result) => (
+        <WriteResultRow key={result.parameter.code} result={result} color={color} />
+      ))}
+    </Section>
+  ));
 }
 
 const styles = StyleSheet.create({

@@ -30,7 +30,9 @@ export function OriginNotices({ set: { firmware, sourceSerial } }: { set: Parame
 
 export function PlanNotices({ plan }: { plan: SetWritePlan }) {
   const { formatCount } = useFormatter();
+  const { incompleteWrite } = useOpenCrane();
   const { changes, invalidChanges, notInSetCount } = plan;
+  const notInSetText = `The set leaves out ${formatCount(notInSetCount, 'parameter')}`;
   return (
     <>
       {invalidChanges.length > 0 && (
@@ -43,9 +45,13 @@ export function PlanNotices({ plan }: { plan: SetWritePlan }) {
       {invalidChanges.length + changes.length === 0 && (
         <Notice tone="run" text="This set changes nothing on the drive." />
       )}
-      {notInSetCount > 0 && (
+      {notInSetCount > 0 && !incompleteWrite && (
+        <Notice text={`${notInSetText}, which will not be written.`} />
+      )}
+      {notInSetCount > 0 && incompleteWrite && (
         <Notice
-          text={`The set leaves out ${formatCount(notInSetCount, 'parameter')}, which will not be written.`}
+          tone="alarm"
+          text={`${notInSetText}, which will stay as the unfinished write left them. Writing it still clears the warning.`}
         />
       )}
     </>

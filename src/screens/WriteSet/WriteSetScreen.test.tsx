@@ -51,6 +51,16 @@ describe('the preview of a set write', () => {
     expect(getWriteButton()).toBeDisabled();
   });
 
+  it('warns that a partial set leaves values of an unfinished write', async () => {
+    const incompleteWrite = { setName: 'B', backupSetId: 'a', startedAt: '2027-01-01T00:00:00Z' };
+    const app = await renderApp({ role: 'technician', crane: { incompleteWrite } });
+    const values = [{ code: 'B01-02', value: 35 }];
+
+    await openWritePreview(app, createSet(app.crane, {}, { values }));
+
+    expect(screen.getByText(/will stay as the unfinished write left them/)).toBeOnTheScreen();
+  });
+
   it('shows an operator the way to unlock', async () => {
     await openPreview(twoChanges, {}, 'operator');
 
@@ -89,6 +99,15 @@ describe('a confirmed set write', () => {
     expect(screen.getByText('Verified (2)')).toBeOnTheScreen();
   });
 
+  it('warns when the write changed a parameter that the set leaves out', async () => {
+    const { confirmWrite } = await openPreview({}, { values: [{ code: 'A01-03', value: 2 }] });
+
+    await confirmWrite();
+
+    expect(screen.getByText('Set written, with other changes')).toBeOnTheScreen();
+    expect(screen.getByText('Stopping method')).toBeOnTheScreen();
+  });
+
   it('offers the backup after a mismatch', async () => {
     const { crane, confirmWrite, press } = await openPreview();
     crane.substituteNextWrite('B01-02', 34);
@@ -111,6 +130,37 @@ describe('a confirmed set write', () => {
 
     expect(screen.getByText('Cancel the write?')).toBeOnTheScreen();
     expect(phone.device.keepAwakeCount).toBe(1);
+  });
+
+  it('stops after the value in progress when it is cancelled', async () => {
+    const { crane, phone, confirmWrite, press, advanceUntil } = await openPreview();
+    phone.link.setLatencyMs(100);
+    await confirmWrite();
+    await advanceUntil(() => screen.queryByText('0 of 2 done') !== null);
+
+    await press('Cancel write');
+    await press('Cancel the write');
+    await advanceUntil(() => screen.queryByText('The write has not finished') !== null);
+
+    expect(listWrittenCodes(crane)).toEqual(['B01-02']);
+    expect(crane.getStatus().incompleteWrite).not.toBeNull();
+  });
+
+  it('ends at a disconnect, and warns on the next connection', async () => {
+    const { crane, phone, confirmWrite, advanceUntil, advanceTime, runToCompletion } =
+      await openPreview();
+    phone.link.setLatencyMs(100);
+    await confirmWrite();
+    await advanceUntil(() => screen.queryByText('1 of 2 done') !== null);
+
+    await runToCompletion(phone.app.services.session.disconnect);
+    phone.link.setLatencyMs(0);
+    await phone.connect('technician');
+    await advanceTime(1000);
+
+    expect(listWrittenCodes(crane)).toEqual(['B01-02']);
+    expect(screen.getByText(/^A parameter write has not finished/)).toBeOnTheScreen();
+    expect(phone.device.keepAwakeCount).toBe(0);
   });
 
   it('reports a lost link and leads to the unfinished write', async () => {

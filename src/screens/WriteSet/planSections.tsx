@@ -28,15 +28,15 @@ function renderBlockedRow({ parameter, newValue }: ParameterChange, reason: stri
   );
 }
 
-export function listSkippedRows({ missingCodes, readOnlyChanges }: SetWritePlan) {
-  return [
-    ...missingCodes.map((code) => ({ code, title: code, subtitle: 'Not on this drive' })),
+export function createSkippedSection({ missingCodes, readOnlyChanges }: SetWritePlan) {
+  const rows = [
+    ...missingCodes.map((code) => ({ title: code, subtitle: 'Not on this drive' })),
     ...readOnlyChanges.map(({ parameter }) => ({
-      code: parameter.code,
       title: parameter.name,
       subtitle: `${parameter.code} · Read-only, stays ${formatParameterValue(parameter, parameter.value)}`,
     })),
   ];
+  return createSection(`Skipped (${rows.length})`, rows, (row) => <ListRow {...row} />);
 }
 
 /** What blocks the write comes first. */
@@ -60,8 +60,6 @@ export function createPlanSections(plan: SetWritePlan, isRunning: boolean) {
       otherChanges,
       renderChange,
     ),
-    createSection('Skipped', listSkippedRows(plan), ({ title, subtitle }) => (
-      <ListRow title={title} subtitle={subtitle} />
-    )),
+    createSkippedSection(plan),
   ];
 }

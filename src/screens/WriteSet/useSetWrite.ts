@@ -8,7 +8,7 @@ import { readAfterWrite, refreshParameters } from '../../services/queries/parame
 import { refreshModuleSets } from '../../services/queries/parameterSets';
 import { useServices } from '../../services/ServicesContext';
 import type { Parameter } from '../../utils/parameter';
-import { isFullyWritten } from './writeText';
+import { getReportOutcome } from './writeText';
 
 interface SetWriteRequest extends Pick<WriteSetOptions, 'set' | 'confirmedChanges' | 'signal'> {
   /** The read of the drive that the preview showed. */
@@ -31,7 +31,7 @@ export function useSetWrite(moduleSerial: string) {
       return dispatch(writeSet(options)).finally(releaseScreen);
     },
     async onSettled(result, _error, { before }) {
-      system.playHaptic(result && isFullyWritten(result) ? 'success' : 'warning');
+      system.playHaptic(result && getReportOutcome(result) === 'written' ? 'success' : 'warning');
       void refreshModuleSets(queryClient, moduleSerial);
       if (result) {
         void readAfterWrite(services, queryClient, moduleSerial, before);

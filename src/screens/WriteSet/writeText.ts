@@ -4,8 +4,16 @@ import { describeError, errorTexts } from '../../utils/errorText';
 
 export const stopHoistText = 'Stop the hoist to write a set.';
 
-export function isFullyWritten({ isFinished, results }: SetWriteReport): boolean {
-  return isFinished && results.every(({ outcome }) => outcome === 'verified');
+type ReportOutcome = 'unfinished' | 'notAllVerified' | 'sideEffects' | 'written';
+
+export function getReportOutcome({
+  isFinished,
+  results,
+  sideEffects,
+}: SetWriteReport): ReportOutcome {
+  if (!isFinished) return 'unfinished';
+  if (results.some(({ outcome }) => outcome !== 'verified')) return 'notAllVerified';
+  return sideEffects?.length === 0 ? 'written' : 'sideEffects';
 }
 
 /** Why a write ended before its first parameter. */
