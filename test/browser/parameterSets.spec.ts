@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { cranePresets } from '../../dev/simulator';
-import { createSet } from '../support/parameterSets';
+import { createSet, getDriveValues } from '../support/parameterSets';
 import { expect, test } from './support/fixtures';
 
 const fixtureDirectory = 'test/fixtures/parameterSets';
@@ -111,4 +111,73 @@ test('a technician resolves an interrupted write', async ({ openApp, user, inspe
   await user.expectText('No unfinished write');
 
   expect(crane.getStatus().incompleteWrite).toBeNull();
+});
+
+test('a technician restores a set to a replacement drive', async ({ openApp, user, inspect }) => {
+  // E02-01 conflicts with the default of E02-03, and A01-03 changes B03-03.
+  const parameterValues = {
+    ...cranePresets.working.parameterValues,
+    'E02-03': 4,
+    'E02-01': 10,
+    'A01-03': 2,
+    'B03-03': 4,
+  };
+  const replacementOptions = { serial: '5A17-31502', ssid: 'CRANE-1502', craneName: 'Spare drive' };
+  const { crane, cranes } = await openApp({
+    cranes: [{ parameterValues }, { ...replacementOptions, firmware: '4.20' }],
+    role: 'technician',
+  });
+  const replacement = cranes[1]!;
+  const factoryValues = getDriveValues(replacement);
+  await user.openTab('Parameters');
+  await user.press(/Parameter sets/);
+  await user.press('New set');
+  await user.type('Name', 'Bay 2 before the swap');
+  await user.press('Read and save');
+  await user.expectText(/is saved on this phone and on the module/);
+  await user.press('Back');
+  await user.openTab('More');
+  await user.press('Disconnect');
+
+  await user.connect(replacement, 'technician');
+  await user.openTab('Parameters');
+  await user.press(/Parameter sets/);
+  await user.press(/Bay 2 before the swap/);
+  await user.press('Write to drive…');
+  await user.expectText(/read from another crane \(serial 5A17-20931\)/);
+  await user.expectText('Set is from firmware 4.12; drive has 4.20.');
+  await inspect('sets-write-other-crane');
+  await user.press('Write 9 changes');
+  await user.press('Back up and write');
+  await user.expectText('9 of 9 changes verified. Test the hoist without a load first.');
+
+  expect(getDriveValues(replacement)).toEqual(getDriveValues(crane));
+  expect(replacement.getSets()).toMatchObject([{ kind: 'backup', values: factoryValues }]);
+  expect(replacement.getStatus().incompleteWrite).toBeNull();
+});
+
+test('a set write that is blocked or stores another value says so', async ({
+  openApp,
+  user,
+  inspect,
+}) => {
+  const { crane } = await openApp({ role: 'technician' });
+  crane.saveSet(createSet(crane, { 'B01-02': 35, 'B05-01': 40 }, { name: 'Edited by hand' }));
+  crane.saveSet(createSet(crane, { 'B01-02': 35, 'C08-11': 0.9 }));
+  await user.openTab('Parameters');
+  await user.press(/Parameter sets/);
+  await user.press(/Edited by hand/);
+  await user.press('Write to drive…');
+  await user.expectText('This set cannot be written');
+  await inspect('sets-write-invalid');
+  await user.press('Back');
+  await user.press('Back');
+
+  await user.press(/Hoist A/);
+  await user.press('Write to drive…');
+  await user.press('Write 2 changes');
+  crane.substituteNextWrite('C08-11', 0.8);
+  await user.press('Back up and write');
+  await user.expectText('The drive stored 0.8 s instead.');
+  await inspect('sets-write-mismatch');
 });
