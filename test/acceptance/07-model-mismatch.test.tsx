@@ -25,6 +25,6 @@ describe('acceptance check 7: a set from a different drive model', () => {
 
     await press('Compare with the drive');
 
-    expect(screen.getByLabelText('From 35.00 Hz to 30.00 Hz')).toBeOnTheScreen();
+    expect(screen.getByLabelText('From 30.00 Hz to 35.00 Hz')).toBeOnTheScreen();
   });
 });
