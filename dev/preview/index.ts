@@ -2,9 +2,11 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 
 import { createApp } from '../../src/App';
+import { reportFontScale } from './fontScale';
 import { createPreviewAdapters } from './previewAdapters';
 import { createPreviewViews } from './previewViews';
 
+reportFontScale();
 const adapters = createPreviewAdapters();
 
 registerRootComponent(createApp(adapters, createPreviewViews(adapters.files)));

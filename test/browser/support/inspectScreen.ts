@@ -70,12 +70,21 @@ async function waitForStableLayout() {
     await new Promise(requestAnimationFrame);
 }
 
+/** Runs in the page. */
+function setFontScale(scale: number) {
+  document.documentElement.dataset.fontScale = String(scale);
+  window.visualViewport?.dispatchEvent(new Event('resize'));
+}
+
 async function inspectWithLargeText(page: Page, label: string, isSaving: boolean) {
+  await page.evaluate(setFontScale, 2);
+  await page.evaluate(waitForStableLayout);
   const scaledText = await page.evaluateHandle(scaleText, 2);
   await page.evaluate(waitForStableLayout);
   if (isSaving) await page.screenshot({ path: `screenshots/${label}.png` });
   expect.soft(await page.evaluate(findLayoutProblems), label).toEqual([]);
   await scaledText.evaluate((restoreText) => restoreText());
+  await page.evaluate(setFontScale, 1);
 }
 
 /** Audits what is on screen. In the `screenshots` project it also saves it as `name`. */
