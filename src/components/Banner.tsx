@@ -48,13 +48,18 @@ export function Banner({ tone, icon, text, actionLabel, onPress }: BannerProps) 
   );
 
   return (
-    <View aria-live="polite" style={{ backgroundColor: colors[tint] }}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[tint], borderColor: colors.background }]}
+    >
       {onPress ? <Touchable onPress={() => onPress()}>{content}</Touchable> : content}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Separates two stacked banners of one tone.
+  banner: { borderBottomWidth: 1 },
   content: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -31,7 +31,7 @@ export function SystemJoinSteps(props: SystemJoinStepsProps) {
         icon={Settings}
         size="regular"
         title="Join in the phone’s settings"
-        message="Hoistline can join for you only with Wi-Fi on, location on, and access to your location."
+        message="Wi-Fi, location or location access is off, so Hoistline cannot join for you."
       />
       {failureText && !isJoining && (
         <Notice tone="fault" title={failureText.title} text={failureText.message} />
