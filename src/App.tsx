@@ -7,6 +7,7 @@ import { Provider as StoreProvider } from 'react-redux';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { FormatterContext } from './components/FormatterContext';
 import { NativeViewsContext, type NativeViews } from './components/NativeViewsContext';
+import { ThemeProvider } from './components/theme/ThemeProvider';
 import { useAppFonts } from './components/theme/useAppFonts';
 import { useTheme } from './components/theme/useTheme';
 import { createRuntime, type Runtime } from './createRuntime';
@@ -67,9 +68,11 @@ export function App({ runtime, nativeViews, initialMetrics }: AppProps) {
           <ServicesContext value={services}>
             <QueryClientProvider client={queryClient}>
               <StoreProvider store={store}>
-                <ErrorBoundary onRestart={resetSession}>
-                  <AppContent />
-                </ErrorBoundary>
+                <ThemeProvider>
+                  <ErrorBoundary onRestart={resetSession}>
+                    <AppContent />
+                  </ErrorBoundary>
+                </ThemeProvider>
               </StoreProvider>
             </QueryClientProvider>
           </ServicesContext>

@@ -1,15 +1,16 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { darkColors, lightColors, type Colors } from './colors';
+import { lightColors, type Colors } from './colors';
 
 export interface Theme {
   isDark: boolean;
   colors: Colors;
 }
 
-const lightTheme: Theme = { isDark: false, colors: lightColors };
-const darkTheme: Theme = { isDark: true, colors: darkColors };
+export const lightTheme: Theme = { isDark: false, colors: lightColors };
+
+export const ThemeContext = createContext(lightTheme);
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
