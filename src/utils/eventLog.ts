@@ -52,7 +52,9 @@ export function mergeLogPage<Page extends EventLog<LogEntry>>(
   const keptEntries = previous.entries.filter(
     ({ index }) => index >= page.firstIndex && index <= afterIndex,
   );
-  return { ...page, entries: [...keptEntries, ...page.entries] };
+  // The same array lets the screens keep what they calculated from an unchanged log.
+  const isUnchanged = page.entries.length === 0 && keptEntries.length === previous.entries.length;
+  return { ...page, entries: isUnchanged ? previous.entries : [...keptEntries, ...page.entries] };
 }
 
 export function findLogEntry<Entry extends LogEntry>(
