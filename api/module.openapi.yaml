@@ -457,7 +457,7 @@ paths:
         default: { $ref: '#/components/responses/Refused' }
     put:
       operationId: writeSet
-      summary: Create, rename or replace a parameter set
+      summary: Create or replace a parameter set
       description: Writes nothing to the drive. Repeating it succeeds.
       x-addition: true
       x-role: technician
@@ -467,6 +467,25 @@ paths:
         content:
           application/json:
             schema: { $ref: '#/components/schemas/ParameterSetWrite' }
+      responses:
+        '200':
+          description: Success.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ParameterSetSummary' }
+        default: { $ref: '#/components/responses/Refused' }
+    patch:
+      operationId: renameSet
+      summary: Rename a parameter set
+      description: Unlike a PUT, it cannot bring back a set that another phone has deleted.
+      x-addition: true
+      x-role: technician
+      x-refusals: [NOT_FOUND, DUPLICATE_NAME]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ParameterSetRename' }
       responses:
         '200':
           description: Success.
@@ -1365,6 +1384,12 @@ components:
               maxLength: 64
               pattern: ^[A-Za-z0-9-]+$
             valueCount: { type: integer, minimum: 1 }
+
+    ParameterSetRename:
+      type: object
+      required: [name]
+      properties:
+        name: { type: string, minLength: 1, maxLength: 40 }
 
     ParameterSetList:
       type: object

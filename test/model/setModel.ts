@@ -84,12 +84,9 @@ export function createSetModel({ site, countEvent, reportViolation }: ModelState
     async renameSet(job: Job, choice: number) {
       const selected = selectSet(job, choice);
       if (!selected) return;
-      const { set, owner, location } = selected;
+      const { set, location } = selected;
       const name = `${getLabel(set).slice(0, 20)} name ${job.stepIndex}`;
-      const rename = () => job.app.store.dispatch(renameSet({ location, id: set.id }, name));
-      // The module API renames with a GET and a PUT, so of a rename and an overlapping deletion
-      // the later request wins.
-      await (location === 'module' ? trackChange(getExpectation(owner, set.id), rename) : rename());
+      await job.app.store.dispatch(renameSet({ location, id: set.id }, name));
       countEvent('set renamed');
     },
 

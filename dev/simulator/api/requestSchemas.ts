@@ -103,6 +103,8 @@ const inspection = v.pipe(
 
 export const inspectionWrite = v.object({ storeId: v.string(), revision, inspection });
 
+export const parameterSetRename = v.object({ name });
+
 export const parameterSetWrite = v.object({
   name,
   kind: v.picklist(['user', 'backup', 'commissioning']),

@@ -116,6 +116,9 @@ export const routes: Record<string, Route> = {
       id: parseInput(schemas.recordId, pathValue),
     }),
   ),
+  'PATCH /sets/{id}': allowTechnician(({ sets }, { pathValue, body }) =>
+    sets.writeSet({ ...sets.getSet(pathValue), ...parseInput(schemas.parameterSetRename, body) }),
+  ),
   'DELETE /sets/{id}': allowTechnician(deleteSet),
 
   'PATCH /settings': allowTechnician((module, { body }) =>

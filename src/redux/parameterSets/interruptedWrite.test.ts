@@ -8,7 +8,15 @@ import { startSite } from '../../../test/support/startSite';
 
 /** `E02-01` conflicts until `E02-03` is lowered, so it is written again in a second pass. */
 const valuesByCode = { 'B01-02': 35, 'E02-01': 10, 'E02-03': 4 };
-const writeNames = ['backup', 'mark', 'B01-02', 'E02-01', 'E02-03', 'E02-01 again', 'clearing'];
+const writeNames = [
+  'backup',
+  'incompleteWrite',
+  'B01-02',
+  'E02-01',
+  'E02-03',
+  'E02-01 again',
+  'clearing',
+];
 const reconnectMs = 6000;
 
 async function startWrite() {
@@ -81,7 +89,7 @@ describe.each(['wifiLoss', 'silence', 'connectionReset'])('a %s during a set wri
 });
 
 describe('a set write that stops', () => {
-  it('sends nothing after the drive starts to run, and keeps the mark', async () => {
+  it('sends nothing after the drive starts to run, and keeps incompleteWrite', async () => {
     const { crane, phone, writeSet } = await startWrite();
     phone.link.setLatencyMs(200);
     crane.subscribeToRequests(({ method, path }) => {
@@ -98,7 +106,7 @@ describe('a set write that stops', () => {
     expect(crane.getStatus().incompleteWrite).not.toBeNull();
   });
 
-  it('stops when another phone clears the mark', async () => {
+  it('stops when another phone clears incompleteWrite', async () => {
     const { crane, writeSet } = await startWrite();
     crane.subscribeToRequests(({ path }) => {
       if (path === '/params/B01-02') crane.updateSettings({ incompleteWrite: null });
@@ -110,7 +118,7 @@ describe('a set write that stops', () => {
     expect(listWrittenCodes(crane)).not.toContain('E02-03');
   });
 
-  it('sends nothing after a cancel, and keeps the mark', async () => {
+  it('sends nothing after a cancel, and keeps incompleteWrite', async () => {
     const { crane, set, writeSet } = await startWrite();
     const controller = new AbortController();
     const onProgress = ({ finishedCount }) => finishedCount === 1 && controller.abort();
@@ -124,7 +132,7 @@ describe('a set write that stops', () => {
 });
 
 describe('after an interrupted write', () => {
-  it('restores the backup and clears the mark, also with full storage', async () => {
+  it('restores the backup and clears incompleteWrite, also with full storage', async () => {
     const { crane, phone, backup, oldValues, writeSet } = await startInterruptedWrite();
     crane.setStorageFull(true);
     phone.device.isDiskFull = true;

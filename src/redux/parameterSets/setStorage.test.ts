@@ -121,6 +121,18 @@ describe('sets on the phone', () => {
   });
 });
 
+it('does not bring back a module set that another phone deletes during a rename', async () => {
+  const { crane, runThunk, saveDrive } = await startSets();
+  const { set } = await saveDrive();
+  crane.subscribeToRequests(() => crane.deleteSet(set.id));
+
+  await expect(
+    runThunk(renameSet({ location: 'module', id: set.id }, 'Hoist B')),
+  ).rejects.toMatchObject({ code: 'NOT_FOUND' });
+
+  expect(crane.getSets()).toEqual([]);
+});
+
 describe.each(['phone', 'module'])('a set at location %s', (location) => {
   async function startWithSet() {
     const site = await startSets();

@@ -32,7 +32,7 @@ const getOutcomes = ({ results }) =>
   Object.fromEntries(results.map(({ parameter, outcome }) => [parameter.code, outcome]));
 
 describe('writing a set', () => {
-  it('sends the backup, the mark, only the changed values, and the clearing, in that order', async () => {
+  it('sends the backup, incompleteWrite, only the changed values, and the clearing, in that order', async () => {
     const { crane, writeValues } = await startWrite();
     crane.clearRequests();
 
@@ -87,7 +87,7 @@ describe('writing a set', () => {
     expect(listWrittenCodes(crane)).toEqual(['B01-02']);
   });
 
-  it('does not clear the mark of a write that another phone started meanwhile', async () => {
+  it('does not clear the incompleteWrite that another phone started meanwhile', async () => {
     const { crane, writeValues, runAfterRequest } = await startWrite();
     const incompleteWrite = {
       setName: 'Other',
@@ -148,14 +148,17 @@ describe('a set write that is blocked', () => {
         return writeValues(threeChanges);
       },
     ],
-  ])('by %s leaves the drive untouched and unmarked', async (_cause, code, attemptWrite) => {
-    const site = await startWrite();
+  ])(
+    'by %s leaves the drive untouched and without incompleteWrite',
+    async (_cause, code, attemptWrite) => {
+      const site = await startWrite();
 
-    await expect(attemptWrite(site)).rejects.toMatchObject({ code });
+      await expect(attemptWrite(site)).rejects.toMatchObject({ code });
 
-    expect(listWrittenCodes(site.crane)).toEqual([]);
-    expect(site.crane.getStatus().incompleteWrite).toBeNull();
-  });
+      expect(listWrittenCodes(site.crane)).toEqual([]);
+      expect(site.crane.getStatus().incompleteWrite).toBeNull();
+    },
+  );
 
   it('leaves one backup, however often it is attempted', async () => {
     const { crane, writeValues, getPhoneSets } = await startWrite();

@@ -50,28 +50,33 @@ async function writeAndConfirm(
   }
 }
 
-function putSet(connection: ModuleConnection, { id, ...set }: ParameterSet): Promise<void> {
-  const body: Schemas['ParameterSetWrite'] = set;
+function writeSet(
+  connection: ModuleConnection,
+  method: 'PUT' | 'PATCH',
+  id: string,
+  body: Schemas['ParameterSetWrite'] | Schemas['ParameterSetRename'],
+): Promise<void> {
   return writeAndConfirm(
     connection,
-    { method: 'PUT', path: getSetPath(id), body },
+    { method, path: getSetPath(id), body },
     setSummarySchema,
-    (sets) => sets.some((stored) => stored.id === id && stored.name === set.name),
+    (sets) => sets.some((stored) => stored.id === id && stored.name === body.name),
   );
 }
 
 /** Resolves to the set's name on the module. A set that is there already is left as it is. */
 export async function addModuleSet(connection: ModuleConnection, set: ParameterSet) {
+  const { id, ...content } = set;
   const { sets } = await listModuleSets(connection);
-  const existing = sets.find(({ id }) => id === set.id);
+  const existing = sets.find((stored) => stored.id === id);
   if (existing) return existing.name;
   const name = createUniqueName(set.name, sets);
-  await putSet(connection, { ...set, name });
+  await writeSet(connection, 'PUT', id, { ...content, name });
   return name;
 }
 
-export async function renameModuleSet(connection: ModuleConnection, id: string, name: string) {
-  await putSet(connection, { ...(await readModuleSet(connection, id)), name });
+export function renameModuleSet(connection: ModuleConnection, id: string, name: string) {
+  return writeSet(connection, 'PATCH', id, { name });
 }
 
 export function deleteModuleSet(connection: ModuleConnection, id: string): Promise<void> {
