@@ -14,6 +14,7 @@ import { createInspectionContent, validateInspection } from '../../utils/inspect
 import type { AppThunk } from '../store';
 import { discardDraft } from './drafts';
 import { getRecordId, inspectionRecords } from './records';
+import { selectModuleRecords } from './selectors';
 import { localChangeStored } from './syncStatus';
 
 type InspectionKey = Pick<Inspection, 'moduleSerial' | 'id'>;
@@ -65,13 +66,15 @@ export function deleteInspection(inspection: Inspection): AppThunk<Promise<void>
   };
 }
 
-/** A tombstone is final, so the content needs a new id, which a repeated call derives again. */
+/** A tombstone is final, so restored content needs a new id, which can be derived again. */
+const getRestoredId = (content: InspectionContent) => `restored-${content.editId}`.slice(0, 64);
+
 function restoreContent(
   moduleSerial: string,
   content: InspectionContent,
   editId: string,
 ): AppThunk<Promise<string>> {
-  const id = `restored-${content.editId}`.slice(0, 64);
+  const id = getRestoredId(content);
   const restored = { ...createEmptyRecord(moduleSerial, id), content: { ...content, editId } };
   return async (dispatch) => {
     await dispatch(changeRecord({ moduleSerial, id }, (record) => record ?? restored));
@@ -109,5 +112,23 @@ export function resolveConflict(
       ),
     );
     return id;
+  };
+}
+
+/** A restore is two writes. If the second failed, a later version could revive the old id too. */
+export function finishInterruptedRestores(moduleSerial: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const isRestored = ({ content, conflict }: InspectionRecord) =>
+      content !== null &&
+      conflict?.content === null &&
+      getRecordId(moduleSerial, getRestoredId(content)) in inspectionRecords.selectAll(getState());
+
+    for (const record of selectModuleRecords(getState(), moduleSerial).filter(isRestored)) {
+      await dispatch(
+        inspectionRecords.update(getRecordId(moduleSerial, record.id), (current) =>
+          current === record ? acceptRemoteVersion(record) : current,
+        ),
+      );
+    }
   };
 }

@@ -3,6 +3,7 @@ import { hasErrorCode, isRefusal } from '../../utils/appError';
 import { describeError } from '../../utils/errorText';
 import type { InspectionRecord } from '../../utils/inspectionRecord';
 import type { AppThunk } from '../store';
+import { finishInterruptedRestores } from './localChanges';
 import { getRecordId, inspectionCursors, inspectionRecords, storeModuleChanges } from './records';
 import { selectUnsentRecords } from './selectors';
 import { syncFinished } from './syncStatus';
@@ -113,6 +114,7 @@ export function syncInspections(
       const isFullListing =
         trigger === 'connection' && getState().storageHealth.unreadableRecordCount > 0;
       try {
+        await dispatch(finishInterruptedRestores(moduleSerial));
         for (let roundIndex = 0; roundIndex < maxRoundCount; roundIndex += 1) {
           const storeId = await dispatch(pullChanges(connection, isFullListing));
           if (connection.role !== 'technician') break;

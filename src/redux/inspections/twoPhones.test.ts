@@ -123,6 +123,19 @@ describe('a conflict', () => {
     expect(second.listStates()).toEqual(['second: pending']);
   });
 
+  it('leaves one record when the disk fills in the middle of a restore', async () => {
+    const { second } = await createConflict('deletion', 'second');
+    const { device, app } = second.phone;
+    const unsubscribe = app.store.subscribe(() => void (device.isDiskFull = true));
+    await expect(second.resolveNewest('local')).rejects.toThrow();
+    unsubscribe();
+    device.isDiskFull = false;
+
+    await second.sync();
+
+    expect(second.listStates()).toEqual(['second: stored']);
+  });
+
   it('remains when a version that the user has not seen arrives before the choice', async () => {
     const { first, second } = await createConflict('first', 'second');
     const displayed = second.getNewest();
