@@ -138,7 +138,11 @@ export function createWifiLink(
       if (target.kind === 'currentNetwork') {
         const result = await probeCurrentNetwork(expectedSerial, probeMs, signal);
         if (result.outcome === 'reached') {
-          candidates = await credentialStore.load(result.status.serial);
+          const { serial, ssid } = result.status;
+          const storedCandidates = await credentialStore.load(serial);
+          // The user typed a password before the phone turned out to refuse the join.
+          const typedCandidates = candidates.filter((candidate) => candidate.ssid === ssid);
+          candidates = storedCandidates.length > 0 ? storedCandidates : typedCandidates;
         }
         return result;
       }

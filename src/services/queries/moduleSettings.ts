@@ -18,6 +18,8 @@ export function useCredentialChange(moduleSerial: string) {
   const { session, adapters } = useServices();
   return useMutation({
     mutationFn: (change: CredentialChange) => session.changeCredentials(moduleSerial, change),
+    // The change holds a password or a code, which must not outlive its screen.
+    gcTime: 0,
     onSuccess: (outcome) =>
       adapters.system.playHaptic(outcome === 'applied' ? 'success' : 'warning'),
   });
