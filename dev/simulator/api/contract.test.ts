@@ -1,13 +1,7 @@
-/**
- * The React Native environment resolves `yaml` to its browser build, which Jest cannot load.
- *
- * @jest-environment node
- */
 import Ajv from 'ajv/dist/2020';
 import addFormats from 'ajv-formats';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import yaml from 'yaml';
 
 import { testLogins } from '../../testLogins';
 import { cranePresets } from '../index';
@@ -19,6 +13,9 @@ import {
   parameterSetWrite,
 } from '../testRequests';
 import { routes } from './routes';
+
+// The native presets resolve `yaml` to its browser build, which Jest cannot load.
+const yaml = jest.requireActual('../../../node_modules/yaml/dist/index.js');
 
 const contract = yaml.parse(
   readFileSync(join(__dirname, '../../../api/module.openapi.yaml'), 'utf8'),
@@ -75,6 +72,7 @@ const examples = {
   'DELETE /inspections/{id}': { path: `/inspections/a?storeId=${storeId}&revision=0` },
   'GET /sets/{id}': { path: '/sets/set-1' },
   'PUT /sets/{id}': { path: '/sets/set-1', body: parameterSetWrite },
+  'PATCH /sets/{id}': { path: '/sets/set-1', body: { name: 'Renamed' } },
   'DELETE /sets/{id}': { path: '/sets/set-1' },
   'PATCH /settings': { body: { craneName: 'Renamed', incompleteWrite } },
   'PUT /wifi': { body: commissionRequest.wifi },
