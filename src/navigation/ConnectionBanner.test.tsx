@@ -11,7 +11,7 @@ it('reconnects through the Join screen after a network restart that failed', asy
   await openTab('More');
   await runToCompletion(() =>
     phone.app.services.session.changeCredentials(serial, {
-      wifi: { ssid: 'Bay 2', password: 'another-password' },
+      getCredentials: () => ({ wifi: { ssid: 'Bay 2', password: 'another-password' } }),
       sendRequest: async () => crane.powerOff(),
     }),
   );

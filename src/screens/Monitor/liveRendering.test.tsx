@@ -3,6 +3,18 @@ import { Profiler } from 'react';
 
 import { renderApp } from '../../../test/support/renderApp';
 
+// The tab navigator renders once more on short real timers, which could fire during a measurement.
+beforeEach(() => {
+  const setRealTimeout = setTimeout;
+  jest
+    .spyOn(globalThis, 'setTimeout')
+    .mockImplementation((callback, delayMs) =>
+      setRealTimeout(callback, delayMs < 100 ? 0 : delayMs),
+    );
+});
+
+afterEach(() => jest.restoreAllMocks());
+
 async function openTabWithProfiler(tabName) {
   const onRender = jest.fn();
   const wrapper = ({ children }) => (
