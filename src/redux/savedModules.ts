@@ -48,12 +48,20 @@ export function rememberModule(status: ModuleStatus, connectedAt: string): AppTh
   };
 }
 
-export function togglePinnedSignal(serial: string, signalId: string) {
+/** Also unpins any signal that is not in `offeredSignals`, which the user could not unpin. */
+export function togglePinnedSignal(
+  serial: string,
+  signalId: string,
+  offeredSignals: readonly { id: string }[],
+) {
   return savedModules.update(serial, (module) => {
     if (!module) return null;
-    const pinnedSignals = module.pinnedSignals.includes(signalId)
-      ? module.pinnedSignals.filter((id) => id !== signalId)
-      : [...module.pinnedSignals, signalId].slice(0, maxPinnedSignalCount);
+    const pinnedIds = module.pinnedSignals.filter((id) =>
+      offeredSignals.some((signal) => signal.id === id),
+    );
+    const pinnedSignals = pinnedIds.includes(signalId)
+      ? pinnedIds.filter((id) => id !== signalId)
+      : [...pinnedIds, signalId].slice(0, maxPinnedSignalCount);
     return { ...module, pinnedSignals };
   });
 }

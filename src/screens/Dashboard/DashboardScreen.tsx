@@ -24,8 +24,9 @@ export function DashboardScreen() {
 
   return (
     <Screen>
+      {!isConnected && <ConnectionCard moduleSerial={serial} />}
       <FaultCards moduleSerial={serial} />
-      {isConnected ? <DriveCard moduleSerial={serial} /> : <ConnectionCard moduleSerial={serial} />}
+      {isConnected && <DriveCard moduleSerial={serial} />}
       <LoadCards module={crane} />
       <DashboardNotices />
       <MaintenanceCards />

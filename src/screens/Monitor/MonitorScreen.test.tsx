@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
+import { savedModules } from '../../redux/savedModules';
 
 async function openMonitor() {
   const app = await renderApp({ role: 'operator' });
@@ -73,6 +74,21 @@ describe('pinned signals', () => {
     await press('Power', 'checkbox');
 
     expect(screen.getByRole('checkbox', { name: 'Output voltage' })).toBeDisabled();
+  });
+
+  it('do not count a signal that the module no longer offers', async () => {
+    const { phone, serial, press, runToCompletion } = await openMonitor();
+    const pinnedSignals = Array.from({ length: 8 }, (_, index) => `removed${index}`);
+    await runToCompletion(() =>
+      phone.app.store.dispatch(
+        savedModules.update(serial, (module) => ({ ...module, pinnedSignals })),
+      ),
+    );
+    await press(/^Signals/);
+
+    await press('Torque', 'checkbox');
+
+    expect(screen.getByRole('checkbox', { name: 'Torque' })).toBeChecked();
   });
 
   it('are kept across a restart', async () => {

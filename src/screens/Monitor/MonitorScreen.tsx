@@ -99,7 +99,7 @@ export function MonitorScreen() {
       ) : (
         <>
           <SignalList signals={shownSignals} pausedSnapshot={pausedSnapshot} />
-          <Footnote text="Lines and ranges cover the last 30 s" />
+          <Footnote text="Lines and ranges cover up to 30 s" />
         </>
       )}
       <SignalPicker

@@ -21,9 +21,10 @@ export function SignalPicker({ isVisible, signals, onClose }: SignalPickerProps)
   const dispatch = useAppDispatch();
   const { serial, pinnedSignals } = useOpenCrane();
   const toggle = useMutation({
-    mutationFn: (signalId: string) => dispatch(togglePinnedSignal(serial, signalId)),
+    mutationFn: (signalId: string) => dispatch(togglePinnedSignal(serial, signalId, signals)),
   });
-  const isFull = pinnedSignals.length >= maxPinnedSignalCount;
+  const pinnedCount = signals.filter(({ id }) => pinnedSignals.includes(id)).length;
+  const isFull = pinnedCount >= maxPinnedSignalCount;
 
   return (
     <Sheet

@@ -15,13 +15,6 @@ import { Section } from '../../components/Section';
 import { useOpenCrane } from '../../redux/hooks';
 import { useServices } from '../../services/ServicesContext';
 
-const maintenanceLinks = [
-  { route: 'Faults', title: 'Faults & alarms', icon: CircleAlert },
-  { route: 'Inspections', title: 'Inspections', icon: ClipboardCheck },
-  { route: 'ServiceLife', title: 'Service life', icon: Hourglass },
-  { route: 'Usage', title: 'Usage', icon: ChartColumn },
-] as const;
-
 export function MoreScreen() {
   const { navigate } = useNavigation();
   const { session } = useServices();
@@ -30,9 +23,20 @@ export function MoreScreen() {
   return (
     <Screen>
       <Section title="Maintenance">
-        {maintenanceLinks.map(({ route, title, icon }) => (
-          <ListRow key={route} icon={icon} title={title} onPress={() => navigate(route)} />
-        ))}
+        <ListRow icon={CircleAlert} title="Faults & alarms" onPress={() => navigate('Faults')} />
+        <ListRow
+          icon={ClipboardCheck}
+          title="Inspections"
+          onPress={() => navigate('Inspections')}
+        />
+        <ListRow
+          icon={Hourglass}
+          title="Service life"
+          subtitle="With the service report"
+          aria-label="Service life"
+          onPress={() => navigate('ServiceLife')}
+        />
+        <ListRow icon={ChartColumn} title="Usage" onPress={() => navigate('Usage')} />
       </Section>
       <Section title="Help and setup">
         <ListRow
