@@ -41,4 +41,6 @@ module.exports = {
   ],
   // The first render of a file transpiles React Native's lazily loaded modules.
   testTimeout: 120_000,
+  // The default leaves one core idle, which on a two-core machine is half of it.
+  maxWorkers: '100%',
 };

@@ -122,6 +122,7 @@ export function useCraneSync(moduleSerial: string): void {
         void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
       }
     }
-    if (status.hasFault || status.hasAlarm) checkLogs(faultLogs);
+    // The trend of a trip is logged only after its post-run period.
+    if (status.hasFault || status.hasAlarm) checkLogs([...faultLogs, trendLogResource]);
   }, pollIntervalMs);
 }
