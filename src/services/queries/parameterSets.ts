@@ -34,11 +34,6 @@ export const commissioningSetResource: CopiedResource<ParameterSet | null> = {
   },
 };
 
-/** The sets on the module, without their values. */
-export function useModuleSets(moduleSerial: string) {
-  return useCopiedQuery(moduleSerial, moduleSetsResource);
-}
-
 /** The crane's newest commissioning set with its values. `data.value` is null without one. */
 export function useCommissioningSet(moduleSerial: string) {
   return useCopiedQuery(moduleSerial, commissioningSetResource);

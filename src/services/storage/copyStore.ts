@@ -20,8 +20,6 @@ function createCopyKind<Value>(kind: RecordKind<Value>): RecordKind<Copy<Value>>
   return { ...kind, schema: v.object({ value: kind.schema, copiedAtMs: v.number() }) };
 }
 
-export type CopyStore = ReturnType<typeof createCopyStore>;
-
 /** Files that mirror data which is owned elsewhere. An unreadable copy counts as absent. */
 export function createCopyStore(files: FilesAdapter) {
   const runExclusive = createMutex();

@@ -4,8 +4,6 @@ import type { RecordKind } from '../../utils/recordKind';
 import type { DeviceAdapters } from '../deviceAdapters';
 import { decodeVersionedJson, encodeVersionedJson } from './versionedJson';
 
-export type RecordStore = ReturnType<typeof createRecordStore>;
-
 /** Versioned records, one key each. A record that cannot be read is never destroyed. */
 export function createRecordStore({ keyValueStorage, clock }: DeviceAdapters) {
   const unreadableRecords = new Map<string, { status: 'corrupt' | 'newer'; text: string }>();
