@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { Key } from '../../components/Key';
 import { Stack } from '../../components/Stack';
+import { spacing } from '../../components/theme/metrics';
 import type { KeypadKey } from '../../utils/keypad';
 
 interface KeyGridProps {
@@ -33,7 +34,7 @@ export function KeyGrid({ disabled, onPress }: KeyGridProps) {
         <Key label="Down" icon={ChevronDown} {...getKeyProps('down')} />
         <Stack isFlexible />
       </Stack>
-      <Stack direction="row" gap="sm">
+      <Stack direction="row" gap="sm" style={styles.commandRow}>
         <Key label="ESC" {...getKeyProps('escape')} />
         <Key label="ENTER" variant="primary" {...getKeyProps('enter')} />
       </Stack>
@@ -41,4 +42,8 @@ export function KeyGrid({ disabled, onPress }: KeyGridProps) {
   );
 }
 
-const styles = StyleSheet.create({ grid: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  grid: { flexGrow: 1 },
+  // A gloved thumb that aims for Down must not store a value.
+  commandRow: { marginTop: spacing.lg },
+});
