@@ -12,8 +12,9 @@ export function ListContainer({ children }: PropsWithChildren) {
   const [isCollapsed, setIsCollapsed] = useState(false);
 
   // A covered screen that keeps its size stays visible, for the transition and the back gesture.
+  // `measure` can answer in a later task, and a render of the list before that would mount every row.
   useLayoutEffect(() => {
-    viewRef.current?.measure((_x, _y, _width, height) => setIsCollapsed(height === 0));
+    setIsCollapsed(viewRef.current?.offsetHeight === 0);
   }, [isFocused]);
 
   return (
