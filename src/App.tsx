@@ -17,7 +17,7 @@ import { selectUnitSystem } from './redux/preferences';
 import { loadStoredRecords } from './redux/store';
 import type { DeviceAdapters } from './services/deviceAdapters';
 import { ServicesContext, useServices } from './services/ServicesContext';
-import { createFormatter } from './utils/formatter';
+import { createFormatter } from './utils/format/formatter';
 
 function AppContent() {
   const dispatch = useAppDispatch();

@@ -1,5 +1,5 @@
 import { lightColors } from '../../src/components/theme/colors';
-import { formatQuantity } from '../../src/utils/measurementFormat';
+import { formatQuantity } from '../../src/utils/format/measurementFormat';
 import type { Schemas } from '../simulator/contract';
 import type { DriveModel } from '../simulator/data/driveModels';
 import { faultCatalog } from '../simulator/data/faultCatalog';

@@ -1,4 +1,4 @@
-import type { AccessCodeFormValues } from '../utils/credentialForm';
+import type { AccessCodeFormValues } from '../utils/crane/credentialForm';
 import type { FormErrors } from '../utils/formErrors';
 import { Stack } from './Stack';
 import { TextField } from './TextField';

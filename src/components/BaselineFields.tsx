@@ -5,9 +5,9 @@ import {
   estimateFactor,
   type BaselineFormErrors,
   type BaselineFormValues,
-} from '../utils/baselineForm';
-import { baselineKinds, type BaselineKind } from '../utils/duty';
-import { baselineKindLabels, formatFullLoadHours } from '../utils/dutyText';
+} from '../utils/serviceLife/baselineForm';
+import { baselineKinds, type BaselineKind } from '../utils/serviceLife/duty';
+import { baselineKindLabels, formatFullLoadHours } from '../utils/serviceLife/dutyText';
 import { LoadSpectrumField } from './LoadSpectrumField';
 import { Notice } from './Notice';
 import { SelectField } from './SelectField';

@@ -2,7 +2,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import type { ConnectionState } from '../utils/sessionState';
+import type { ConnectionState } from '../utils/crane/sessionState';
 import { Badge, type BadgeProps } from './Badge';
 
 const badges: Record<ConnectionState, BadgeProps> = {

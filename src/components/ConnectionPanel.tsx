@@ -2,7 +2,7 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import type { ConnectionDescription } from '../utils/connectionText';
+import type { ConnectionDescription } from '../utils/crane/connectionText';
 import { Button } from './Button';
 import { Hero } from './Hero';
 import { Stack } from './Stack';

@@ -1,6 +1,6 @@
-import { getTableDesignLifeH } from '../utils/duty';
-import type { DutyClassification } from '../utils/dutyForm';
-import { formatHours } from '../utils/dutyText';
+import { getTableDesignLifeH } from '../utils/serviceLife/duty';
+import type { DutyClassification } from '../utils/serviceLife/dutyForm';
+import { formatHours } from '../utils/serviceLife/dutyText';
 import type { FieldProps } from './FieldFrame';
 import { TextField } from './TextField';
 

@@ -3,7 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import type { DriveStatus } from '../utils/driveStatus';
+import type { DriveStatus } from '../utils/drive/driveStatus';
 import { Badge, type BadgeProps } from './Badge';
 
 function getBadgeProps(status: DriveStatus | null): BadgeProps {

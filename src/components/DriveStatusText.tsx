@@ -1,4 +1,4 @@
-import type { DriveStatus } from '../utils/driveStatus';
+import type { DriveStatus } from '../utils/drive/driveStatus';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 

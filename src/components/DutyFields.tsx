@@ -1,6 +1,10 @@
-import { hoistClasses } from '../utils/duty';
-import { changeClassification, type DutyFormErrors, type DutyFormValues } from '../utils/dutyForm';
-import { formatHoistClass } from '../utils/dutyText';
+import { hoistClasses } from '../utils/serviceLife/duty';
+import {
+  changeClassification,
+  type DutyFormErrors,
+  type DutyFormValues,
+} from '../utils/serviceLife/dutyForm';
+import { formatHoistClass } from '../utils/serviceLife/dutyText';
 import { DesignLifeField } from './DesignLifeField';
 import { useFormatter } from './FormatterContext';
 import { LoadSpectrumField } from './LoadSpectrumField';

@@ -1,7 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { formatFaultTitle, type FaultDefinition } from '../utils/faults';
+import { formatFaultTitle, type FaultDefinition } from '../utils/drive/faults';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { CardHeader } from './CardHeader';

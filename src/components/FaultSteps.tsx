@@ -1,4 +1,4 @@
-import type { FaultDefinition } from '../utils/faults';
+import type { FaultDefinition } from '../utils/drive/faults';
 import { Chip } from './Chip';
 import { StepList } from './StepList';
 

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import type { Formatter } from '../utils/formatter';
+import type { Formatter } from '../utils/format/formatter';
 
 export const FormatterContext = createContext<Formatter | null>(null);
 

@@ -1,5 +1,5 @@
-import { loadSpectra, type LoadSpectrum } from '../utils/duty';
-import { formatLoadSpectrum } from '../utils/dutyText';
+import { loadSpectra, type LoadSpectrum } from '../utils/serviceLife/duty';
+import { formatLoadSpectrum } from '../utils/serviceLife/dutyText';
 import type { FieldProps } from './FieldFrame';
 import { SelectField } from './SelectField';
 

@@ -1,4 +1,4 @@
-import type { Parameter } from '../utils/parameter';
+import type { Parameter } from '../utils/parameters/parameter';
 import { Text } from './Text';
 
 interface ParameterCaptionProps {

@@ -1,4 +1,8 @@
-import { formatParameterValue, type Parameter, type ValueFormat } from '../utils/parameter';
+import {
+  formatParameterValue,
+  type Parameter,
+  type ValueFormat,
+} from '../utils/parameters/parameter';
 import { ListRow } from './ListRow';
 import { ParameterCaption } from './ParameterCaption';
 import { Section } from './Section';

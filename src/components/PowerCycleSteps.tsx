@@ -1,7 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
-import { powerCycleSteps } from '../utils/credentialChange';
+import { powerCycleSteps } from '../utils/crane/credentialChange';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { Screen } from './Screen';

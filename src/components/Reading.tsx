@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MISSING_VALUE } from '../utils/numberFormat';
+import { MISSING_VALUE } from '../utils/format/numberFormat';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { spacing } from './theme/metrics';

@@ -2,8 +2,8 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
 
-import { formatCount } from '../utils/numberFormat';
-import type { SaveState, SaveSummary } from '../utils/parameterChange';
+import { formatCount } from '../utils/format/numberFormat';
+import type { SaveState, SaveSummary } from '../utils/parameters/parameterChange';
 import { Button } from './Button';
 import { Hero, type HeroProps } from './Hero';
 import { Notice } from './Notice';

@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 
 import { createUsedDuty } from '../../test/support/dutyFactory';
-import { assessServiceLife } from '../utils/serviceLifeAssessment';
+import { assessServiceLife } from '../utils/serviceLife/serviceLifeAssessment';
 import { ServiceLifeCard } from './ServiceLifeCard';
 
 const usage = { runSeconds: 0, runCount: 0, powerOnSeconds: 0, loadBins: [] };

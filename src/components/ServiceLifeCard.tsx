@@ -1,13 +1,13 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
-import { formatHours } from '../utils/dutyText';
-import type { ServiceLifeAssessment } from '../utils/serviceLifeAssessment';
+import { formatHours } from '../utils/serviceLife/dutyText';
+import type { ServiceLifeAssessment } from '../utils/serviceLife/serviceLifeAssessment';
 import {
   describeLifeWarning,
   formatRemainingPercent,
   levelTones,
   roundServiceLife,
-} from '../utils/serviceLifeText';
+} from '../utils/serviceLife/serviceLifeText';
 import { Badge } from './Badge';
 import { Card } from './Card';
 import { CardHeader } from './CardHeader';

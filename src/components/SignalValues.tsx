@@ -1,4 +1,4 @@
-import { describeBits, type SignalDefinition } from '../utils/signals';
+import { describeBits, type SignalDefinition } from '../utils/drive/signals';
 import { useFormatter } from './FormatterContext';
 import { Section } from './Section';
 import { ValueRow } from './ValueRow';

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
 
-import type { SyncState } from '../utils/inspection';
+import type { SyncState } from '../utils/inspections/inspection';
 import { Badge, type BadgeProps } from './Badge';
 
 const badges: Record<SyncState, BadgeProps> = {

@@ -1,7 +1,7 @@
 import Ruler from 'lucide-react-native/icons/ruler';
 
 import { describeError } from '../utils/errorText';
-import type { UnitSystem } from '../utils/formatter';
+import type { UnitSystem } from '../utils/format/formatter';
 import { useFormatter } from './FormatterContext';
 import { ListRow } from './ListRow';
 import { SegmentedControl } from './SegmentedControl';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MISSING_VALUE } from '../utils/numberFormat';
+import { MISSING_VALUE } from '../utils/format/numberFormat';
 import { Text } from './Text';
 import { TextSlot } from './TextSlot';
 import type { ColorName } from './theme/colors';

@@ -1,4 +1,4 @@
-import type { WifiFormValues } from '../utils/credentialForm';
+import type { WifiFormValues } from '../utils/crane/credentialForm';
 import type { FormErrors } from '../utils/formErrors';
 import { Stack } from './Stack';
 import { TextField } from './TextField';

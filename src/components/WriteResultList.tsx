@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { errorTexts } from '../utils/errorText';
-import { formatParameterValue } from '../utils/parameter';
-import type { WriteOutcome, WriteResult } from '../utils/parameterChange';
+import { formatParameterValue } from '../utils/parameters/parameter';
+import type { WriteOutcome, WriteResult } from '../utils/parameters/parameterChange';
 import { ParameterChangeRow, sortSafetyFirst } from './ParameterChangeList';
 import { Section } from './Section';
 import { Text } from './Text';

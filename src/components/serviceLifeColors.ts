@@ -1,4 +1,4 @@
-import type { ServiceLifeLevel } from '../utils/serviceLifeAssessment';
+import type { ServiceLifeLevel } from '../utils/serviceLife/serviceLifeAssessment';
 import type { ColorName } from './theme/colors';
 
 /** The fill of the remaining-life bar and ring. */

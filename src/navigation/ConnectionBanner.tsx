@@ -9,7 +9,7 @@ import { Sheet } from '../components/Sheet';
 import { useAppSelector, useOpenCrane } from '../redux/hooks';
 import { useStaleSinceMs } from '../services/queries/liveSignals';
 import { useServices } from '../services/ServicesContext';
-import { describeConnection } from '../utils/connectionText';
+import { describeConnection } from '../utils/crane/connectionText';
 
 export function ConnectionBanner() {
   const { isConnected } = useOpenCrane();

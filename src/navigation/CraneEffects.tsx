@@ -6,7 +6,7 @@ import { useParameters } from '../services/queries/parameters';
 import { useCommissioningSet } from '../services/queries/parameterSets';
 import { useCraneSync } from '../services/queries/useCraneSync';
 import { useServices } from '../services/ServicesContext';
-import { formatFaultTitle } from '../utils/faults';
+import { formatFaultTitle } from '../utils/drive/faults';
 import { useInspectionSync } from './useInspectionSync';
 
 /** Announces each trip once, however often the connection drops while it is active. */

@@ -4,7 +4,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { Banner } from '../components/Banner';
 import { useOpenCrane } from '../redux/hooks';
 import { useCurrentFaults } from '../services/queries/activeFaults';
-import { formatFaultTitle } from '../utils/faults';
+import { formatFaultTitle } from '../utils/drive/faults';
 
 export function FaultBanner() {
   const navigation = useNavigation();

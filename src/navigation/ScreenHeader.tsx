@@ -4,7 +4,7 @@ import { ConnectionBadge } from '../components/ConnectionBadge';
 import { Header } from '../components/Header';
 import { useIsShortWindow } from '../components/useIsShortWindow';
 import { selectOpenCrane, useAppSelector } from '../redux/hooks';
-import { roleLabels } from '../utils/sessionState';
+import { roleLabels } from '../utils/crane/sessionState';
 import { ConnectionBanner } from './ConnectionBanner';
 import { FaultBanner } from './FaultBanner';
 import { IncompleteWriteBanner } from './IncompleteWriteBanner';

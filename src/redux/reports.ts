@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { AppError } from '../utils/appError';
-import type { Inspection } from '../utils/inspection';
+import type { Inspection } from '../utils/inspections/inspection';
 import { createInspectionReport } from '../utils/report/inspectionReport';
 import type { ReportContext, ReportDocument } from '../utils/report/reportDocument';
 import {

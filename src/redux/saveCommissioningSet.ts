@@ -1,4 +1,4 @@
-import { unpackSet, type SetSummary } from '../utils/parameterSet';
+import { unpackSet, type SetSummary } from '../utils/parameterSets/parameterSet';
 import { selectPhoneSets } from './parameterSets/phoneSets';
 import { saveDriveAsSet } from './parameterSets/saveDriveAsSet';
 import type { AppThunk } from './store';

@@ -5,7 +5,7 @@ import {
   maxPinnedSignalCount,
   savedModuleSchema,
   type ModuleStatus,
-} from '../utils/savedModule';
+} from '../utils/crane/savedModule';
 import { createRecordSlice } from './recordSlice';
 import { storageHealthSlice } from './storageHealth';
 import type { AppThunk } from './store';

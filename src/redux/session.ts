@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { idleSessionState, type SessionState } from '../utils/sessionState';
+import { idleSessionState, type SessionState } from '../utils/crane/sessionState';
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
-import type { UnitSystem } from '../utils/formatter';
+import type { UnitSystem } from '../utils/format/formatter';
 import { useAppDispatch } from './hooks';
 import { saveUnitSystem } from './preferences';
 

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-import { formatPlainNumber } from './numberFormat';
+import { formatPlainNumber } from './format/numberFormat';
 
 /** A string is always text. Pass a number as a number, or with its fixed decimals. */
 export type CsvCell = string | number | { value: number; decimals: number } | null;

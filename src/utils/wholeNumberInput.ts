@@ -1,4 +1,4 @@
-import { formatNumber } from './numberFormat';
+import { formatNumber } from './format/numberFormat';
 
 /**
  * The user's text for an input that is not an integer from `min` to `max`, or undefined.

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { selectPhoneSets } from '../../src/redux/parameterSets/phoneSets';
-import { unpackSet } from '../../src/utils/parameterSet';
+import { unpackSet } from '../../src/utils/parameterSets/parameterSet';
 import { getDriveValues } from '../support/parameterSets';
 import { openSetList } from '../support/parameterSetScreens';
 import { renderApp } from '../support/renderApp';

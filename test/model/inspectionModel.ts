@@ -6,7 +6,7 @@ import {
 } from '../../src/redux/inspections/localChanges';
 import { selectInspections } from '../../src/redux/inspections/selectors';
 import { syncInspections } from '../../src/redux/inspections/syncInspections';
-import type { Inspection } from '../../src/utils/inspection';
+import type { Inspection } from '../../src/utils/inspections/inspection';
 import { selectItem, type Job, type ModelPhone, type ModelState } from './modelState';
 
 export const listInspections = (phone: ModelPhone, serial: string) =>

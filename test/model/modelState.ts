@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 
 import type { SimulatedCrane } from '../../dev/simulator';
-import type { Role } from '../../src/utils/sessionState';
+import type { Role } from '../../src/utils/crane/sessionState';
 import type { TestPhone, TestSite } from '../support/testSite';
 
 export const invariants = {

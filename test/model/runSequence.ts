@@ -1,6 +1,6 @@
 import type { SimulatedCrane } from '../../dev/simulator';
 import { selectModuleRecords } from '../../src/redux/inspections/selectors';
-import type { Role } from '../../src/utils/sessionState';
+import type { Role } from '../../src/utils/crane/sessionState';
 import { baseLatencyMs, faults, setForeground } from './faults';
 import { listInspections } from './inspectionModel';
 import { startModelSite, type ModelSite } from './modelSite';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { Role } from '../../src/utils/sessionState';
+import type { Role } from '../../src/utils/crane/sessionState';
 import type { FaultName } from './faults';
 import type { ActionName } from './modelSite';
 

@@ -1,6 +1,6 @@
 import { createAccessCodeChange, createWifiChange } from '../../src/services/module/moduleSettings';
 import type { JoinTarget } from '../../src/services/module/wifiLink';
-import type { Role } from '../../src/utils/sessionState';
+import type { Role } from '../../src/utils/crane/sessionState';
 import type { Job, ModelState } from './modelState';
 
 function beginLinkAction({ phone: { user } }: Job) {

@@ -2,7 +2,11 @@ import type { SimulatedCrane } from '../../dev/simulator';
 import { selectPhoneSets } from '../../src/redux/parameterSets/phoneSets';
 import { saveDriveAsSet } from '../../src/redux/parameterSets/saveDriveAsSet';
 import { copySet, deleteSet, renameSet } from '../../src/redux/parameterSets/setActions';
-import { packValues, unpackSet, type ParameterSet } from '../../src/utils/parameterSet';
+import {
+  packValues,
+  unpackSet,
+  type ParameterSet,
+} from '../../src/utils/parameterSets/parameterSet';
 import { selectItem, type Job, type ModelPhone, type ModelState } from './modelState';
 
 type SetOwner = ModelPhone | SimulatedCrane;

@@ -1,7 +1,7 @@
 import type { AxiosError, InternalAxiosRequestConfig } from 'axios';
 
 import type { SimulatedCrane } from '../../dev/simulator';
-import type { WriteResult } from '../../src/utils/parameterChange';
+import type { WriteResult } from '../../src/utils/parameters/parameterChange';
 import type { Job, ModelPhone, ModelState } from './modelState';
 
 /** The pseudo code under which `readBackValues` holds 1 for an active fault and 0 for none. */

@@ -1,4 +1,4 @@
-import type { Baseline, Duty } from '../../src/utils/duty';
+import type { Baseline, Duty } from '../../src/utils/serviceLife/duty';
 
 export function createBaseline(overrides: Partial<Baseline> = {}): Baseline {
   return {

@@ -7,8 +7,8 @@ import {
 import { selectInspections } from '../../src/redux/inspections/selectors';
 import { syncInspections, type SyncTrigger } from '../../src/redux/inspections/syncInspections';
 import type { AppThunk } from '../../src/redux/store';
-import type { ConflictChoice, Inspection } from '../../src/utils/inspection';
-import type { InspectionDraft } from '../../src/utils/inspectionDraft';
+import type { ConflictChoice, Inspection } from '../../src/utils/inspections/inspection';
+import type { InspectionDraft } from '../../src/utils/inspections/inspectionDraft';
 import type { TestPhone, TestSite } from './testSite';
 
 /** One phone's inspection thunks, for the site's first crane. Only `sync` uses the network. */

@@ -1,5 +1,5 @@
 import type { SimulatedCrane } from '../../dev/simulator';
-import type { Parameter } from '../../src/utils/parameter';
+import type { Parameter } from '../../src/utils/parameters/parameter';
 
 /** Acceleration time, 5.0 s in 0.0 to 25.5 s, unless overridden. */
 export function createParameter(overrides: Partial<Parameter> = {}): Parameter {

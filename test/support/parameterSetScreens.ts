@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { addPhoneSet } from '../../src/redux/parameterSets/phoneSets';
-import type { ParameterSet } from '../../src/utils/parameterSet';
+import type { ParameterSet } from '../../src/utils/parameterSets/parameterSet';
 import type { renderApp } from './renderApp';
 
 type RenderedApp = Awaited<ReturnType<typeof renderApp>>;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { SimulatedCrane } from '../../dev/simulator';
 import { writeSet, type WriteSetOptions } from '../../src/redux/parameterSets/writeSet';
-import type { ParameterSet } from '../../src/utils/parameterSet';
-import { planSetWrite } from '../../src/utils/setWritePlan';
+import type { ParameterSet } from '../../src/utils/parameterSets/parameterSet';
+import { planSetWrite } from '../../src/utils/parameterSets/setWritePlan';
 import type { TestPhone } from './testSite';
 
 export function getDriveValues(crane: SimulatedCrane): ParameterSet['values'] {

@@ -1,5 +1,5 @@
 import type { CraneOptions } from '../../dev/simulator';
-import type { Role } from '../../src/utils/sessionState';
+import type { Role } from '../../src/utils/crane/sessionState';
 import { createTestSite, type PhoneOptions, type SiteOptions, type TestSite } from './testSite';
 
 const openSites: TestSite[] = [];

@@ -14,7 +14,7 @@ import { createWifiStandIn } from '../../dev/standIns/wifi';
 import { testLogins } from '../../dev/testLogins';
 import { loadStoredRecords } from '../../src/redux/store';
 import type { WifiAdapter } from '../../src/services/deviceAdapters';
-import type { Role } from '../../src/utils/sessionState';
+import type { Role } from '../../src/utils/crane/sessionState';
 import { startAppProcess } from './appProcess';
 import { createTestDevice } from './testDevice';
 

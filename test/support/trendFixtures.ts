@@ -1,5 +1,5 @@
-import type { TrendLogEntry } from '../../src/utils/trendEntry';
-import { parseTrendFile } from '../../src/utils/trendFile';
+import type { TrendLogEntry } from '../../src/utils/trends/trendEntry';
+import { parseTrendFile } from '../../src/utils/trends/trendFile';
 
 type SamplesBySignal = Record<string, ArrayLike<number>>;
 

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import type { TimeRange } from '../../utils/timeRange';
-import type { TrendLogEntry } from '../../utils/trendEntry';
-import type { TrendLane } from '../../utils/trendLanes';
-import { formatTrendTime } from '../../utils/trendTime';
+import type { TimeRange } from '../../utils/trends/timeRange';
+import type { TrendLogEntry } from '../../utils/trends/trendEntry';
+import type { TrendLane } from '../../utils/trends/trendLanes';
+import { formatTrendTime } from '../../utils/trends/trendTime';
 import { useNativeViews } from '../NativeViewsContext';
 import { useTheme } from '../theme/useTheme';
 import { createTrendChartLayout } from './trendChartLayout';

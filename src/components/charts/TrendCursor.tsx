@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import Svg, { Circle, Line } from 'react-native-svg';
 
-import { getFractionAtTime, type TimeRange } from '../../utils/timeRange';
-import { findValueAtTime, type TrendLane } from '../../utils/trendLanes';
+import { getFractionAtTime, type TimeRange } from '../../utils/trends/timeRange';
+import { findValueAtTime, type TrendLane } from '../../utils/trends/trendLanes';
 import { getChartColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 import type { TrendChartLayout } from './trendChartLayout';

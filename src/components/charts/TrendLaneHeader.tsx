@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { findValueAtTime, type TrendLane } from '../../utils/trendLanes';
+import { findValueAtTime, type TrendLane } from '../../utils/trends/trendLanes';
 import { Text } from '../Text';
 import { getChartColorName } from '../theme/colors';
 import { spacing } from '../theme/metrics';

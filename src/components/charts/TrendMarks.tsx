@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { getFractionAtTime, type TimeRange } from '../../utils/timeRange';
-import type { TrendLogEntry } from '../../utils/trendEntry';
-import { findTripTimeS, getRunDurationS, getTrendRange } from '../../utils/trendTime';
+import { getFractionAtTime, type TimeRange } from '../../utils/trends/timeRange';
+import type { TrendLogEntry } from '../../utils/trends/trendEntry';
+import { findTripTimeS, getRunDurationS, getTrendRange } from '../../utils/trends/trendTime';
 import { Text } from '../Text';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';

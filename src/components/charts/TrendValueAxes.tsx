@@ -2,8 +2,8 @@ import { Fragment, memo } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Line, Text as SvgText } from 'react-native-svg';
 
-import { formatNumber } from '../../utils/numberFormat';
-import type { TrendLane } from '../../utils/trendLanes';
+import { formatNumber } from '../../utils/format/numberFormat';
+import type { TrendLane } from '../../utils/trends/trendLanes';
 import { fontFamilies } from '../theme/typography';
 import { useTheme } from '../theme/useTheme';
 import type { TrendChartLayout } from './trendChartLayout';

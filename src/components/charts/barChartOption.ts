@@ -2,7 +2,7 @@ import { BarChart } from 'echarts/charts';
 import { GridComponent } from 'echarts/components';
 import { use as registerChartParts, type EChartsCoreOption } from 'echarts/core';
 
-import { formatNumber } from '../../utils/numberFormat';
+import { formatNumber } from '../../utils/format/numberFormat';
 import type { ColorName, Colors } from '../theme/colors';
 import { fontFamilies } from '../theme/typography';
 

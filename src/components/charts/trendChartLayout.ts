@@ -1,4 +1,4 @@
-import type { ValueAxis } from '../../utils/valueAxis';
+import type { ValueAxis } from '../../utils/trends/valueAxis';
 
 export type TrendChartLayout = ReturnType<typeof createTrendChartLayout>;
 

@@ -4,8 +4,8 @@ import { SVGRenderer } from 'echarts/renderers';
 
 import { signalDefinitions } from '../../../dev/simulator/data/signalDefinitions';
 import { createTrend } from '../../../test/support/trendFixtures';
-import { createFormatter } from '../../utils/formatter';
-import { createTrendLanes } from '../../utils/trendLanes';
+import { createFormatter } from '../../utils/format/formatter';
+import { createTrendLanes } from '../../utils/trends/trendLanes';
 import { ChartSurface } from '../native/ChartSurface';
 import { lightColors } from '../theme/colors';
 import { createTrendChartLayout } from './trendChartLayout';

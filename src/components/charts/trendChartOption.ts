@@ -2,10 +2,10 @@ import { LineChart } from 'echarts/charts';
 import { GridComponent } from 'echarts/components';
 import { use as registerChartParts } from 'echarts/core';
 
-import { decimateMinMax } from '../../utils/decimation';
-import type { TimeRange } from '../../utils/timeRange';
-import type { Trace, TrendLane } from '../../utils/trendLanes';
-import { getSampleIndex, getSampleTimeS } from '../../utils/trendTime';
+import { decimateMinMax } from '../../utils/trends/decimation';
+import type { TimeRange } from '../../utils/trends/timeRange';
+import type { Trace, TrendLane } from '../../utils/trends/trendLanes';
+import { getSampleIndex, getSampleTimeS } from '../../utils/trends/trendTime';
 import { getChartColorName, type Colors } from '../theme/colors';
 import { fontFamilies } from '../theme/typography';
 import type { TrendChartLayout } from './trendChartLayout';

@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { FaultKind } from '../../utils/faults';
+import type { FaultKind } from '../../utils/drive/faults';
 
 export type HistoryTabRoutes = {
   FaultLog: undefined;

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { FaultKind } from '../../utils/faults';
+import type { FaultKind } from '../../utils/drive/faults';
 import type { HistoryRoutes, HistoryTabParams } from './history';
 import type { InspectionRoutes } from './inspections';
 import type { ManualRoutes } from './manuals';

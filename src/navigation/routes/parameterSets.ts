@@ -1,4 +1,4 @@
-import type { SetReference } from '../../utils/parameterSet';
+import type { SetReference } from '../../utils/parameterSets/parameterSet';
 
 export type ParameterSetRoutes = {
   ParameterSets: undefined;

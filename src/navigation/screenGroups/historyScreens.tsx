@@ -1,7 +1,7 @@
 import { FaultLogEntryScreen } from '../../screens/History/FaultLogEntryScreen';
 import { RunLogEntryScreen } from '../../screens/History/RunLogEntryScreen';
 import { UsageScreen } from '../../screens/Usage/UsageScreen';
-import { formatRunTitle } from '../../utils/runText';
+import { formatRunTitle } from '../../utils/history/runText';
 import { RootStack } from '../RootStack';
 
 export function renderHistoryScreens() {

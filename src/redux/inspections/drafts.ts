@@ -1,10 +1,10 @@
 import { toCalendarDate } from '../../utils/calendarDate';
-import type { Inspection } from '../../utils/inspection';
+import type { Inspection } from '../../utils/inspections/inspection';
 import {
   createBlankValues,
   toInspectionValues,
   type InspectionDraft,
-} from '../../utils/inspectionDraft';
+} from '../../utils/inspections/inspectionDraft';
 import type { AppThunk } from '../store';
 import { getRecordId, inspectionDrafts } from './records';
 import { selectDrafts, selectInspections } from './selectors';

@@ -1,7 +1,11 @@
 import { AppError } from '../../utils/appError';
 import { toCalendarDate } from '../../utils/calendarDate';
-import type { ConflictChoice, Inspection, InspectionContent } from '../../utils/inspection';
-import type { InspectionDraft } from '../../utils/inspectionDraft';
+import type {
+  ConflictChoice,
+  Inspection,
+  InspectionContent,
+} from '../../utils/inspections/inspection';
+import type { InspectionDraft } from '../../utils/inspections/inspectionDraft';
 import {
   acceptRemoteVersion,
   applyLocalEdit,
@@ -9,8 +13,11 @@ import {
   keepLocalVersion,
   replaceContent,
   type InspectionRecord,
-} from '../../utils/inspectionRecord';
-import { createInspectionContent, validateInspection } from '../../utils/inspectionRules';
+} from '../../utils/inspections/inspectionRecord';
+import {
+  createInspectionContent,
+  validateInspection,
+} from '../../utils/inspections/inspectionRules';
 import type { AppThunk } from '../store';
 import { discardDraft } from './drafts';
 import { getRecordId, inspectionRecords } from './records';

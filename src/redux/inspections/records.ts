@@ -2,13 +2,13 @@ import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { hasErrorCode } from '../../utils/appError';
-import { inspectionDraftSchema } from '../../utils/inspectionDraft';
+import { inspectionDraftSchema } from '../../utils/inspections/inspectionDraft';
 import {
   applyModuleChange,
   inspectionRecordSchema,
   type InspectionRecord,
   type ModuleChange,
-} from '../../utils/inspectionRecord';
+} from '../../utils/inspections/inspectionRecord';
 import { countSchema } from '../../utils/schemas';
 import { createRecordSlice, type RecordsById } from '../recordSlice';
 import type { AppThunk } from '../store';

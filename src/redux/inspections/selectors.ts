@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { CalendarDate } from '../../utils/calendarDate';
-import { compareNewestFirst } from '../../utils/inspection';
-import { getSyncState, includesEdit, toInspection } from '../../utils/inspectionRecord';
-import { summarizeInspections } from '../../utils/inspectionSummary';
+import { compareNewestFirst } from '../../utils/inspections/inspection';
+import { getSyncState, includesEdit, toInspection } from '../../utils/inspections/inspectionRecord';
+import { summarizeInspections } from '../../utils/inspections/inspectionSummary';
 import type { RootState } from '../store';
 import { getRecordId, inspectionCursors, inspectionDrafts, inspectionRecords } from './records';
 

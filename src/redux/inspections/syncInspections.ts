@@ -1,7 +1,7 @@
 import type { ModuleConnection } from '../../services/module/connection';
 import { hasErrorCode, isRefusal } from '../../utils/appError';
 import { describeError } from '../../utils/errorText';
-import type { InspectionRecord } from '../../utils/inspectionRecord';
+import type { InspectionRecord } from '../../utils/inspections/inspectionRecord';
 import type { AppThunk } from '../store';
 import { finishInterruptedRestores } from './localChanges';
 import { getRecordId, inspectionCursors, inspectionRecords, storeModuleChanges } from './records';

@@ -6,8 +6,8 @@ import {
   packSet,
   sortNewestFirst,
   type ParameterSet,
-} from '../../utils/parameterSet';
-import { createUniqueName, isNameInUse } from '../../utils/parameterSetName';
+} from '../../utils/parameterSets/parameterSet';
+import { createUniqueName, isNameInUse } from '../../utils/parameterSets/parameterSetName';
 import { createRecordSlice } from '../recordSlice';
 import type { AppThunk } from '../store';
 

@@ -1,7 +1,7 @@
 import type { ModuleConnection } from '../../services/module/connection';
 import { AppError } from '../../utils/appError';
-import type { ParameterSet, SetKind, SetValue } from '../../utils/parameterSet';
-import { createUniqueName } from '../../utils/parameterSetName';
+import type { ParameterSet, SetKind, SetValue } from '../../utils/parameterSets/parameterSet';
+import { createUniqueName } from '../../utils/parameterSets/parameterSetName';
 import { savedModules } from '../savedModules';
 import type { AppThunk } from '../store';
 import { addPhoneSet, selectPhoneSets } from './phoneSets';

@@ -1,15 +1,19 @@
 import type { ModuleConnection } from '../../services/module/connection';
 import { AppError } from '../../utils/appError';
 import { createExportFileName } from '../../utils/exportFileName';
-import type { Parameter } from '../../utils/parameter';
-import type { ParameterSet, SetLocation, SetReference } from '../../utils/parameterSet';
+import type { Parameter } from '../../utils/parameters/parameter';
+import type {
+  ParameterSet,
+  SetLocation,
+  SetReference,
+} from '../../utils/parameterSets/parameterSet';
 import {
   createFileSizeError,
   maxSetFileSizeBytes,
   parseParameterSetFile,
   writeParameterSetFile,
-} from '../../utils/parameterSetFile';
-import { createUniqueName } from '../../utils/parameterSetName';
+} from '../../utils/parameterSets/parameterSetFile';
+import { createUniqueName } from '../../utils/parameterSets/parameterSetName';
 import type { AppThunk } from '../store';
 import { addPhoneSet, phoneSets, renamePhoneSet, selectPhoneSets } from './phoneSets';
 

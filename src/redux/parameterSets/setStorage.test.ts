@@ -1,7 +1,7 @@
 import storedSetFixture from '../../../test/fixtures/storedFormats/parameterSets.v1.json';
 import { createSet, getDriveValues } from '../../../test/support/parameterSets';
 import { startSite } from '../../../test/support/startSite';
-import { unpackSet } from '../../utils/parameterSet';
+import { unpackSet } from '../../utils/parameterSets/parameterSet';
 import { addPhoneSet, selectPhoneSets } from './phoneSets';
 import { saveDriveAsSet } from './saveDriveAsSet';
 import { copySet, deleteSet, renameSet } from './setActions';

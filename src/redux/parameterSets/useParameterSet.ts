@@ -7,7 +7,7 @@ import {
   type PackedSet,
   type ParameterSet,
   type SetReference,
-} from '../../utils/parameterSet';
+} from '../../utils/parameterSets/parameterSet';
 import { useAppDispatch, useAppSelector } from '../hooks';
 import { phoneSets } from './phoneSets';
 import { readModuleSet } from './setActions';

@@ -5,7 +5,7 @@ import {
   startSetWrite,
 } from '../../../test/support/parameterSets';
 import { startSite } from '../../../test/support/startSite';
-import { unpackSet } from '../../utils/parameterSet';
+import { unpackSet } from '../../utils/parameterSets/parameterSet';
 import { selectPhoneSets } from './phoneSets';
 
 const threeChanges = { 'B01-01': 12, 'B01-02': 35, 'B05-01': 4 };

@@ -2,16 +2,20 @@ import type { ModuleConnection } from '../../services/module/connection';
 import type { IncompleteWrite } from '../../services/module/incompleteWrite';
 import type { SetWriteControls, SetWriteReport } from '../../services/module/setWrite';
 import { AppError } from '../../utils/appError';
-import type { Parameter } from '../../utils/parameter';
-import type { ParameterChange } from '../../utils/parameterChange';
+import type { Parameter } from '../../utils/parameters/parameter';
+import type { ParameterChange } from '../../utils/parameters/parameterChange';
 import {
   isSameDriveModel,
   packValues,
   unpackSet,
   type ParameterSet,
   type SetSummary,
-} from '../../utils/parameterSet';
-import { areSameChanges, planSetWrite, type SetWritePlan } from '../../utils/setWritePlan';
+} from '../../utils/parameterSets/parameterSet';
+import {
+  areSameChanges,
+  planSetWrite,
+  type SetWritePlan,
+} from '../../utils/parameterSets/setWritePlan';
 import { savedModules } from '../savedModules';
 import type { AppThunk } from '../store';
 import { addPhoneSet, selectPhoneSets } from './phoneSets';

@@ -10,7 +10,7 @@ import {
   createSearchIndex,
   searchParameters,
   type ParameterFilter,
-} from '../../utils/parameterSearch';
+} from '../../utils/parameters/parameterSearch';
 import { FilterBar } from './FilterBar';
 import { ParameterList } from './ParameterList';
 

@@ -7,9 +7,9 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SearchField } from '../../components/SearchField';
-import { formatCount } from '../../utils/numberFormat';
-import type { Parameter } from '../../utils/parameter';
-import { groupByTitle, type ParameterFilter } from '../../utils/parameterSearch';
+import { formatCount } from '../../utils/format/numberFormat';
+import type { Parameter } from '../../utils/parameters/parameter';
+import { groupByTitle, type ParameterFilter } from '../../utils/parameters/parameterSearch';
 
 interface FilterBarProps {
   parameters: readonly Parameter[];

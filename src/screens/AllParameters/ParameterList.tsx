@@ -9,8 +9,12 @@ import { ParameterCaption } from '../../components/ParameterCaption';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { formatParameterValue, isChangedFromDefault, type Parameter } from '../../utils/parameter';
-import { createListItems, type ParameterListItem } from '../../utils/parameterSearch';
+import {
+  formatParameterValue,
+  isChangedFromDefault,
+  type Parameter,
+} from '../../utils/parameters/parameter';
+import { createListItems, type ParameterListItem } from '../../utils/parameters/parameterSearch';
 
 function ParameterRow({ parameter }: { parameter: Parameter }) {
   const { navigate } = useNavigation();

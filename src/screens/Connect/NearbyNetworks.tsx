@@ -12,8 +12,8 @@ import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import type { ScanResult } from '../../services/module/session';
 import { useServices } from '../../services/ServicesContext';
-import { noModuleAdvice } from '../../utils/connectionText';
-import { factorySsidPrefix } from '../../utils/wifiRules';
+import { noModuleAdvice } from '../../utils/crane/connectionText';
+import { factorySsidPrefix } from '../../utils/crane/wifiRules';
 import { getSignalDisplay } from './signalDisplay';
 
 interface NearbyNetworksProps {

@@ -9,8 +9,8 @@ import { useAppSelector } from '../../redux/hooks';
 import { selectInspectionSummary } from '../../redux/inspections/selectors';
 import type { WifiNetwork } from '../../services/deviceAdapters';
 import { useServiceLife } from '../../services/queries/serviceLife';
-import type { SavedModule } from '../../utils/savedModule';
-import { describeRemainingLife } from '../../utils/serviceLifeText';
+import type { SavedModule } from '../../utils/crane/savedModule';
+import { describeRemainingLife } from '../../utils/serviceLife/serviceLifeText';
 import { getSignalDisplay } from './signalDisplay';
 
 interface SavedCraneRowProps {

@@ -2,7 +2,7 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import WifiHigh from 'lucide-react-native/icons/wifi-high';
 import WifiLow from 'lucide-react-native/icons/wifi-low';
 
-import { classifySignal } from '../../utils/wifiRules';
+import { classifySignal } from '../../utils/crane/wifiRules';
 
 const displays = {
   strong: { icon: Wifi, label: 'Strong signal' },

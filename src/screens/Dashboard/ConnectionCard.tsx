@@ -6,7 +6,7 @@ import { useFormatter } from '../../components/FormatterContext';
 import { useAppSelector } from '../../redux/hooks';
 import { useStaleSinceMs } from '../../services/queries/liveSignals';
 import { useServices } from '../../services/ServicesContext';
-import { describeConnection } from '../../utils/connectionText';
+import { describeConnection } from '../../utils/crane/connectionText';
 
 export function ConnectionCard({ moduleSerial }: { moduleSerial: string }) {
   const { navigate } = useNavigation();

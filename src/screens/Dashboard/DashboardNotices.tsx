@@ -4,7 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 
 import { Notice } from '../../components/Notice';
 import { useAppSelector, useOpenCrane } from '../../redux/hooks';
-import { maxClockOffsetS } from '../../utils/sessionState';
+import { maxClockOffsetS } from '../../utils/crane/sessionState';
 
 export function DashboardNotices() {
   const { navigate } = useNavigation();

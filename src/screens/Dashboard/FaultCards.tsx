@@ -8,7 +8,7 @@ import { CardHeader } from '../../components/CardHeader';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useCurrentFaults } from '../../services/queries/activeFaults';
-import { formatFaultTitle } from '../../utils/faults';
+import { formatFaultTitle } from '../../utils/drive/faults';
 
 const kindDisplays = {
   fault: { icon: CircleAlert, liveLabel: 'Active fault', staleLabel: 'Last known fault' },

@@ -8,7 +8,7 @@ import { Text } from '../../components/Text';
 import type { ColorName } from '../../components/theme/colors';
 import { useDuty } from '../../services/queries/duty';
 import { useLiveSelector } from '../../services/queries/liveSignals';
-import type { SavedModule } from '../../utils/savedModule';
+import type { SavedModule } from '../../utils/crane/savedModule';
 
 function useVisibleValue(signalId: string): number | null {
   const isFocused = useIsFocused();

@@ -13,7 +13,7 @@ import { useAppSelector, useOpenCrane } from '../../redux/hooks';
 import { selectInspectionSummary } from '../../redux/inspections/selectors';
 import { useRunLog } from '../../services/queries/logs';
 import { useServiceLife } from '../../services/queries/serviceLife';
-import { calculateUsageFigures } from '../../utils/usageFigures';
+import { calculateUsageFigures } from '../../utils/history/usageFigures';
 
 function InspectionsRow({ moduleSerial }: { moduleSerial: string }) {
   const { navigate } = useNavigation();

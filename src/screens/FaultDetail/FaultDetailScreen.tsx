@@ -9,7 +9,7 @@ import { StateView } from '../../components/StateView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
-import { findFaultDefinition } from '../../utils/faults';
+import { findFaultDefinition } from '../../utils/drive/faults';
 
 export function FaultDetailScreen({ navigation, route }: ScreenProps<'FaultDetail'>) {
   const { data, error, refetch } = useFaultCatalog(useOpenCrane().serial);

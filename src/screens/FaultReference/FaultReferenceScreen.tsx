@@ -12,7 +12,7 @@ import { StateView } from '../../components/StateView';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
-import { searchFaults } from '../../utils/faults';
+import { searchFaults } from '../../utils/drive/faults';
 
 export function FaultReferenceScreen({ navigation }: ScreenProps<'FaultReference'>) {
   const { data, error, refetch } = useFaultCatalog(useOpenCrane().serial);

@@ -6,7 +6,7 @@ import { useFormatter } from '../../components/FormatterContext';
 import { useAppSelector } from '../../redux/hooks';
 import { useFaultLog } from '../../services/queries/logs';
 import { useServices } from '../../services/ServicesContext';
-import { countRecentOccurrences, type ActiveFault } from '../../utils/faults';
+import { countRecentOccurrences, type ActiveFault } from '../../utils/drive/faults';
 import { TripValues } from './TripValues';
 
 interface ActiveFaultViewProps {

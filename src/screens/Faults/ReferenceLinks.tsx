@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
 import { useFaultLog } from '../../services/queries/logs';
-import { findFaultDefinition } from '../../utils/faults';
+import { findFaultDefinition } from '../../utils/drive/faults';
 
 export function ReferenceLinks(props: { moduleSerial: string; hasActiveFault: boolean }) {
   const { navigate } = useNavigation();

@@ -7,7 +7,7 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Footnote } from '../../components/Footnote';
 import { Text } from '../../components/Text';
 import { useOpenCrane } from '../../redux/hooks';
-import type { ActiveFault } from '../../utils/faults';
+import type { ActiveFault } from '../../utils/drive/faults';
 
 interface ResetButtonProps {
   fault: ActiveFault;

@@ -9,8 +9,8 @@ import { Sheet } from '../../components/Sheet';
 import { SignalValues } from '../../components/SignalValues';
 import { useRunTrendFinder } from '../../services/queries/runTrends';
 import { useSignals } from '../../services/queries/signals';
-import type { ActiveFault } from '../../utils/faults';
-import { summarizeSignals } from '../../utils/signals';
+import type { ActiveFault } from '../../utils/drive/faults';
+import { summarizeSignals } from '../../utils/drive/signals';
 
 export function TripValues({ moduleSerial, fault }: { moduleSerial: string; fault: ActiveFault }) {
   const { navigate } = useNavigation();

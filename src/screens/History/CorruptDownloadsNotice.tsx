@@ -1,7 +1,7 @@
 import { Notice } from '../../components/Notice';
 import { useOpenCrane } from '../../redux/hooks';
 import { useTrendRemoval } from '../../services/queries/trendFiles';
-import { formatCount } from '../../utils/numberFormat';
+import { formatCount } from '../../utils/format/numberFormat';
 
 /** Reports the downloads that have no row because their descriptor is corrupt. */
 export function CorruptDownloadsNotice({ trendIds }: { trendIds: readonly number[] }) {

@@ -4,7 +4,7 @@ import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/DateField';
 import { Sheet } from '../../components/Sheet';
-import type { DateRange } from '../../utils/dateRange';
+import type { DateRange } from '../../utils/history/dateRange';
 
 interface DateRangeSheetProps {
   initialRange: DateRange;

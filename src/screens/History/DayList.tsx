@@ -7,7 +7,7 @@ import { ListContainer } from '../../components/ListContainer';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { toCalendarDate } from '../../utils/calendarDate';
-import { isClockSet, isSameLocalDay } from '../../utils/dateRange';
+import { isClockSet, isSameLocalDay } from '../../utils/history/dateRange';
 
 interface DayListProps<Entry> {
   /** In log order, oldest first. */

@@ -7,12 +7,12 @@ import { CodeTile } from '../../components/CodeTile';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { spacing } from '../../components/theme/metrics';
-import { formatTime } from '../../utils/dateFormat';
-import { getFaultDurationS } from '../../utils/faultRanking';
-import type { FaultLogEntry } from '../../utils/faults';
-import { formatDuration } from '../../utils/numberFormat';
-import { formatRunTitle } from '../../utils/runText';
-import type { TrendLogEntry } from '../../utils/trendEntry';
+import { formatTime } from '../../utils/format/dateFormat';
+import { getFaultDurationS } from '../../utils/history/faultRanking';
+import type { FaultLogEntry } from '../../utils/drive/faults';
+import { formatDuration } from '../../utils/format/numberFormat';
+import { formatRunTitle } from '../../utils/history/runText';
+import type { TrendLogEntry } from '../../utils/trends/trendEntry';
 
 interface FaultLogRowProps {
   logId: string;

@@ -2,8 +2,8 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useOpenCrane } from '../../redux/hooks';
 import { useRunLog } from '../../services/queries/logs';
-import { findLogEntry } from '../../utils/eventLog';
-import { formatRunTitle } from '../../utils/runText';
+import { findLogEntry } from '../../utils/history/eventLog';
+import { formatRunTitle } from '../../utils/history/runText';
 import { RunLogRow } from './RunLogRow';
 
 /** The run during which a fault or an alarm occurred. */

@@ -7,7 +7,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { Text } from '../../components/Text';
 import { spacing } from '../../components/theme/metrics';
-import { formatCount, formatNumber } from '../../utils/numberFormat';
+import { formatCount, formatNumber } from '../../utils/format/numberFormat';
 import { PeriodChip } from './PeriodChip';
 import type { LogFilter } from './useLogFilter';
 

@@ -8,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import type { Copy } from '../../services/storage/copyStore';
-import { findLogEntry, type EventLog, type LogEntry } from '../../utils/eventLog';
+import { findLogEntry, type EventLog, type LogEntry } from '../../utils/history/eventLog';
 
 interface LogEntryLoaderProps<Entry extends LogEntry> {
   noun: string;

@@ -13,7 +13,7 @@ import { StateView } from '../../components/StateView';
 import { useOpenCrane } from '../../redux/hooks';
 import type { Copy } from '../../services/storage/copyStore';
 import { describeError } from '../../utils/errorText';
-import { isLogFull, type EventLog, type LogEntry } from '../../utils/eventLog';
+import { isLogFull, type EventLog, type LogEntry } from '../../utils/history/eventLog';
 import { DayList } from './DayList';
 import { FilterBar } from './FilterBar';
 import { formatPeriod } from './period';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Chip } from '../../components/Chip';
 import { useFormatter } from '../../components/FormatterContext';
 import { OptionSheet } from '../../components/OptionSheet';
-import { getTrailingRange } from '../../utils/dateRange';
+import { getTrailingRange } from '../../utils/history/dateRange';
 import { DateRangeSheet } from './DateRangeSheet';
 import {
   formatPeriod,

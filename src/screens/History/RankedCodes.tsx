@@ -13,9 +13,9 @@ import {
   summarizeFaults,
   type FaultSummary,
   type RankingOrder,
-} from '../../utils/faultRanking';
-import type { FaultLogEntry } from '../../utils/faults';
-import { formatCount, formatDuration, formatNumber } from '../../utils/numberFormat';
+} from '../../utils/history/faultRanking';
+import type { FaultLogEntry } from '../../utils/drive/faults';
+import { formatCount, formatDuration, formatNumber } from '../../utils/format/numberFormat';
 
 interface RankedCodesProps {
   entries: readonly FaultLogEntry[];

@@ -1,7 +1,7 @@
 import { Section } from '../../components/Section';
 import { useOpenCrane } from '../../redux/hooks';
 import { useFaultLog } from '../../services/queries/logs';
-import type { FaultKind } from '../../utils/faults';
+import type { FaultKind } from '../../utils/drive/faults';
 import { FaultLogRow } from './FaultLogRow';
 import { useFaultNames } from './useFaultNames';
 

@@ -3,11 +3,11 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import { ListRow } from '../../components/ListRow';
-import { formatTime } from '../../utils/dateFormat';
-import type { RunLogEntry } from '../../utils/eventLog';
-import { formatDuration, formatPercent } from '../../utils/numberFormat';
-import { directionLabels } from '../../utils/runText';
-import { isOverload } from '../../utils/usageFigures';
+import { formatTime } from '../../utils/format/dateFormat';
+import type { RunLogEntry } from '../../utils/history/eventLog';
+import { formatDuration, formatPercent } from '../../utils/format/numberFormat';
+import { directionLabels } from '../../utils/history/runText';
+import { isOverload } from '../../utils/history/usageFigures';
 
 const directionIcons = { up: ArrowUp, down: ArrowDown };
 

@@ -2,10 +2,15 @@ import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
 
 import { useOpenCrane } from '../../redux/hooks';
 import { useRunLog } from '../../services/queries/logs';
-import type { RunLogEntry } from '../../utils/eventLog';
-import { writeRunLogCsv } from '../../utils/logCsv';
-import { directionLabels } from '../../utils/runText';
-import { INCHING_LIMIT_S, isInching, isOverload, RATED_LOAD_PCT } from '../../utils/usageFigures';
+import type { RunLogEntry } from '../../utils/history/eventLog';
+import { writeRunLogCsv } from '../../utils/history/logCsv';
+import { directionLabels } from '../../utils/history/runText';
+import {
+  INCHING_LIMIT_S,
+  isInching,
+  isOverload,
+  RATED_LOAD_PCT,
+} from '../../utils/history/usageFigures';
 import { LogTab } from './LogTab';
 import { RunLogRow } from './RunLogRow';
 import { useLogFilter, type EntryType, type FilterProps } from './useLogFilter';

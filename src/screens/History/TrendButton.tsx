@@ -7,7 +7,7 @@ import { useOpenCrane } from '../../redux/hooks';
 import { useDownloadedTrends } from '../../services/queries/trendFiles';
 import { useTrendLog } from '../../services/queries/trendLog';
 import { describeError } from '../../utils/errorText';
-import { findRunTrend } from '../../utils/trendListing';
+import { findRunTrend } from '../../utils/trends/trendListing';
 
 interface TrendButtonProps {
   runIndex: number;

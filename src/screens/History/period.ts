@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../../utils/calendarDate';
-import { formatDateRange, getTrailingRange, type DateRange } from '../../utils/dateRange';
+import { formatDateRange, getTrailingRange, type DateRange } from '../../utils/history/dateRange';
 
 export const periodPresets = {
   all: { label: 'All dates', dayCount: null },

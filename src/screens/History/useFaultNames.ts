@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
-import { findFaultDefinition, type FaultKind } from '../../utils/faults';
+import { findFaultDefinition, type FaultKind } from '../../utils/drive/faults';
 
 /** Returns the function that names a code. */
 export function useFaultNames(moduleSerial: string, kind: FaultKind) {

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { useFormatter } from '../../components/FormatterContext';
-import { filterByDateRange } from '../../utils/dateRange';
+import { filterByDateRange } from '../../utils/history/dateRange';
 import { resolvePeriod, type PeriodProps } from './period';
 
 export interface EntryType<Entry> {

@@ -12,8 +12,8 @@ import type { IncompleteWrite } from '../../services/module/incompleteWrite';
 import { refreshParameters } from '../../services/queries/parameters';
 import { useServices } from '../../services/ServicesContext';
 import { describeError } from '../../utils/errorText';
-import type { Parameter } from '../../utils/parameter';
-import type { ParameterChange } from '../../utils/parameterChange';
+import type { Parameter } from '../../utils/parameters/parameter';
+import type { ParameterChange } from '../../utils/parameters/parameterChange';
 
 interface Review {
   write: IncompleteWrite;

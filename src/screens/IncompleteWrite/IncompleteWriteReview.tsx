@@ -18,7 +18,7 @@ import { useNearestCopy, useParameterSet } from '../../redux/parameterSets/usePa
 import type { IncompleteWrite } from '../../services/module/incompleteWrite';
 import { useParameters } from '../../services/queries/parameters';
 import { hasErrorCode } from '../../utils/appError';
-import { listChanges } from '../../utils/parameterChange';
+import { listChanges } from '../../utils/parameters/parameterChange';
 import { AcceptRow } from './AcceptRow';
 
 export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {

@@ -9,8 +9,12 @@ import { Notice } from '../../components/Notice';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useOpenCrane } from '../../redux/hooks';
-import type { ConflictChoice, Inspection, InspectionConflict } from '../../utils/inspection';
-import { listDifferences } from '../../utils/inspectionText';
+import type {
+  ConflictChoice,
+  Inspection,
+  InspectionConflict,
+} from '../../utils/inspections/inspection';
+import { listDifferences } from '../../utils/inspections/inspectionText';
 
 const sides = [
   { choice: 'local', title: 'On this phone', keepLabel: 'Keep this phone’s version' },

@@ -5,8 +5,8 @@ import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useOpenCrane } from '../../redux/hooks';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import type { Inspection } from '../../utils/inspection';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
+import type { Inspection } from '../../utils/inspections/inspection';
 
 interface DeleteRowProps {
   inspection: Inspection;

@@ -11,16 +11,16 @@ import { Section } from '../../components/Section';
 import { SyncStateBadge } from '../../components/SyncStateBadge';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
-import { formatCalendarDate } from '../../utils/dateFormat';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
 import {
   formatInspectionTitle,
   itemResultLabels,
   listFailedLabels,
   type Inspection,
   type ItemResult,
-} from '../../utils/inspection';
-import { describeFailedItems, formatNextDue } from '../../utils/inspectionText';
-import { formatCount } from '../../utils/numberFormat';
+} from '../../utils/inspections/inspection';
+import { describeFailedItems, formatNextDue } from '../../utils/inspections/inspectionText';
+import { formatCount } from '../../utils/format/numberFormat';
 
 const resultBadges: Record<ItemResult, Omit<BadgeProps, 'label'>> = {
   pass: { icon: Check, tone: 'run' },

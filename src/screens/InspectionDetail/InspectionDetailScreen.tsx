@@ -15,7 +15,7 @@ import { deleteInspection, resolveConflict } from '../../redux/inspections/local
 import { selectInspection } from '../../redux/inspections/selectors';
 import { useShareInspections } from '../../redux/reports';
 import { describeError } from '../../utils/errorText';
-import type { ConflictChoice, Inspection } from '../../utils/inspection';
+import type { ConflictChoice, Inspection } from '../../utils/inspections/inspection';
 import { ConflictView } from './ConflictView';
 import { DeleteRow } from './DeleteRow';
 import { InspectionContentView } from './InspectionContentView';

@@ -4,7 +4,7 @@ import { Notice } from '../../components/Notice';
 import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
 import { syncInspections } from '../../redux/inspections/syncInspections';
 import { errorTexts } from '../../utils/errorText';
-import type { Inspection } from '../../utils/inspection';
+import type { Inspection } from '../../utils/inspections/inspection';
 
 /** Says why the module does not hold the inspection yet. */
 export function SyncNotice({ inspection }: { inspection: Inspection }) {

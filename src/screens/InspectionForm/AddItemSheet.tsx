@@ -3,8 +3,8 @@ import { useFormik } from 'formik';
 import { Button } from '../../components/Button';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import type { DraftItem } from '../../utils/inspectionDraft';
-import { validateAddedLabel } from '../../utils/inspectionRules';
+import type { DraftItem } from '../../utils/inspections/inspectionDraft';
+import { validateAddedLabel } from '../../utils/inspections/inspectionRules';
 
 interface AddItemSheetProps {
   items: DraftItem[];

@@ -6,9 +6,13 @@ import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { itemResultLabels, type InspectionType, type ItemResult } from '../../utils/inspection';
-import { isStandardLabel, type DraftItem } from '../../utils/inspectionDraft';
-import { describeProgress } from '../../utils/inspectionText';
+import {
+  itemResultLabels,
+  type InspectionType,
+  type ItemResult,
+} from '../../utils/inspections/inspection';
+import { isStandardLabel, type DraftItem } from '../../utils/inspections/inspectionDraft';
+import { describeProgress } from '../../utils/inspections/inspectionText';
 import { AddItemSheet } from './AddItemSheet';
 
 const resultOptions = [

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text';
 import { useAppDispatch } from '../../redux/hooks';
 import { discardDraft, saveDraft } from '../../redux/inspections/drafts';
 import { describeError } from '../../utils/errorText';
-import type { InspectionDraft } from '../../utils/inspectionDraft';
+import type { InspectionDraft } from '../../utils/inspections/inspectionDraft';
 
 interface DraftGuardProps {
   draft: InspectionDraft;

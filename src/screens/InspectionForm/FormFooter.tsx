@@ -5,8 +5,8 @@ import {
   countUncheckedItems,
   type DraftItem,
   type InspectionValues,
-} from '../../utils/inspectionDraft';
-import { describeFailedItems } from '../../utils/inspectionText';
+} from '../../utils/inspections/inspectionDraft';
+import { describeFailedItems } from '../../utils/inspections/inspectionText';
 
 const fieldNames = [
   ['date', 'date'],

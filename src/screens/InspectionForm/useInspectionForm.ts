@@ -6,8 +6,12 @@ import { useFormatter } from '../../components/FormatterContext';
 import { useAppDispatch } from '../../redux/hooks';
 import { discardDraft, saveDraft } from '../../redux/inspections/drafts';
 import { saveInspection } from '../../redux/inspections/localChanges';
-import type { DraftItem, InspectionDraft, InspectionValues } from '../../utils/inspectionDraft';
-import { validateInspection } from '../../utils/inspectionRules';
+import type {
+  DraftItem,
+  InspectionDraft,
+  InspectionValues,
+} from '../../utils/inspections/inspectionDraft';
+import { validateInspection } from '../../utils/inspections/inspectionRules';
 
 /** The form's state, which is stored as a draft on every change. */
 export function useInspectionForm(draft: InspectionDraft, isResumed: boolean) {

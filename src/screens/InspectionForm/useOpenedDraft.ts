@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useAppDispatch, useAppSelector, useOpenCrane } from '../../redux/hooks';
 import { openDraft } from '../../redux/inspections/drafts';
 import { selectInspections } from '../../redux/inspections/selectors';
-import { createCraneChecklists } from '../../utils/inspectionChecklists';
-import { createBlankValues } from '../../utils/inspectionDraft';
+import { createCraneChecklists } from '../../utils/inspections/inspectionChecklists';
+import { createBlankValues } from '../../utils/inspections/inspectionDraft';
 
 /** The draft and the crane's checklists, as they were when the form opened. */
 export function useOpenedDraft(inspectionId: string | undefined) {

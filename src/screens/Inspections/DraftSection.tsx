@@ -2,10 +2,10 @@ import Pencil from 'lucide-react-native/icons/pencil';
 
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { formatInspectionTitle } from '../../utils/inspection';
-import type { InspectionDraft } from '../../utils/inspectionDraft';
-import { describeProgress } from '../../utils/inspectionText';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
+import { formatInspectionTitle } from '../../utils/inspections/inspection';
+import type { InspectionDraft } from '../../utils/inspections/inspectionDraft';
+import { describeProgress } from '../../utils/inspections/inspectionText';
 
 interface DraftSectionProps {
   drafts: InspectionDraft[];

@@ -8,9 +8,13 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { SyncStateBadge } from '../../components/SyncStateBadge';
 import { Text } from '../../components/Text';
 import { useListContentStyle } from '../../components/useListContentStyle';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { formatInspectionTitle, listFailedLabels, type Inspection } from '../../utils/inspection';
-import { describeFailedItems } from '../../utils/inspectionText';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
+import {
+  formatInspectionTitle,
+  listFailedLabels,
+  type Inspection,
+} from '../../utils/inspections/inspection';
+import { describeFailedItems } from '../../utils/inspections/inspectionText';
 
 interface InspectionListProps {
   /** Newest first. */

@@ -8,7 +8,7 @@ import {
   selectUnsentInspections,
 } from '../../redux/inspections/selectors';
 import { syncInspections } from '../../redux/inspections/syncInspections';
-import { formatCount } from '../../utils/numberFormat';
+import { formatCount } from '../../utils/format/numberFormat';
 
 interface InspectionNoticesProps {
   errorText: string | null | undefined;

@@ -8,8 +8,8 @@ import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../redux/hooks';
 import { selectInspectionSummary } from '../../redux/inspections/selectors';
-import { inspectionTypeLabels } from '../../utils/inspection';
-import type { InspectionTypeStatus } from '../../utils/inspectionSummary';
+import { inspectionTypeLabels } from '../../utils/inspections/inspection';
+import type { InspectionTypeStatus } from '../../utils/inspections/inspectionSummary';
 
 const isDue = ({ dueState }: InspectionTypeStatus) => dueState === 'due' || dueState === 'overdue';
 

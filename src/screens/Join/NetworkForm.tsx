@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import type { WifiCredentials } from '../../services/deviceAdapters';
-import { validateSsid, validateWifiPassword } from '../../utils/wifiRules';
+import { validateSsid, validateWifiPassword } from '../../utils/crane/wifiRules';
 
 interface NetworkFormProps {
   title: string;

@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
-import type { SavedModule } from '../../utils/savedModule';
+import type { SavedModule } from '../../utils/crane/savedModule';
 
 interface SavedCraneJoinProps {
   module: SavedModule;

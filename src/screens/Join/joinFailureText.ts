@@ -1,5 +1,5 @@
 import { hasErrorCode } from '../../utils/appError';
-import { noModuleAdvice } from '../../utils/connectionText';
+import { noModuleAdvice } from '../../utils/crane/connectionText';
 import { describeError } from '../../utils/errorText';
 import type { JoinFailure } from './useJoin';
 

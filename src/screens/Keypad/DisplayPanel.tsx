@@ -1,7 +1,7 @@
 import { Platform, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '../../components/theme/metrics';
-import { keypadLineCount, keypadLineLength, type KeypadDisplay } from '../../utils/keypad';
+import { keypadLineCount, keypadLineLength, type KeypadDisplay } from '../../utils/drive/keypad';
 
 // The colours of the drive's LCD, in both themes.
 const lcdColors = { backlight: '#C5D6A2', cell: '#B8CB93', foreground: '#17210F' };

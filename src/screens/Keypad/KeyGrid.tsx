@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { Key } from '../../components/Key';
 import { Stack } from '../../components/Stack';
 import { spacing } from '../../components/theme/metrics';
-import type { KeypadKey } from '../../utils/keypad';
+import type { KeypadKey } from '../../utils/drive/keypad';
 
 interface KeyGridProps {
   disabled: boolean;

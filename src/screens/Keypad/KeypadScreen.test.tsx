@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { renderApp } from '../../../test/support/renderApp';
-import type { Role } from '../../utils/sessionState';
+import type { Role } from '../../utils/crane/sessionState';
 
 /** From the main menu to a pending write of B01-01, 15.00 to 15.01 Hz. */
 const editSpeedKeys = ['Down', 'ENTER', 'Down', 'ENTER', 'ENTER', 'Up'];

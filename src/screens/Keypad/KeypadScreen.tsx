@@ -14,7 +14,7 @@ import { useKeypad } from '../../services/queries/keypad';
 import { useDriveStatus } from '../../services/queries/liveSignals';
 import { useServices } from '../../services/ServicesContext';
 import { describeError, errorTexts } from '../../utils/errorText';
-import type { KeypadKey, PendingWrite } from '../../utils/keypad';
+import type { KeypadKey, PendingWrite } from '../../utils/drive/keypad';
 import { DisplayPanel } from './DisplayPanel';
 import { KeyGrid } from './KeyGrid';
 

@@ -8,7 +8,7 @@ import { Card } from '../../components/Card';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLiveSelector } from '../../services/queries/liveSignals';
-import { isBitSet } from '../../utils/driveStatus';
+import { isBitSet } from '../../utils/drive/driveStatus';
 import type { SignalProps } from './SignalRow';
 
 const bitIcons = { on: CircleDot, off: Circle, 'no reading': Minus };

@@ -19,7 +19,7 @@ import type { LiveSnapshot } from '../../services/module/liveSignals';
 import { useDriveStatus, useStaleSinceMs } from '../../services/queries/liveSignals';
 import { useSignals } from '../../services/queries/signals';
 import { useServices } from '../../services/ServicesContext';
-import { maxPinnedSignalCount } from '../../utils/savedModule';
+import { maxPinnedSignalCount } from '../../utils/crane/savedModule';
 import { SignalList } from './SignalList';
 import { SignalPicker } from './SignalPicker';
 

@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { Section } from '../../components/Section';
 import { getChartColorName } from '../../components/theme/colors';
 import { emptySnapshot, type LiveSnapshot } from '../../services/module/liveSignals';
-import type { SignalDefinition } from '../../utils/signals';
+import type { SignalDefinition } from '../../utils/drive/signals';
 import { BitsCard } from './BitsCard';
 import { SignalRow } from './SignalRow';
 

@@ -8,8 +8,8 @@ import { Sheet } from '../../components/Sheet';
 import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
 import { togglePinnedSignal } from '../../redux/savedModules';
 import { describeError } from '../../utils/errorText';
-import { maxPinnedSignalCount } from '../../utils/savedModule';
-import type { SignalDefinition } from '../../utils/signals';
+import { maxPinnedSignalCount } from '../../utils/crane/savedModule';
+import type { SignalDefinition } from '../../utils/drive/signals';
 
 interface SignalPickerProps {
   isVisible: boolean;

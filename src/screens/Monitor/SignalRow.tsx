@@ -6,7 +6,7 @@ import { Stack } from '../../components/Stack';
 import type { ColorName } from '../../components/theme/colors';
 import { getChartTickCount, type LiveSnapshot } from '../../services/module/liveSignals';
 import { useLiveSelector } from '../../services/queries/liveSignals';
-import type { SignalDefinition } from '../../utils/signals';
+import type { SignalDefinition } from '../../utils/drive/signals';
 
 export interface SignalProps {
   signal: SignalDefinition;

@@ -19,8 +19,8 @@ import {
   formatStep,
   isChangedFromDefault,
   type Parameter,
-} from '../../utils/parameter';
-import { formatParameterInput, type FieldState } from '../../utils/parameterInput';
+} from '../../utils/parameters/parameter';
+import { formatParameterInput, type FieldState } from '../../utils/parameters/parameterInput';
 import { ParameterField } from './ParameterField';
 import { ParameterFormScreen } from './ParameterFormScreen';
 import { useParameterForm, type ParameterForm } from './useParameterForm';

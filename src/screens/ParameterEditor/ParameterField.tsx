@@ -6,8 +6,12 @@ import { ListRow, type ListRowProps } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ParameterCaption } from '../../components/ParameterCaption';
 import { Text } from '../../components/Text';
-import { formatParameterValue, formatRange, type Parameter } from '../../utils/parameter';
-import { formatParameterInput, type FieldState } from '../../utils/parameterInput';
+import {
+  formatParameterValue,
+  formatRange,
+  type Parameter,
+} from '../../utils/parameters/parameter';
+import { formatParameterInput, type FieldState } from '../../utils/parameters/parameterInput';
 
 interface ParameterFieldProps {
   field: FieldState;

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { testLogins } from '../../../dev/testLogins';
 import { listParameterWrites } from '../../../test/support/parameterFixtures';
 import { renderApp } from '../../../test/support/renderApp';
-import type { Role } from '../../utils/sessionState';
+import type { Role } from '../../utils/crane/sessionState';
 
 async function openQuickSettings(role: Role = 'technician') {
   const app = await renderApp({ role });

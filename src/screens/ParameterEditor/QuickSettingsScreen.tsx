@@ -3,7 +3,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { Section } from '../../components/Section';
 import { StateView } from '../../components/StateView';
 import type { ScreenProps } from '../../navigation/routes';
-import { groupByTitle } from '../../utils/parameterSearch';
+import { groupByTitle } from '../../utils/parameters/parameterSearch';
 import { ParameterField } from './ParameterField';
 import { ParameterFormScreen } from './ParameterFormScreen';
 import { useParameterForm } from './useParameterForm';

@@ -1,5 +1,5 @@
 import { FooterSummary } from '../../components/FooterSummary';
-import { formatCount } from '../../utils/numberFormat';
+import { formatCount } from '../../utils/format/numberFormat';
 import type { ParameterForm } from './useParameterForm';
 
 function describeBlockReason({ fields, isLive, isEditable }: ParameterForm): string | undefined {

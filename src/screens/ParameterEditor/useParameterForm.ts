@@ -7,14 +7,14 @@ import { useDriveStatus } from '../../services/queries/liveSignals';
 import { useParameters } from '../../services/queries/parameters';
 import { useParameterSave } from '../../services/queries/parameterSave';
 import { useServices } from '../../services/ServicesContext';
-import type { Parameter } from '../../utils/parameter';
-import type { ParameterChange } from '../../utils/parameterChange';
+import type { Parameter } from '../../utils/parameters/parameter';
+import type { ParameterChange } from '../../utils/parameters/parameterChange';
 import {
   getFieldState,
   keepUnsavedDrafts,
   listFieldChanges,
   type Drafts,
-} from '../../utils/parameterInput';
+} from '../../utils/parameters/parameterInput';
 
 interface SaveRequest {
   before: readonly Parameter[];

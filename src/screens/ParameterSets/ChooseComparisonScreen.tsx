@@ -7,7 +7,7 @@ import { Section } from '../../components/Section';
 import { createSection, SectionedList } from '../../components/SectionedList';
 import { StateView } from '../../components/StateView';
 import type { ScreenProps } from '../../navigation/routes';
-import type { SetLocation } from '../../utils/parameterSet';
+import type { SetLocation } from '../../utils/parameterSets/parameterSet';
 import { SetRow } from './SetRow';
 import { locationTitles } from './setText';
 import { useSetLists } from './useSetLists';

@@ -6,8 +6,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useParameterSet } from '../../redux/parameterSets/useParameterSet';
 import { useParameters } from '../../services/queries/parameters';
-import { indexByCode } from '../../utils/parameter';
-import type { ParameterSet, SetReference } from '../../utils/parameterSet';
+import { indexByCode } from '../../utils/parameters/parameter';
+import type { ParameterSet, SetReference } from '../../utils/parameterSets/parameterSet';
 import { ComparisonView } from './ComparisonView';
 import { useDefinitions } from './useDefinitions';
 

@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { createSection, SectionedList } from '../../components/SectionedList';
 import { StatRow } from '../../components/StatRow';
-import { isSameDriveModel, type SetValue } from '../../utils/parameterSet';
-import { compareSetValues } from '../../utils/setComparison';
+import { isSameDriveModel, type SetValue } from '../../utils/parameterSets/parameterSet';
+import { compareSetValues } from '../../utils/parameterSets/setComparison';
 import { SetValueRow } from './SetValueRow';
 import type { Definitions } from './useDefinitions';
 

@@ -3,7 +3,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { deleteSet } from '../../redux/parameterSets/setActions';
-import type { SetReference } from '../../utils/parameterSet';
+import type { SetReference } from '../../utils/parameterSets/parameterSet';
 import { describeSetError, locationTexts } from './setText';
 import { useSetMutation } from './useSetMutation';
 

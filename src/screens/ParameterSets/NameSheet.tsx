@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
-import { maxSetNameLength } from '../../utils/parameterSetName';
+import { maxSetNameLength } from '../../utils/parameterSets/parameterSetName';
 import { describeSetError } from './setText';
 
 interface NameSheetProps extends PropsWithChildren {

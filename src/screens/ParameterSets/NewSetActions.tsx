@@ -12,8 +12,8 @@ import { saveDriveAsSet, type SavedDriveSet } from '../../redux/parameterSets/sa
 import { pickSetFile } from '../../redux/parameterSets/setActions';
 import { hasErrorCode } from '../../utils/appError';
 import { describeError } from '../../utils/errorText';
-import type { ParameterSet } from '../../utils/parameterSet';
-import { validateSetName } from '../../utils/parameterSetName';
+import type { ParameterSet } from '../../utils/parameterSets/parameterSet';
+import { validateSetName } from '../../utils/parameterSets/parameterSetName';
 import { NameSheet } from './NameSheet';
 import { SetFacts } from './SetFacts';
 import { describeSetError, type ActionResult } from './setText';

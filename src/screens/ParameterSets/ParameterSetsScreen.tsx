@@ -12,7 +12,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import type { ScreenProps } from '../../navigation/routes';
-import type { SetLocation } from '../../utils/parameterSet';
+import type { SetLocation } from '../../utils/parameterSets/parameterSet';
 import { NewSetActions } from './NewSetActions';
 import { SetRow } from './SetRow';
 import { locationTexts, type ActionResult } from './setText';

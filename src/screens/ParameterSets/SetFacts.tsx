@@ -3,7 +3,7 @@ import { Section } from '../../components/Section';
 import { ValueRow } from '../../components/ValueRow';
 import { useAppSelector } from '../../redux/hooks';
 import { savedModules } from '../../redux/savedModules';
-import type { ParameterSet } from '../../utils/parameterSet';
+import type { ParameterSet } from '../../utils/parameterSets/parameterSet';
 
 export function SetFacts({ set }: { set: ParameterSet }) {
   const { formatFullDateTime, formatNumber } = useFormatter();

@@ -4,7 +4,7 @@ import FileSliders from 'lucide-react-native/icons/file-sliders';
 
 import { useFormatter } from '../../components/FormatterContext';
 import { ListRow } from '../../components/ListRow';
-import type { SetSummary } from '../../utils/parameterSet';
+import type { SetSummary } from '../../utils/parameterSets/parameterSet';
 import { kindLabels } from './setText';
 
 export const kindIcons = { user: FileSliders, backup: Archive, commissioning: BadgeCheck };

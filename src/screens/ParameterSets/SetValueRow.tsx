@@ -2,7 +2,7 @@ import { ListRow } from '../../components/ListRow';
 import { ParameterCaption } from '../../components/ParameterCaption';
 import { Text } from '../../components/Text';
 import { ValueChange } from '../../components/ValueChange';
-import { formatParameterValue, type ValueFormat } from '../../utils/parameter';
+import { formatParameterValue, type ValueFormat } from '../../utils/parameters/parameter';
 import type { Definitions } from './useDefinitions';
 
 interface SetValueRowProps {

@@ -1,6 +1,6 @@
 import { hasErrorCode, isUnconfirmed } from '../../utils/appError';
 import { describeError } from '../../utils/errorText';
-import type { SetKind, SetLocation } from '../../utils/parameterSet';
+import type { SetKind, SetLocation } from '../../utils/parameterSets/parameterSet';
 
 export const locationTexts: Record<SetLocation, string> = {
   phone: 'this phone',

@@ -5,8 +5,8 @@ import { selectOpenCrane, useAppSelector } from '../../redux/hooks';
 import { selectSavedModules } from '../../redux/savedModules';
 import { createParametersQueryOptions } from '../../services/queries/parameters';
 import { useServices } from '../../services/ServicesContext';
-import { indexByCode, type Parameter } from '../../utils/parameter';
-import { isSameDriveModel } from '../../utils/parameterSet';
+import { indexByCode, type Parameter } from '../../utils/parameters/parameter';
+import { isSameDriveModel } from '../../utils/parameterSets/parameterSet';
 
 export type Definitions = ReadonlyMap<string, Parameter>;
 

@@ -6,7 +6,11 @@ import { selectPhoneSets } from '../../redux/parameterSets/phoneSets';
 import { createCopiedQueryOptions } from '../../services/queries/copiedResource';
 import { moduleSetsResource } from '../../services/queries/parameterSets';
 import { useServices } from '../../services/ServicesContext';
-import { sortNewestFirst, type SetLocation, type SetSummary } from '../../utils/parameterSet';
+import {
+  sortNewestFirst,
+  type SetLocation,
+  type SetSummary,
+} from '../../utils/parameterSets/parameterSet';
 
 /** The sets at both locations, the newest first. Without an open crane the module has none. */
 export function useSetLists() {

@@ -14,8 +14,8 @@ import { Section } from '../../components/Section';
 import { useOpenCrane } from '../../redux/hooks';
 import { useParameters } from '../../services/queries/parameters';
 import { describeError } from '../../utils/errorText';
-import { formatCount, formatNumber } from '../../utils/numberFormat';
-import { isChangedFromDefault, type Parameter } from '../../utils/parameter';
+import { formatCount, formatNumber } from '../../utils/format/numberFormat';
+import { isChangedFromDefault, type Parameter } from '../../utils/parameters/parameter';
 import { VisitChanges } from './VisitChanges';
 
 function describeParameters(parameters: readonly Parameter[] | undefined): string {

@@ -14,7 +14,7 @@ import {
   listDetectionTimesMs,
   summarizeVisitChanges,
   type ParameterReading,
-} from '../../utils/parameterReading';
+} from '../../utils/parameters/parameterReading';
 
 const initialRowCount = 3;
 const pageRowCount = 50;

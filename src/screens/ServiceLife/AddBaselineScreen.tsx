@@ -10,9 +10,9 @@ import {
   emptyBaselineFormValues,
   parseBaselineForm,
   validateBaselineForm,
-} from '../../utils/baselineForm';
-import { appendBaseline } from '../../utils/dutyChange';
-import { validateDesignLife } from '../../utils/dutyForm';
+} from '../../utils/serviceLife/baselineForm';
+import { appendBaseline } from '../../utils/serviceLife/dutyChange';
+import { validateDesignLife } from '../../utils/serviceLife/dutyForm';
 import { DutyFormLayout } from './DutyFormLayout';
 import { ServiceLifeLoader, type LoadedServiceLife } from './ServiceLifeLoader';
 import { useDutyFormSave } from './useDutyFormSave';

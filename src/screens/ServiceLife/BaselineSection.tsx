@@ -10,8 +10,12 @@ import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useOpenCrane } from '../../redux/hooks';
 import { useDutyWrite } from '../../services/queries/duty';
-import { maxBaselineCount, removeNewestBaseline, type DutyChange } from '../../utils/dutyChange';
-import { baselineKindLabels, formatFullLoadHours } from '../../utils/dutyText';
+import {
+  maxBaselineCount,
+  removeNewestBaseline,
+  type DutyChange,
+} from '../../utils/serviceLife/dutyChange';
+import { baselineKindLabels, formatFullLoadHours } from '../../utils/serviceLife/dutyText';
 import { DutyWriteNotice } from './DutyWriteNotice';
 import { LifeChangeRows } from './LifeChangeRows';
 import type { LoadedServiceLife } from './ServiceLifeLoader';

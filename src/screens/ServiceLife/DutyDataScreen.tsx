@@ -4,7 +4,11 @@ import { useState } from 'react';
 import { DutyFields } from '../../components/DutyFields';
 import { useFormatter } from '../../components/FormatterContext';
 import { useOpenCrane } from '../../redux/hooks';
-import { createDutyFormValues, parseDutyForm, validateDutyForm } from '../../utils/dutyForm';
+import {
+  createDutyFormValues,
+  parseDutyForm,
+  validateDutyForm,
+} from '../../utils/serviceLife/dutyForm';
 import { DutyFormLayout } from './DutyFormLayout';
 import { ServiceLifeLoader, type LoadedServiceLife } from './ServiceLifeLoader';
 import { useDutyFormSave } from './useDutyFormSave';

@@ -11,7 +11,7 @@ import { Screen } from '../../components/Screen';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import type { RootRoutes, ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
-import type { ServiceLifeAssessment } from '../../utils/serviceLifeAssessment';
+import type { ServiceLifeAssessment } from '../../utils/serviceLife/serviceLifeAssessment';
 import { DutyWriteNotice } from './DutyWriteNotice';
 import { LifeChangeRows } from './LifeChangeRows';
 import type { DutyFormSave } from './useDutyFormSave';

@@ -1,10 +1,13 @@
 import { Section } from '../../components/Section';
 import { ValueChange } from '../../components/ValueChange';
 import { ValueRow } from '../../components/ValueRow';
-import type { Duty } from '../../utils/duty';
-import { formatHours } from '../../utils/dutyText';
-import { calculateDutyLife, type ServiceLifeAssessment } from '../../utils/serviceLifeAssessment';
-import { formatRemainingPercent, roundServiceLife } from '../../utils/serviceLifeText';
+import type { Duty } from '../../utils/serviceLife/duty';
+import { formatHours } from '../../utils/serviceLife/dutyText';
+import {
+  calculateDutyLife,
+  type ServiceLifeAssessment,
+} from '../../utils/serviceLife/serviceLifeAssessment';
+import { formatRemainingPercent, roundServiceLife } from '../../utils/serviceLife/serviceLifeText';
 
 interface LifeChangeRowsProps {
   assessment: ServiceLifeAssessment;

@@ -8,9 +8,9 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/useTheme';
 import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
-import { formatNumber, formatPercent } from '../../utils/numberFormat';
-import type { ServiceLifeAssessment } from '../../utils/serviceLifeAssessment';
-import { formatRemainingPercent, roundServiceLife } from '../../utils/serviceLifeText';
+import { formatNumber, formatPercent } from '../../utils/format/numberFormat';
+import type { ServiceLifeAssessment } from '../../utils/serviceLife/serviceLifeAssessment';
+import { formatRemainingPercent, roundServiceLife } from '../../utils/serviceLife/serviceLifeText';
 
 const RING_WIDTH = 14;
 

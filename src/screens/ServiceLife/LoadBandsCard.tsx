@@ -5,9 +5,9 @@ import { CardHeader } from '../../components/CardHeader';
 import { BarChart } from '../../components/charts/BarChart';
 import type { Bar } from '../../components/charts/barChartOption';
 import { Text } from '../../components/Text';
-import { groupLoadBins, type LoadBand } from '../../utils/loadBands';
-import { formatDuration } from '../../utils/numberFormat';
-import type { LoadBin } from '../../utils/serviceLife';
+import { groupLoadBins, type LoadBand } from '../../utils/serviceLife/loadBands';
+import { formatDuration } from '../../utils/format/numberFormat';
+import type { LoadBin } from '../../utils/serviceLife/serviceLife';
 
 function describeBand({ rangeText, runHours }: LoadBand): string {
   return `${rangeText}: ${formatDuration(runHours * 3600)}`;

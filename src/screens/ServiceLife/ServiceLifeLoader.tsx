@@ -8,7 +8,7 @@ import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import { useOpenCrane } from '../../redux/hooks';
 import { useServiceLife } from '../../services/queries/serviceLife';
-import type { ServiceLifeAssessment } from '../../utils/serviceLifeAssessment';
+import type { ServiceLifeAssessment } from '../../utils/serviceLife/serviceLifeAssessment';
 
 export type LoadedServiceLife = ReturnType<typeof useServiceLife> & {
   assessment: ServiceLifeAssessment;

@@ -12,14 +12,14 @@ import { Section } from '../../components/Section';
 import { ValueRow } from '../../components/ValueRow';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
-import { formatClassAndSpectrum, formatHours } from '../../utils/dutyText';
-import type { ServiceLifeAssessment } from '../../utils/serviceLifeAssessment';
+import { formatClassAndSpectrum, formatHours } from '../../utils/serviceLife/dutyText';
+import type { ServiceLifeAssessment } from '../../utils/serviceLife/serviceLifeAssessment';
 import {
   describeForecast,
   describeLifeWarning,
   estimateDisclaimer,
   levelTones,
-} from '../../utils/serviceLifeText';
+} from '../../utils/serviceLife/serviceLifeText';
 import { BaselineSection } from './BaselineSection';
 import { LifeRingCard } from './LifeRingCard';
 import { LoadBandsCard } from './LoadBandsCard';

@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { useOpenCrane } from '../../redux/hooks';
 import { useDutyWrite } from '../../services/queries/duty';
 import { hasErrorCode } from '../../utils/appError';
-import type { Duty } from '../../utils/duty';
-import { isLifeRaised, type DutyChange } from '../../utils/dutyChange';
-import { calculateDutyLife } from '../../utils/serviceLifeAssessment';
+import type { Duty } from '../../utils/serviceLife/duty';
+import { isLifeRaised, type DutyChange } from '../../utils/serviceLife/dutyChange';
+import { calculateDutyLife } from '../../utils/serviceLife/serviceLifeAssessment';
 import type { LoadedServiceLife } from './ServiceLifeLoader';
 
 export type DutyFormSave = ReturnType<typeof useDutyFormSave>;

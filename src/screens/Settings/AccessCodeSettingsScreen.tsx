@@ -11,7 +11,7 @@ import {
   equalCodesText,
   parseAccessCodeForm,
   validateAccessCodeForm,
-} from '../../utils/credentialForm';
+} from '../../utils/crane/credentialForm';
 import { describeError } from '../../utils/errorText';
 import { CredentialChangeForm } from './CredentialChangeForm';
 

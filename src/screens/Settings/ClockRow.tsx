@@ -12,8 +12,8 @@ import { useSettingsUpdate } from '../../services/queries/moduleSettings';
 import { useInterval } from '../../services/queries/useInterval';
 import { useServices } from '../../services/ServicesContext';
 import { describeError } from '../../utils/errorText';
-import { formatDuration } from '../../utils/numberFormat';
-import { maxClockOffsetS } from '../../utils/sessionState';
+import { formatDuration } from '../../utils/format/numberFormat';
+import { maxClockOffsetS } from '../../utils/crane/sessionState';
 
 const clockRefreshIntervalMs = 1000;
 

@@ -7,7 +7,7 @@ import { useFormatter } from '../../components/FormatterContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useSettingsUpdate } from '../../services/queries/moduleSettings';
-import { validateCraneName, validateInstallDate } from '../../utils/craneDetailsRules';
+import { validateCraneName, validateInstallDate } from '../../utils/crane/craneDetailsRules';
 import { describeError } from '../../utils/errorText';
 import { omitValidFields } from '../../utils/formErrors';
 import { SettingsForm } from './SettingsForm';

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useOpenCrane } from '../../redux/hooks';
 import type { useCredentialChange } from '../../services/queries/moduleSettings';
-import { outcomeFailureTexts } from '../../utils/credentialChange';
+import { outcomeFailureTexts } from '../../utils/crane/credentialChange';
 import { describeError } from '../../utils/errorText';
 import { SettingsForm } from './SettingsForm';
 

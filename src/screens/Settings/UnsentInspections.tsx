@@ -14,7 +14,7 @@ import {
 } from '../../redux/inspections/selectors';
 import { useShareInspections } from '../../redux/reports';
 import { describeError } from '../../utils/errorText';
-import { formatInspectionTitle } from '../../utils/inspection';
+import { formatInspectionTitle } from '../../utils/inspections/inspection';
 
 /** The inspection work that exists only on this phone, and that forgetting the module destroys. */
 export function UnsentInspections() {

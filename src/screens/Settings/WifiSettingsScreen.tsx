@@ -6,7 +6,11 @@ import { WifiFields } from '../../components/WifiFields';
 import { useOpenCrane } from '../../redux/hooks';
 import { createWifiChange } from '../../services/module/moduleSettings';
 import { useCredentialChange } from '../../services/queries/moduleSettings';
-import { createWifiFormValues, parseWifiForm, validateWifiForm } from '../../utils/credentialForm';
+import {
+  createWifiFormValues,
+  parseWifiForm,
+  validateWifiForm,
+} from '../../utils/crane/credentialForm';
 import { CredentialChangeForm } from './CredentialChangeForm';
 
 export function WifiSettingsScreen() {

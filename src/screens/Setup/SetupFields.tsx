@@ -10,7 +10,7 @@ import { UnitsRow } from '../../components/UnitsRow';
 import { WifiFields } from '../../components/WifiFields';
 import { useUnitSystemSave } from '../../redux/useUnitSystemSave';
 import type { FormErrors } from '../../utils/formErrors';
-import type { SetupFormValues, SetupStep } from '../../utils/setupForm';
+import type { SetupFormValues, SetupStep } from '../../utils/crane/setupForm';
 import { SetupSummary } from './SetupSummary';
 
 interface SetupFieldsProps {

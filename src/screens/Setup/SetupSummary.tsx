@@ -5,24 +5,24 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { ValueRow } from '../../components/ValueRow';
 import { useOpenCrane } from '../../redux/hooks';
-import { calculateBaselineHours } from '../../utils/baselineForm';
-import { parseWifiForm } from '../../utils/credentialForm';
-import { parseDutyForm } from '../../utils/dutyForm';
+import { calculateBaselineHours } from '../../utils/serviceLife/baselineForm';
+import { parseWifiForm } from '../../utils/crane/credentialForm';
+import { parseDutyForm } from '../../utils/serviceLife/dutyForm';
 import {
   baselineKindLabels,
   formatHoistClass,
   formatHours,
   formatLoadSpectrum,
-} from '../../utils/dutyText';
-import { calculateServiceLife } from '../../utils/serviceLife';
-import { classifyLife } from '../../utils/serviceLifeAssessment';
+} from '../../utils/serviceLife/dutyText';
+import { calculateServiceLife } from '../../utils/serviceLife/serviceLife';
+import { classifyLife } from '../../utils/serviceLife/serviceLifeAssessment';
 import {
   describeLifeWarning,
   formatRemainingPercent,
   levelTones,
   roundServiceLife,
-} from '../../utils/serviceLifeText';
-import type { SetupFormValues } from '../../utils/setupForm';
+} from '../../utils/serviceLife/serviceLifeText';
+import type { SetupFormValues } from '../../utils/crane/setupForm';
 
 /** Every step of `values` must be valid. */
 export function SetupSummary({ values }: { values: SetupFormValues }) {

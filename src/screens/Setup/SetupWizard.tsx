@@ -9,10 +9,10 @@ import { Text } from '../../components/Text';
 import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { WriteAccessNotice } from '../../components/WriteAccessNotice';
 import { useOpenCrane } from '../../redux/hooks';
-import { outcomeFailureTexts } from '../../utils/credentialChange';
+import { outcomeFailureTexts } from '../../utils/crane/credentialChange';
 import { describeError } from '../../utils/errorText';
-import { formatCount } from '../../utils/numberFormat';
-import { setupSteps, type SetupStep } from '../../utils/setupForm';
+import { formatCount } from '../../utils/format/numberFormat';
+import { setupSteps, type SetupStep } from '../../utils/crane/setupForm';
 import { SetupFields } from './SetupFields';
 import type { Setup } from './useSetup';
 

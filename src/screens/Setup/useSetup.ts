@@ -13,7 +13,7 @@ import {
   validateSetupStep,
   type SetupFormValues,
   type SetupStep,
-} from '../../utils/setupForm';
+} from '../../utils/crane/setupForm';
 
 export type Setup = ReturnType<typeof useSetup>;
 

@@ -8,7 +8,7 @@ import { useFaultLog } from '../../services/queries/logs';
 import { useServiceLife } from '../../services/queries/serviceLife';
 import { useUsage } from '../../services/queries/usage';
 import { useServices } from '../../services/ServicesContext';
-import { createDiagnosticsSummary } from '../../utils/diagnosticsSummary';
+import { createDiagnosticsSummary } from '../../utils/crane/diagnosticsSummary';
 
 /** Returns the function that writes the open crane's summary as of that moment. */
 export function useDiagnosticsSummary(): () => string {

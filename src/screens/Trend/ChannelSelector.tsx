@@ -5,7 +5,7 @@ import { CheckRow } from '../../components/CheckRow';
 import { Chip } from '../../components/Chip';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
-import type { TrendLane } from '../../utils/trendLanes';
+import type { TrendLane } from '../../utils/trends/trendLanes';
 
 interface ChannelSelectorProps {
   lanes: readonly TrendLane[];

@@ -12,15 +12,15 @@ import { useOpenCrane } from '../../redux/hooks';
 import { useRunLog } from '../../services/queries/logs';
 import { useDownloadedTrends } from '../../services/queries/trendFiles';
 import { useTrendLog } from '../../services/queries/trendLog';
-import { formatRunTitle } from '../../utils/runText';
+import { formatRunTitle } from '../../utils/history/runText';
 import {
   describeTrendRun,
   findRunOfTrend,
   listNearbyRuns,
   listSimilarRuns,
   type TrendRun,
-} from '../../utils/trendComparison';
-import type { TrendLogEntry } from '../../utils/trendEntry';
+} from '../../utils/trends/trendComparison';
+import type { TrendLogEntry } from '../../utils/trends/trendEntry';
 
 interface ComparisonPickerProps {
   reference: TrendRun;

@@ -9,8 +9,8 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { useTheme } from '../../components/theme/useTheme';
 import type { TrendFileQuery } from '../../services/queries/trendFiles';
-import { formatRunTitle } from '../../utils/runText';
-import { describeTrendRun, type TrendRun } from '../../utils/trendComparison';
+import { formatRunTitle } from '../../utils/history/runText';
+import { describeTrendRun, type TrendRun } from '../../utils/trends/trendComparison';
 import { DownloadCard } from './DownloadCard';
 import { canRetryDownload, describeTrendError } from './trendErrorText';
 

@@ -7,8 +7,8 @@ import { Section } from '../../components/Section';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
-import type { TrendLane } from '../../utils/trendLanes';
-import { formatTrendTime, getSampleTimeS } from '../../utils/trendTime';
+import type { TrendLane } from '../../utils/trends/trendLanes';
+import { formatTrendTime, getSampleTimeS } from '../../utils/trends/trendTime';
 
 interface PeakListProps {
   lanes: readonly TrendLane[];

@@ -1,6 +1,6 @@
 import { useFormatter } from '../../components/FormatterContext';
 import { StatRow } from '../../components/StatRow';
-import type { TrendLane } from '../../utils/trendLanes';
+import type { TrendLane } from '../../utils/trends/trendLanes';
 
 const summaryPeaks = [
   { signalId: 'load', label: 'Peak load' },

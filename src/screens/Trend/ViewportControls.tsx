@@ -6,7 +6,7 @@ import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import { IconButton } from '../../components/IconButton';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { formatTrendTime } from '../../utils/trendTime';
+import { formatTrendTime } from '../../utils/trends/trendTime';
 import type { TrendViewport } from './useTrendViewport';
 
 /** What the gestures do, as buttons: for gloves, one hand and screen readers. */

@@ -3,9 +3,9 @@ import { useCallback } from 'react';
 import { useCsvExport } from '../../services/queries/csvExport';
 import { toCalendarDate } from '../../utils/calendarDate';
 import { createExportFileName } from '../../utils/exportFileName';
-import type { SignalDefinition } from '../../utils/signals';
-import { writeTrendCsv } from '../../utils/trendCsv';
-import type { Trend } from '../../utils/trendFile';
+import type { SignalDefinition } from '../../utils/drive/signals';
+import { writeTrendCsv } from '../../utils/trends/trendCsv';
+import type { Trend } from '../../utils/trends/trendFile';
 
 /** Shares every sample of every channel, whatever the chart shows. */
 export function useTrendExport(

@@ -11,9 +11,14 @@ import {
   shiftRange,
   zoomRange,
   type TimeRange,
-} from '../../utils/timeRange';
-import type { TrendLogEntry } from '../../utils/trendEntry';
-import { findTripTimeS, getRunDurationS, getTrendRange, snapToSample } from '../../utils/trendTime';
+} from '../../utils/trends/timeRange';
+import type { TrendLogEntry } from '../../utils/trends/trendEntry';
+import {
+  findTripTimeS,
+  getRunDurationS,
+  getTrendRange,
+  snapToSample,
+} from '../../utils/trends/trendTime';
 
 const BUTTON_ZOOM_SCALE = 2;
 const CURSOR_STEPS_PER_RANGE = 40;

@@ -1,10 +1,10 @@
 import { Section } from '../../components/Section';
 import { ValueRow } from '../../components/ValueRow';
 import type { CalendarDate } from '../../utils/calendarDate';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { formatQuantity } from '../../utils/measurementFormat';
-import { formatNumber } from '../../utils/numberFormat';
-import type { UsageCounters } from '../../utils/usageCounters';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
+import { formatQuantity } from '../../utils/format/measurementFormat';
+import { formatNumber } from '../../utils/format/numberFormat';
+import type { UsageCounters } from '../../utils/history/usageCounters';
 
 interface LifetimeCountersProps {
   counters: UsageCounters;

@@ -6,17 +6,21 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { StatCard } from '../../components/StatCard';
 import type { CalendarDate } from '../../utils/calendarDate';
-import { calculateDailyUsage, countUndatedRuns, getRunLogCoverage } from '../../utils/dailyUsage';
-import { formatCalendarDate } from '../../utils/dateFormat';
-import { getTrailingRange } from '../../utils/dateRange';
-import type { RunLogEntry } from '../../utils/eventLog';
-import { formatCount, formatNumber } from '../../utils/numberFormat';
+import {
+  calculateDailyUsage,
+  countUndatedRuns,
+  getRunLogCoverage,
+} from '../../utils/history/dailyUsage';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
+import { getTrailingRange } from '../../utils/history/dateRange';
+import type { RunLogEntry } from '../../utils/history/eventLog';
+import { formatCount, formatNumber } from '../../utils/format/numberFormat';
 import {
   calculateUsageFigures,
   INCHING_LIMIT_S,
   RATED_LOAD_PCT,
   type UsageFigures,
-} from '../../utils/usageFigures';
+} from '../../utils/history/usageFigures';
 import { DailyRunTimeCard } from './DailyRunTimeCard';
 
 interface PeriodUsageProps {

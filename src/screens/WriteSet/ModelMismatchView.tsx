@@ -3,7 +3,7 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
 import { useOpenCrane } from '../../redux/hooks';
-import type { ParameterSet } from '../../utils/parameterSet';
+import type { ParameterSet } from '../../utils/parameterSets/parameterSet';
 import { UnfinishedWriteNotice } from './UnfinishedWriteNotice';
 
 export function ModelMismatchView({ set, onCompare }: { set: ParameterSet; onCompare(): void }) {

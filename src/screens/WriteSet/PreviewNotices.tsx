@@ -1,8 +1,8 @@
 import { useFormatter } from '../../components/FormatterContext';
 import { Notice } from '../../components/Notice';
 import { useOpenCrane } from '../../redux/hooks';
-import type { ParameterSet } from '../../utils/parameterSet';
-import type { SetWritePlan } from '../../utils/setWritePlan';
+import type { ParameterSet } from '../../utils/parameterSets/parameterSet';
+import type { SetWritePlan } from '../../utils/parameterSets/setWritePlan';
 
 /** How the set's origin differs from the open crane. */
 export function OriginNotices({ set: { firmware, sourceSerial } }: { set: ParameterSet }) {

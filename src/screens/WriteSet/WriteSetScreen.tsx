@@ -5,7 +5,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useParameterSet } from '../../redux/parameterSets/useParameterSet';
 import { useParameters } from '../../services/queries/parameters';
-import { isSameDriveModel } from '../../utils/parameterSet';
+import { isSameDriveModel } from '../../utils/parameterSets/parameterSet';
 import { ModelMismatchView } from './ModelMismatchView';
 import { useSetWrite } from './useSetWrite';
 import { WritePreview } from './WritePreview';

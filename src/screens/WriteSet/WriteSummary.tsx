@@ -5,7 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { HeroProps } from '../../components/Hero';
 import { StateView } from '../../components/StateView';
 import type { SetWriteReport } from '../../services/module/setWrite';
-import { formatCount } from '../../utils/numberFormat';
+import { formatCount } from '../../utils/format/numberFormat';
 import { describeStopCause, getReportOutcome } from './writeText';
 
 function describeReport(report: SetWriteReport): HeroProps {

@@ -7,9 +7,9 @@ import {
   formatParameterValue,
   formatRange,
   formatStep,
-} from '../../utils/parameter';
-import type { ParameterChange } from '../../utils/parameterChange';
-import type { SetWritePlan } from '../../utils/setWritePlan';
+} from '../../utils/parameters/parameter';
+import type { ParameterChange } from '../../utils/parameters/parameterChange';
+import type { SetWritePlan } from '../../utils/parameterSets/setWritePlan';
 
 function describeProblem({ parameter, newValue }: ParameterChange): string {
   if (parameter.options) return 'Not one of its options';

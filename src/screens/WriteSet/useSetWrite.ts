@@ -7,7 +7,7 @@ import type { SetWriteProgress } from '../../services/module/setWrite';
 import { readAfterWrite, refreshParameters } from '../../services/queries/parameters';
 import { refreshModuleSets } from '../../services/queries/parameterSets';
 import { useServices } from '../../services/ServicesContext';
-import type { Parameter } from '../../utils/parameter';
+import type { Parameter } from '../../utils/parameters/parameter';
 import { getReportOutcome } from './writeText';
 
 interface SetWriteRequest extends Pick<WriteSetOptions, 'set' | 'confirmedChanges' | 'signal'> {

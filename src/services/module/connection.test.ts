@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { cranePresets, createCertificateAuthority, issueCertificate } from '../../../dev/simulator';
 import { startSite } from '../../../test/support/startSite';
-import { usageCountersSchema } from '../../utils/usageCounters';
+import { usageCountersSchema } from '../../utils/history/usageCounters';
 
 const speedWrite = {
   method: 'PUT',

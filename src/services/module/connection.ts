@@ -1,5 +1,5 @@
 import { AppError, hasErrorCode } from '../../utils/appError';
-import type { ModuleStatus } from '../../utils/savedModule';
+import type { ModuleStatus } from '../../utils/crane/savedModule';
 import type { Schema } from '../../utils/schemas';
 import type { Login } from './authenticator';
 import type { HttpClient, HttpRequest } from './httpClient';

@@ -1,6 +1,6 @@
 import { rejectOnAbort, subscribeToAbort, throwIfAborted } from '../../utils/abort';
 import { hasErrorCode } from '../../utils/appError';
-import { reconnectDelaysMs, type LossReason } from '../../utils/sessionState';
+import { reconnectDelaysMs, type LossReason } from '../../utils/crane/sessionState';
 import type { DeviceAdapters } from '../deviceAdapters';
 import { createAuthenticator, type Login } from './authenticator';
 import { createConnection, type ModuleConnection } from './connection';

@@ -1,5 +1,5 @@
 import { isUnconfirmed } from '../../utils/appError';
-import type { CredentialChangeOutcome } from '../../utils/credentialChange';
+import type { CredentialChangeOutcome } from '../../utils/crane/credentialChange';
 import type { WifiCredentials } from '../deviceAdapters';
 import type { ModuleConnection } from './connection';
 import type { ConnectionManager } from './connectionManager';

@@ -1,6 +1,6 @@
 import { isUnconfirmed } from '../../utils/appError';
-import { dutyRecordSchema, type Duty, type DutyRecord } from '../../utils/duty';
-import type { DutyChange } from '../../utils/dutyChange';
+import { dutyRecordSchema, type Duty, type DutyRecord } from '../../utils/serviceLife/duty';
+import type { DutyChange } from '../../utils/serviceLife/dutyChange';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection } from './connection';
 

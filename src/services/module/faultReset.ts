@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { isUnconfirmed } from '../../utils/appError';
 import { waitForDelay, type Clock } from '../../utils/clock';
-import { activeFaultsSchema, type ActiveFault } from '../../utils/faults';
+import { activeFaultsSchema, type ActiveFault } from '../../utils/drive/faults';
 import type { ModuleConnection } from './connection';
 
 /** A fault whose cause persists returns within 2 s. */

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { AppError, isUnconfirmed } from '../../utils/appError';
-import type { ModuleStatus } from '../../utils/savedModule';
+import type { ModuleStatus } from '../../utils/crane/savedModule';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection } from './connection';
 import type { Session } from './session';

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { inspectionContentSchema, inspectionIdSchema } from '../../utils/inspection';
-import type { InspectionRecord, ModuleChange } from '../../utils/inspectionRecord';
+import { inspectionContentSchema, inspectionIdSchema } from '../../utils/inspections/inspection';
+import type { InspectionRecord, ModuleChange } from '../../utils/inspections/inspectionRecord';
 import { createMutex } from '../../utils/mutex';
 import { countSchema, type Schema } from '../../utils/schemas';
 import type { CoreServices } from '../coreServices';

@@ -1,8 +1,8 @@
 import { AppError } from '../../utils/appError';
 import { createEmitter } from '../../utils/emitter';
-import type { KeypadDisplay, KeypadKey, PendingWrite } from '../../utils/keypad';
-import type { Parameter } from '../../utils/parameter';
-import type { WriteResult } from '../../utils/parameterChange';
+import type { KeypadDisplay, KeypadKey, PendingWrite } from '../../utils/drive/keypad';
+import type { Parameter } from '../../utils/parameters/parameter';
+import type { WriteResult } from '../../utils/parameters/parameterChange';
 import type { ModuleConnection } from './connection';
 import { readDisplay, sendKey, storeValue } from './keypadRequests';
 import type { ParameterService } from './parameterService';

@@ -4,9 +4,9 @@ import {
   type KeypadDisplay,
   type KeypadKey,
   type PendingWrite,
-} from '../../utils/keypad';
-import type { Parameter } from '../../utils/parameter';
-import type { WriteResult } from '../../utils/parameterChange';
+} from '../../utils/drive/keypad';
+import type { Parameter } from '../../utils/parameters/parameter';
+import type { WriteResult } from '../../utils/parameters/parameterChange';
 import type { Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection } from './connection';

@@ -1,5 +1,5 @@
 import type { CancelTimer, Clock } from '../../utils/clock';
-import { decodeDriveStatus, type DriveStatus } from '../../utils/driveStatus';
+import { decodeDriveStatus, type DriveStatus } from '../../utils/drive/driveStatus';
 import { createEmitter } from '../../utils/emitter';
 
 export const staleAfterMs = 1000;

@@ -6,8 +6,8 @@ import {
   setSummarySchema,
   type ParameterSet,
   type SetSummary,
-} from '../../utils/parameterSet';
-import { createUniqueName } from '../../utils/parameterSetName';
+} from '../../utils/parameterSets/parameterSet';
+import { createUniqueName } from '../../utils/parameterSets/parameterSetName';
 import { countSchema, type Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection, WriteRequest } from './connection';

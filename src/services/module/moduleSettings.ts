@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { moduleStatusSchema } from '../../utils/savedModule';
+import { moduleStatusSchema } from '../../utils/crane/savedModule';
 import type { WifiCredentials } from '../deviceAdapters';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection } from './connection';

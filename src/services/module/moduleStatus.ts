@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/appError';
-import { moduleStatusSchema, type ModuleStatus } from '../../utils/savedModule';
+import { moduleStatusSchema, type ModuleStatus } from '../../utils/crane/savedModule';
 import type { Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import type { HttpClient } from './httpClient';

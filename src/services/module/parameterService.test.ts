@@ -1,6 +1,6 @@
 import { listParameterWrites } from '../../../test/support/parameterFixtures';
 import { startSite } from '../../../test/support/startSite';
-import type { Role } from '../../utils/sessionState';
+import type { Role } from '../../utils/crane/sessionState';
 import type { WriteOptions } from './parameterWrite';
 
 const threeSpeeds = { 'B01-01': 16, 'B01-02': 31, 'B01-03': 59 };

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import { parameterSchema, type Parameter } from '../../utils/parameter';
-import type { ParameterChange } from '../../utils/parameterChange';
+import { parameterSchema, type Parameter } from '../../utils/parameters/parameter';
+import type { ParameterChange } from '../../utils/parameters/parameterChange';
 import type { Schema } from '../../utils/schemas';
 import type { CoreServices } from '../coreServices';
 import type { components } from '../generated/moduleApi';

@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/appError';
-import type { Parameter } from '../../utils/parameter';
-import { listChanges } from '../../utils/parameterChange';
+import type { Parameter } from '../../utils/parameters/parameter';
+import { listChanges } from '../../utils/parameters/parameterChange';
 import type { CoreServices } from '../coreServices';
 import type { ModuleConnection } from './connection';
 import { updateIncompleteWrite, type IncompleteWrite } from './incompleteWrite';

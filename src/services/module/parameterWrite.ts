@@ -1,8 +1,17 @@
 import * as v from 'valibot';
 
 import { AppError, isRefusal, isUnconfirmed, type ErrorCode } from '../../utils/appError';
-import { findValueProblem, isSameValue, parameterSchema, roundValue } from '../../utils/parameter';
-import type { ParameterChange, WriteReport, WriteResult } from '../../utils/parameterChange';
+import {
+  findValueProblem,
+  isSameValue,
+  parameterSchema,
+  roundValue,
+} from '../../utils/parameters/parameter';
+import type {
+  ParameterChange,
+  WriteReport,
+  WriteResult,
+} from '../../utils/parameters/parameterChange';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection } from './connection';
 import type { LiveSignals } from './liveSignals';

@@ -1,7 +1,7 @@
 import { rejectOnAbort, runWithTimeout } from '../../utils/abort';
 import { hasErrorCode } from '../../utils/appError';
 import { waitForDelay, type Clock } from '../../utils/clock';
-import type { LossReason } from '../../utils/sessionState';
+import type { LossReason } from '../../utils/crane/sessionState';
 
 const attemptTimeoutMs = 15_000;
 const credentialChangeTimeoutMs = 30_000;

@@ -1,5 +1,5 @@
 import { AppError } from '../../utils/appError';
-import type { Role } from '../../utils/sessionState';
+import type { Role } from '../../utils/crane/sessionState';
 import type { DeviceAdapters, WifiNetwork } from '../deviceAdapters';
 import type { CredentialStore } from '../storage/credentialStore';
 import type { ModuleConnection } from './connection';

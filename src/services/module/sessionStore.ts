@@ -1,7 +1,7 @@
 import type { Clock } from '../../utils/clock';
 import { createEmitter } from '../../utils/emitter';
-import type { ModuleStatus } from '../../utils/savedModule';
-import { idleSessionState, type SessionState } from '../../utils/sessionState';
+import type { ModuleStatus } from '../../utils/crane/savedModule';
+import { idleSessionState, type SessionState } from '../../utils/crane/sessionState';
 
 export interface SessionSnapshot extends SessionState {
   /** The last status of the module that was reached. */

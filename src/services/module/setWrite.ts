@@ -1,14 +1,18 @@
 import { subscribeToAbort } from '../../utils/abort';
 import { AppError, type ErrorCode } from '../../utils/appError';
-import type { Parameter } from '../../utils/parameter';
+import type { Parameter } from '../../utils/parameters/parameter';
 import {
   listSideEffects,
   type ParameterChange,
   type WriteResult,
-} from '../../utils/parameterChange';
-import type { SetValue } from '../../utils/parameterSet';
-import { planSetWrite } from '../../utils/setWritePlan';
-import { listNextPassChanges, mergeResults, reconcileResults } from '../../utils/setWriteResults';
+} from '../../utils/parameters/parameterChange';
+import type { SetValue } from '../../utils/parameterSets/parameterSet';
+import { planSetWrite } from '../../utils/parameterSets/setWritePlan';
+import {
+  listNextPassChanges,
+  mergeResults,
+  reconcileResults,
+} from '../../utils/parameterSets/setWriteResults';
 import type { CoreServices } from '../coreServices';
 import type { ModuleConnection } from './connection';
 import { isStoredWrite, updateIncompleteWrite, type IncompleteWrite } from './incompleteWrite';

@@ -1,7 +1,7 @@
 import { throwIfAborted } from '../../utils/abort';
 import { AppError, hasErrorCode } from '../../utils/appError';
-import type { TrendLogEntry } from '../../utils/trendEntry';
-import { parseTrendFile, type Trend } from '../../utils/trendFile';
+import type { TrendLogEntry } from '../../utils/trends/trendEntry';
+import { parseTrendFile, type Trend } from '../../utils/trends/trendFile';
 import type { CoreServices } from '../coreServices';
 import { createTrendStore } from '../storage/trendStore';
 

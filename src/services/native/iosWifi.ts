@@ -1,7 +1,7 @@
 import type WifiManager from 'react-native-wifi-reborn';
 
 import { waitForDelay, type Clock } from '../../utils/clock';
-import { factorySsidPrefix } from '../../utils/wifiRules';
+import { factorySsidPrefix } from '../../utils/crane/wifiRules';
 import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
 import { getErrorCode, ignoreFailure, resolveWithin } from './nativeCalls';
 

@@ -1,5 +1,5 @@
-import { decodeDriveStatus } from '../../utils/driveStatus';
-import { activeFaultsSchema } from '../../utils/faults';
+import { decodeDriveStatus } from '../../utils/drive/driveStatus';
+import { activeFaultsSchema } from '../../utils/drive/faults';
 import type { components } from '../generated/moduleApi';
 import { useCopiedQuery, type CopiedResource } from './copiedResource';
 import { useLiveSelector } from './liveSignals';

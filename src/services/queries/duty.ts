@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { hasErrorCode } from '../../utils/appError';
-import { dutyRecordSchema } from '../../utils/duty';
-import type { DutyChange } from '../../utils/dutyChange';
+import { dutyRecordSchema } from '../../utils/serviceLife/duty';
+import type { DutyChange } from '../../utils/serviceLife/dutyChange';
 import type { components } from '../generated/moduleApi';
 import { writeDuty } from '../module/dutyWrite';
 import { useServices } from '../ServicesContext';

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { faultDefinitionSchema } from '../../utils/faults';
+import { faultDefinitionSchema } from '../../utils/drive/faults';
 import type { Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import { useCopiedQuery, type CopiedResource } from './copiedResource';

@@ -1,6 +1,6 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
-import type { ActiveFault } from '../../utils/faults';
+import type { ActiveFault } from '../../utils/drive/faults';
 import { resetFault } from '../module/faultReset';
 import { useServices } from '../ServicesContext';
 import { activeFaultsResource } from './activeFaults';

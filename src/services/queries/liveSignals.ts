@@ -1,6 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
-import { decodeDriveStatus, type DriveStatus } from '../../utils/driveStatus';
+import { decodeDriveStatus, type DriveStatus } from '../../utils/drive/driveStatus';
 import { emptySnapshot, type LiveSnapshot } from '../module/liveSignals';
 import { useServices } from '../ServicesContext';
 

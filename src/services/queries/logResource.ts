@@ -1,7 +1,12 @@
 import * as v from 'valibot';
 
 import { AppError } from '../../utils/appError';
-import { isLogComplete, mergeLogPage, type EventLog, type LogEntry } from '../../utils/eventLog';
+import {
+  isLogComplete,
+  mergeLogPage,
+  type EventLog,
+  type LogEntry,
+} from '../../utils/history/eventLog';
 import type { Schema } from '../../utils/schemas';
 import type { CopiedResource } from './copiedResource';
 

@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import type { RecordKind } from '../../utils/recordKind';
-import type { ConnectionState } from '../../utils/sessionState';
+import type { ConnectionState } from '../../utils/crane/sessionState';
 import {
   driveModelListSchema,
   manualListSchema,

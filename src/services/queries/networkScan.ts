@@ -1,7 +1,7 @@
 import { useQueries, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { SavedModule } from '../../utils/savedModule';
+import type { SavedModule } from '../../utils/crane/savedModule';
 import type { ScanResult } from '../module/session';
 import { useServices } from '../ServicesContext';
 import { useInterval } from './useInterval';

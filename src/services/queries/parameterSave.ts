@@ -1,13 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
 
-import type { Parameter } from '../../utils/parameter';
+import type { Parameter } from '../../utils/parameters/parameter';
 import {
   listSideEffects,
   type ParameterChange,
   type SaveState,
   type WriteResult,
-} from '../../utils/parameterChange';
+} from '../../utils/parameters/parameterChange';
 import { useServices } from '../ServicesContext';
 import { readAfterWrite } from './parameters';
 

@@ -1,7 +1,11 @@
 import type { QueryClient } from '@tanstack/react-query';
 import * as v from 'valibot';
 
-import { parameterSetSchema, sortNewestFirst, type ParameterSet } from '../../utils/parameterSet';
+import {
+  parameterSetSchema,
+  sortNewestFirst,
+  type ParameterSet,
+} from '../../utils/parameterSets/parameterSet';
 import {
   listModuleSets,
   readModuleSet,

@@ -1,12 +1,12 @@
 import { useQuery, type QueryClient } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 
-import type { Parameter } from '../../utils/parameter';
+import type { Parameter } from '../../utils/parameters/parameter';
 import {
   createNextReading,
   parameterReadingSchema,
   type ParameterReading,
-} from '../../utils/parameterReading';
+} from '../../utils/parameters/parameterReading';
 import type { Services } from '../createServices';
 import { useServices } from '../ServicesContext';
 import { createCopiedQueryOptions, getResourceKey } from './copiedResource';

@@ -1,4 +1,4 @@
-import { findRunTrend } from '../../utils/trendListing';
+import { findRunTrend } from '../../utils/trends/trendListing';
 import { useDownloadedTrends } from './trendFiles';
 import { useTrendLog } from './trendLog';
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { assessServiceLife } from '../../utils/serviceLifeAssessment';
+import { assessServiceLife } from '../../utils/serviceLife/serviceLifeAssessment';
 import { useDuty } from './duty';
 import { useUsage } from './usage';
 

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { createLogSchema } from '../../utils/eventLog';
+import { createLogSchema } from '../../utils/history/eventLog';
 import { countSchema, type Schema } from '../../utils/schemas';
-import { trendLogEntrySchema } from '../../utils/trendEntry';
+import { trendLogEntrySchema } from '../../utils/trends/trendEntry';
 import type { components } from '../generated/moduleApi';
 import { useCopiedQuery } from './copiedResource';
 import { createLogResource } from './logResource';

@@ -1,4 +1,4 @@
-import { usageCountersSchema } from '../../utils/usageCounters';
+import { usageCountersSchema } from '../../utils/history/usageCounters';
 import type { components } from '../generated/moduleApi';
 import { useCopiedQuery, type CopiedResource } from './copiedResource';
 

@@ -1,7 +1,7 @@
 import { useQueries, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
-import type { DriveStatus } from '../../utils/driveStatus';
+import type { DriveStatus } from '../../utils/drive/driveStatus';
 import type { ModuleConnection } from '../module/connection';
 import { useServices } from '../ServicesContext';
 import { activeFaultsResource } from './activeFaults';

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import { createManualClock } from '../../../dev/standIns/manualClock';
 import { createStorageStandIn } from '../../../dev/standIns/storage';
-import { savedModuleSchema } from '../../utils/savedModule';
+import { savedModuleSchema } from '../../utils/crane/savedModule';
 import { createRecordStore } from './recordStore';
 
 const noteKind = { name: 'notes', version: 1, schema: v.object({ text: v.string() }) };

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { startSite } from '../../../test/support/startSite';
 import { createTrendFile } from '../../../test/support/trendFixtures';
-import { parseTrendFile } from '../../utils/trendFile';
+import { parseTrendFile } from '../../utils/trends/trendFile';
 import { createTrendStore } from './trendStore';
 
 async function openStore() {

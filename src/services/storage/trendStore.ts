@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { AppError } from '../../utils/appError';
-import { trendLogEntrySchema, type TrendLogEntry } from '../../utils/trendEntry';
+import { trendLogEntrySchema, type TrendLogEntry } from '../../utils/trends/trendEntry';
 import type { CoreServices } from '../coreServices';
 import { getModuleDirectory } from './copyStore';
 

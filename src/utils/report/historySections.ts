@@ -1,25 +1,25 @@
 import { addDays, toCalendarDate, type CalendarDate } from '../calendarDate';
-import { countUndatedRuns, getRunLogCoverage, type RunLogCoverage } from '../dailyUsage';
-import { formatCalendarDate, formatFullDateTime } from '../dateFormat';
-import { getTrailingRange, isClockSet, type DateRange } from '../dateRange';
-import { formatHours } from '../dutyText';
-import { isLogFull, type EventLog, type RunLogEntry } from '../eventLog';
-import { rankFaults } from '../faultRanking';
+import { countUndatedRuns, getRunLogCoverage, type RunLogCoverage } from '../history/dailyUsage';
+import { formatCalendarDate, formatFullDateTime } from '../format/dateFormat';
+import { getTrailingRange, isClockSet, type DateRange } from '../history/dateRange';
+import { formatHours } from '../serviceLife/dutyText';
+import { isLogFull, type EventLog, type RunLogEntry } from '../history/eventLog';
+import { rankFaults } from '../history/faultRanking';
 import {
   findFaultDefinition,
   formatFaultTitle,
   type FaultDefinition,
   type FaultLogEntry,
-} from '../faults';
+} from '../drive/faults';
 import {
   formatCount,
   formatDuration,
   formatNumber,
   formatPercent,
   MISSING_VALUE,
-} from '../numberFormat';
-import type { UsageCounters } from '../usageCounters';
-import { calculateUsageFigures } from '../usageFigures';
+} from '../format/numberFormat';
+import type { UsageCounters } from '../history/usageCounters';
+import { calculateUsageFigures } from '../history/usageFigures';
 import type { Html } from './html';
 import {
   describeReadTime,

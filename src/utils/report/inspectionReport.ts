@@ -1,4 +1,4 @@
-import { formatCalendarDate } from '../dateFormat';
+import { formatCalendarDate } from '../format/dateFormat';
 import {
   formatInspectionTitle,
   itemResultLabels,
@@ -6,8 +6,8 @@ import {
   type Inspection,
   type InspectionContent,
   type InspectionItem,
-} from '../inspection';
-import { formatCount } from '../numberFormat';
+} from '../inspections/inspection';
+import { formatCount } from '../format/numberFormat';
 import { html, type HtmlValue } from './html';
 import { createReportDocument, type ReportContext, type ReportDocument } from './reportDocument';
 import { renderCallout, renderFacts, renderSection } from './reportParts';

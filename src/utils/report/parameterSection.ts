@@ -1,8 +1,8 @@
-import { formatFullDateTime } from '../dateFormat';
-import { formatCount } from '../numberFormat';
-import { formatParameterValue, indexByCode, type Parameter } from '../parameter';
-import { listChanges } from '../parameterChange';
-import { isSameDriveModel, type ParameterSet } from '../parameterSet';
+import { formatFullDateTime } from '../format/dateFormat';
+import { formatCount } from '../format/numberFormat';
+import { formatParameterValue, indexByCode, type Parameter } from '../parameters/parameter';
+import { listChanges } from '../parameters/parameterChange';
+import { isSameDriveModel, type ParameterSet } from '../parameterSets/parameterSet';
 import { html, type Html, type HtmlValue } from './html';
 import {
   describeReadTime,

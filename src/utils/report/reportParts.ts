@@ -1,4 +1,4 @@
-import { formatFullDateTime } from '../dateFormat';
+import { formatFullDateTime } from '../format/dateFormat';
 import { html, type Html, type HtmlValue } from './html';
 
 /** Data from the module, with the time at which the phone read it. Null when it has no copy. */

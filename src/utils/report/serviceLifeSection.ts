@@ -1,24 +1,24 @@
-import { estimateFactor } from '../baselineForm';
-import { formatCalendarDate } from '../dateFormat';
-import { getNewestBaseline, nominalSpectrumFactors, type Baseline } from '../duty';
+import { estimateFactor } from '../serviceLife/baselineForm';
+import { formatCalendarDate } from '../format/dateFormat';
+import { getNewestBaseline, nominalSpectrumFactors, type Baseline } from '../serviceLife/duty';
 import {
   baselineKindLabels,
   formatFullLoadHours,
   formatHoistClass,
   formatHours,
   formatLoadSpectrum,
-} from '../dutyText';
-import { groupLoadBins } from '../loadBands';
-import { createMeasurementFormat, type UnitSystem } from '../measurementFormat';
-import { formatNumber, formatPercent } from '../numberFormat';
-import type { ServiceLifeAssessment } from '../serviceLifeAssessment';
+} from '../serviceLife/dutyText';
+import { groupLoadBins } from '../serviceLife/loadBands';
+import { createMeasurementFormat, type UnitSystem } from '../format/measurementFormat';
+import { formatNumber, formatPercent } from '../format/numberFormat';
+import type { ServiceLifeAssessment } from '../serviceLife/serviceLifeAssessment';
 import {
   describeForecast,
   estimateDisclaimer,
   formatRemainingPercent,
   levelTones,
   roundServiceLife,
-} from '../serviceLifeText';
+} from '../serviceLife/serviceLifeText';
 import { html, type HtmlValue } from './html';
 import { renderCaption, renderFacts, renderParagraph, renderTable } from './reportParts';
 

@@ -1,12 +1,15 @@
 import { toCalendarDate } from '../calendarDate';
-import { formatFullDateTime } from '../dateFormat';
-import type { DutyRecord } from '../duty';
-import type { EventLog } from '../eventLog';
-import type { FaultDefinition, FaultLogEntry } from '../faults';
-import type { Inspection } from '../inspection';
-import { summarizeInspections, type InspectionSummary } from '../inspectionSummary';
-import { assessServiceLife, type ServiceLifeAssessment } from '../serviceLifeAssessment';
-import { describeLifeWarning, levelTones } from '../serviceLifeText';
+import { formatFullDateTime } from '../format/dateFormat';
+import type { DutyRecord } from '../serviceLife/duty';
+import type { EventLog } from '../history/eventLog';
+import type { FaultDefinition, FaultLogEntry } from '../drive/faults';
+import type { Inspection } from '../inspections/inspection';
+import { summarizeInspections, type InspectionSummary } from '../inspections/inspectionSummary';
+import {
+  assessServiceLife,
+  type ServiceLifeAssessment,
+} from '../serviceLife/serviceLifeAssessment';
+import { describeLifeWarning, levelTones } from '../serviceLife/serviceLifeText';
 import {
   renderActiveFault,
   renderFaultSection,

@@ -1,7 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import type { CraneOptions } from '../../../dev/simulator';
-import type { Role } from '../../../src/utils/sessionState';
+import type { Role } from '../../../src/utils/crane/sessionState';
 import { inspectScreen } from './inspectScreen';
 import { startPreviewSite, type PreviewSite } from './previewSite';
 import { createPreviewUser } from './previewUser';

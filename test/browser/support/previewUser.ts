@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import type { SimulatedCrane } from '../../../dev/simulator';
 import { testLogins } from '../../../dev/testLogins';
-import type { Role } from '../../../src/utils/sessionState';
+import type { Role } from '../../../src/utils/crane/sessionState';
 
 /** What a user does in the preview. Screens that another one covers are ignored. */
 export function createPreviewUser(page: Page) {

@@ -1,0 +1,9 @@
+import type { RunLogEntry } from './eventLog';
+import { formatNumber } from '../format/numberFormat';
+
+export const directionLabels: Record<RunLogEntry['direction'], string> = {
+  up: 'Hoisting',
+  down: 'Lowering',
+};
+
+export const formatRunTitle = (runIndex: number) => `Run ${formatNumber(runIndex)}`;

@@ -1,0 +1,15 @@
+import * as v from 'valibot';
+
+import { countSchema, finiteNumberSchema } from '../schemas';
+
+const nonNegativeSchema = v.pipe(finiteNumberSchema, v.minValue(0));
+
+/** The module's lifetime counters, which no log rollover lowers. */
+export const usageCountersSchema = v.object({
+  runSeconds: nonNegativeSchema,
+  runCount: countSchema,
+  powerOnSeconds: nonNegativeSchema,
+  loadBins: v.array(v.object({ loadPct: nonNegativeSchema, runSeconds: nonNegativeSchema })),
+});
+
+export type UsageCounters = v.InferOutput<typeof usageCountersSchema>;

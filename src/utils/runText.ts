@@ -1,9 +1,0 @@
-import type { RunLogEntry } from './eventLog';
-import { formatNumber } from './numberFormat';
-
-export const directionLabels: Record<RunLogEntry['direction'], string> = {
-  up: 'Hoisting',
-  down: 'Lowering',
-};
-
-export const formatRunTitle = (runIndex: number) => `Run ${formatNumber(runIndex)}`;

@@ -1,0 +1,57 @@
+import type { RunLogEntry } from '../history/eventLog';
+import { formatDuration, formatPercent } from '../format/numberFormat';
+import { directionLabels } from '../history/runText';
+import type { TrendLogEntry } from './trendEntry';
+import { getRunDurationS } from './trendTime';
+
+export interface TrendRun {
+  entry: TrendLogEntry;
+  /** Undefined once the run log has overwritten the run. */
+  run: RunLogEntry | undefined;
+}
+
+const SIMILAR_RUN_COUNT = 3;
+const NEARBY_RUN_COUNT = 20;
+const SIMILAR_LOAD_TOLERANCE_PCT = 10;
+
+/** `runs` is a complete log. A log reset reuses indexes, so `startAt` must match too. */
+export function findRunOfTrend(runs: readonly RunLogEntry[], entry: TrendLogEntry) {
+  const run = runs[entry.runIndex - (runs[0]?.index ?? 0)];
+  return run && Date.parse(run.startAt) === Date.parse(entry.startAt) ? run : undefined;
+}
+
+/** Such as "lowering · 96% load · 14 s". */
+export function describeTrendRun({ entry, run }: TrendRun): string {
+  const parts = [
+    run && directionLabels[run.direction].toLowerCase(),
+    run && `${formatPercent(run.maxLoadPct)} load`,
+    formatDuration(getRunDurationS(entry)),
+  ];
+  // No-break spaces keep a figure on the line of its unit.
+  return parts.flatMap((part) => part?.replaceAll(' ', '\u00A0') ?? []).join(' · ');
+}
+
+/** Runs without a trip, in the same direction and with a like load, closest in duration first. */
+export function listSimilarRuns(candidates: readonly TrendRun[], { run: reference }: TrendRun) {
+  if (!reference) return [];
+  const getDurationGapS = ({ entry }: TrendRun) =>
+    Math.abs(getRunDurationS(entry) - reference.durationS);
+  return candidates
+    .filter(
+      ({ entry, run }) =>
+        entry.tripCode === null &&
+        run?.direction === reference.direction &&
+        Math.abs(run.maxLoadPct - reference.maxLoadPct) <= SIMILAR_LOAD_TOLERANCE_PCT,
+    )
+    .sort((left, right) => getDurationGapS(left) - getDurationGapS(right))
+    .slice(0, SIMILAR_RUN_COUNT);
+}
+
+/** The runs that were recorded closest to `reference`, newest first. */
+export function listNearbyRuns(candidates: readonly TrendRun[], reference: TrendRun): TrendRun[] {
+  const getIdGap = ({ entry }: TrendRun) => Math.abs(entry.id - reference.entry.id);
+  return [...candidates]
+    .sort((left, right) => getIdGap(left) - getIdGap(right))
+    .slice(0, NEARBY_RUN_COUNT)
+    .sort((left, right) => right.entry.id - left.entry.id);
+}
