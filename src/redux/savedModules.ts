@@ -10,9 +10,11 @@ import { createRecordSlice } from './recordSlice';
 import { storageHealthSlice } from './storageHealth';
 import type { AppThunk } from './store';
 
-const savedModuleKind = { name: 'savedModules', version: 1, schema: savedModuleSchema } as const;
-
-export const savedModules = createRecordSlice(savedModuleKind);
+export const savedModules = createRecordSlice({
+  name: 'savedModules',
+  version: 1,
+  schema: savedModuleSchema,
+});
 
 /** The most recently connected first. */
 export const selectSavedModules = createSelector([savedModules.selectAll], (modulesBySerial) =>
@@ -26,7 +28,7 @@ function storeModule(serial: string): AppThunk<Promise<void>> {
   return (_dispatch, getState, { records }) =>
     records.runExclusive(async () => {
       const module = savedModules.selectAll(getState())[serial];
-      if (module) await records.write(savedModuleKind, serial, module);
+      if (module) await records.write(savedModules.kind, serial, module);
     });
 }
 
@@ -37,7 +39,7 @@ export function rememberModule(status: ModuleStatus, connectedAt: string): AppTh
     const value = createSavedModule(status, connectedAt, current?.pinnedSignals);
     const isUnchanged = JSON.stringify(value) === JSON.stringify(current);
     if (isUnchanged && !getState().storageHealth.isCraneUnsaved) return;
-    dispatch(savedModules.recordChanged({ id: status.serial, value }));
+    dispatch(savedModules.recordsChanged({ [status.serial]: value }));
 
     const finishSave = (isSaved: boolean) =>
       dispatch(storageHealthSlice.actions.craneSaveFinished({ isSaved }));

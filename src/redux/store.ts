@@ -1,43 +1,42 @@
-import { configureStore, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
 
 import type { Services } from '../services/createServices';
-import { inspectionSlices } from './inspections/slices';
-import { manualSlices } from './manuals/slices';
-import { parameterSlices } from './parameters/slices';
-import { parameterSetSlices } from './parameterSets/slices';
+import { inspectionCursors, inspectionDrafts, inspectionRecords } from './inspections/records';
+import { syncStatusSlice } from './inspections/syncStatus';
+import { downloadedManuals, loadDownloadedManuals } from './manuals/downloadedManuals';
+import { parameterReviews } from './parameters/parameterReviews';
+import { phoneSets } from './parameterSets/phoneSets';
 import { preferences } from './preferences';
-import type { LoadableSlice } from './recordSlice';
 import { savedModules } from './savedModules';
 import { sessionSlice } from './session';
 import { storageHealthSlice } from './storageHealth';
 
-const recordSlices: LoadableSlice[] = [
+const rootReducer = combineSlices(
+  sessionSlice,
+  storageHealthSlice,
+  syncStatusSlice,
   savedModules,
   preferences,
-  ...parameterSlices,
-  ...parameterSetSlices,
-  ...inspectionSlices,
-  ...manualSlices,
-];
+  parameterReviews,
+  phoneSets,
+  inspectionRecords,
+  inspectionDrafts,
+  inspectionCursors,
+  downloadedManuals,
+);
 
-/** Records are read through their slice's `selectAll`. */
-export interface RootState {
-  session: ReturnType<typeof sessionSlice.reducer>;
-  storageHealth: ReturnType<typeof storageHealthSlice.reducer>;
-}
+export type RootState = ReturnType<typeof rootReducer>;
 
 export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
 
 export function createStore(services: Services) {
-  const recordReducers: object = Object.fromEntries(
-    recordSlices.map((slice) => [slice.reducerPath, slice.reducer]),
-  );
   return configureStore({
-    reducer: {
-      ...recordReducers,
-      session: sessionSlice.reducer,
-      storageHealth: storageHealthSlice.reducer,
-    },
+    reducer: rootReducer,
     // Both development checks walk every stored parameter set on each action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
@@ -52,7 +51,16 @@ export type AppStore = ReturnType<typeof createStore>;
 
 export function loadStoredRecords(): AppThunk<Promise<void>> {
   return async (dispatch) => {
-    const unreadableCounts = await Promise.all(recordSlices.map((slice) => dispatch(slice.load())));
+    const unreadableCounts = await Promise.all([
+      dispatch(savedModules.load()),
+      dispatch(preferences.load()),
+      dispatch(parameterReviews.load()),
+      dispatch(phoneSets.load()),
+      dispatch(inspectionRecords.load()),
+      dispatch(inspectionDrafts.load()),
+      dispatch(inspectionCursors.load()),
+      dispatch(loadDownloadedManuals()),
+    ]);
     const unreadableCount = unreadableCounts.reduce((sum, count) => sum + count, 0);
     dispatch(storageHealthSlice.actions.unreadableRecordsCounted(unreadableCount));
   };

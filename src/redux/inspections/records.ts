@@ -1,4 +1,3 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 import * as v from 'valibot';
 
 import { hasErrorCode } from '../../utils/appError';
@@ -10,7 +9,7 @@ import {
   type ModuleChange,
 } from '../../utils/inspections/inspectionRecord';
 import { countSchema } from '../../utils/schemas';
-import { createRecordSlice, type RecordsById } from '../recordSlice';
+import { createRecordSlice, type RecordUpdater } from '../recordSlice';
 import type { AppThunk } from '../store';
 
 /** The id of an inspection's record, and of its draft. */
@@ -30,27 +29,18 @@ export const inspectionCursors = createRecordSlice({
   schema: v.object({ storeId: v.string(), lastRevision: countSchema }),
 });
 
-const recordKind = { name: 'inspections', version: 1, schema: inspectionRecordSchema } as const;
-const recordSlice = createRecordSlice(recordKind);
+export const inspectionRecords = createRecordSlice({
+  name: 'inspections',
+  version: 1,
+  schema: inspectionRecordSchema,
+});
 
-/** Many records in one action, so that a page of changes causes one render. Null removes. */
-const batchChanged = createAction<RecordsById<InspectionRecord | null>>('inspections/batchChanged');
+type RecordUpdate = [id: string, getNext: RecordUpdater<InspectionRecord>];
 
-export const inspectionRecords = {
-  ...recordSlice,
-  reducer(state: RecordsById<unknown> | undefined, action: UnknownAction) {
-    if (!batchChanged.match(action)) return recordSlice.reducer(state, action);
-    const entries = Object.entries({ ...state, ...action.payload });
-    return Object.fromEntries(entries.filter(([, record]) => record !== null));
-  },
-};
-
-type RecordUpdate = [
-  id: string,
-  getNext: (current: InspectionRecord | null) => InspectionRecord | null,
-];
-
-/** Like `update`, for distinct ids. After a failed write the state holds the earlier ones. */
+/**
+ * Like `update`, for distinct ids and with one action, so that a page of changes causes one render.
+ * After a failed write the state holds the earlier ones.
+ */
 function updateRecords(updates: RecordUpdate[]): AppThunk<Promise<void>> {
   return (dispatch, getState, { records }) =>
     records.runExclusive(async () => {
@@ -61,7 +51,7 @@ function updateRecords(updates: RecordUpdate[]): AppThunk<Promise<void>> {
           const next = getNext(current);
           if (next === current) continue;
           try {
-            await records.write(recordKind, id, next);
+            await records.write(inspectionRecords.kind, id, next);
             written[id] = next;
           } catch (error) {
             // A record of a newer app version stays untouched, and must not block the others.
@@ -69,7 +59,7 @@ function updateRecords(updates: RecordUpdate[]): AppThunk<Promise<void>> {
           }
         }
       } finally {
-        if (Object.keys(written).length > 0) dispatch(batchChanged(written));
+        if (Object.keys(written).length > 0) dispatch(inspectionRecords.recordsChanged(written));
       }
     });
 }

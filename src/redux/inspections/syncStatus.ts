@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 type SyncStatus = {
   /** Counts the user's saves, deletions and choices. Each one starts a synchronisation. */
@@ -9,7 +9,7 @@ type SyncStatus = {
 
 const initialState: SyncStatus = { localChangeCount: 0, errorTexts: {} };
 
-const slice = createSlice({
+export const syncStatusSlice = createSlice({
   name: 'inspectionSync',
   initialState,
   reducers: {
@@ -22,15 +22,6 @@ const slice = createSlice({
   },
 });
 
-export const { localChangeStored, syncFinished } = slice.actions;
+export const { localChangeStored, syncFinished } = syncStatusSlice.actions;
 
-export const selectSyncStatus = (state: object) =>
-  (state as Record<typeof slice.name, SyncStatus>)[slice.name];
-
-/** Held in memory only, so it has no records to load. */
-export const syncStatusSlice = {
-  reducerPath: slice.name,
-  reducer: (state: unknown, action: UnknownAction) =>
-    slice.reducer(state as SyncStatus | undefined, action),
-  load: () => () => Promise.resolve(0),
-};
+export const selectSyncStatus = syncStatusSlice.selectSlice;

@@ -1,4 +1,0 @@
-import type { LoadableSlice } from '../recordSlice';
-import { phoneSets } from './phoneSets';
-
-export const parameterSetSlices: LoadableSlice[] = [phoneSets];

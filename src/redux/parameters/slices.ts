@@ -1,4 +1,0 @@
-import type { LoadableSlice } from '../recordSlice';
-import { parameterReviews } from './parameterReviews';
-
-export const parameterSlices: LoadableSlice[] = [parameterReviews];
