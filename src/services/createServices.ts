@@ -10,11 +10,12 @@ export type Services = ReturnType<typeof createServices>;
 /** The same object reaches hooks through `ServicesContext` and thunks as their extra argument. */
 export function createServices(adapters: DeviceAdapters) {
   const core = createCoreServices(adapters);
+  const parameters = createParameterService(core);
   return {
     ...core,
-    parameters: createParameterService(core),
-    parameterSets: createParameterSetService(core),
-    inspections: createInspectionService(core),
+    parameters,
+    parameterSets: createParameterSetService(core, parameters),
+    inspections: createInspectionService(),
     manuals: createManualService(core),
   };
 }

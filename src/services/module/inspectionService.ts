@@ -4,7 +4,6 @@ import { inspectionContentSchema, inspectionIdSchema } from '../../utils/inspect
 import type { InspectionRecord, ModuleChange } from '../../utils/inspections/inspectionRecord';
 import { createMutex } from '../../utils/mutex';
 import { countSchema, type Schema } from '../../utils/schemas';
-import type { CoreServices } from '../coreServices';
 import type { components } from '../generated/moduleApi';
 import type { ModuleConnection } from './connection';
 
@@ -70,7 +69,7 @@ async function sendRecord(
   return toModuleChange(storeId, inspection);
 }
 
-export function createInspectionService(_core: CoreServices) {
+export function createInspectionService() {
   return {
     fetchChanges,
     sendRecord,

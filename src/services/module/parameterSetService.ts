@@ -11,12 +11,10 @@ import {
   readModuleSet,
   renameModuleSet,
 } from './moduleSets';
-import { createParameterService } from './parameterService';
+import type { ParameterService } from './parameterService';
 import { createSetWriter } from './setWrite';
 
-export function createParameterSetService(core: CoreServices) {
-  const parameters = createParameterService(core);
-
+export function createParameterSetService(core: CoreServices, parameters: ParameterService) {
   /** Clears `write`, provided that the drive still has the values that the user reviewed. */
   async function acceptIncompleteWrite(
     connection: ModuleConnection,
