@@ -43,12 +43,13 @@ export function createConnection(options: ConnectionOptions) {
   }
 
   /** Probes the module. A probe that fails, or finds another serial, ends the connection. */
-  async function refreshStatus(): Promise<void> {
+  async function refreshStatus(): Promise<ModuleStatus> {
     assertOpen();
     try {
       const status = await fetchStatusOfSerial(httpClient, serial, closedSignal);
       assertOpen();
       onStatus(status);
+      return status;
     } catch (error) {
       if (!closedSignal.aborted) onLoss(error);
       throw new AppError('NOT_CONNECTED', `The probe of module ${serial} failed`, { cause: error });

@@ -61,7 +61,9 @@ export function createConnectionManager(options: ConnectionManagerOptions) {
     login = newLogin;
     const status = await fetchStatusOfSerial(httpClient, newLogin.serial, signal);
     const unsubscribe = subscribeToAbort(signal, stream.close);
-    await rejectOnAbort(stream.open(newLogin.token, handleLoss), signal).finally(unsubscribe);
+    await rejectOnAbort(stream.open(newLogin.token, status, handleLoss), signal).finally(
+      unsubscribe,
+    );
     throwIfAborted(signal);
     connection = createConnection({
       httpClient,
@@ -158,8 +160,8 @@ export function createConnectionManager(options: ConnectionManagerOptions) {
     const isCurrent = () =>
       foregroundChangeCount === changeCountAtStart && resumedConnection.isOpen();
     try {
-      await resumedConnection.refreshStatus();
-      if (isCurrent()) await stream.open(login.token, handleLoss);
+      const status = await resumedConnection.refreshStatus();
+      if (isCurrent()) await stream.open(login.token, status, handleLoss);
     } catch {
       if (isCurrent()) reconnectNow();
     }

@@ -14,7 +14,8 @@ function openStream() {
     },
   };
   const adapters = { clock, moduleTransport, config: { moduleOrigin: 'https://127.0.0.1' } };
-  createMonitorStream(adapters, liveSignals).open('token', jest.fn()).catch(jest.fn());
+  const status = { clock: new Date(clock.now()).toISOString() };
+  createMonitorStream(adapters, liveSignals).open('token', status, jest.fn()).catch(jest.fn());
 
   function sendTick(values, ts = clock.now()) {
     for (const [signal, value] of Object.entries({ ...values, status: 0 })) {
@@ -84,6 +85,24 @@ describe('the live signals', () => {
     sendTick({ load: 20 }, sampledAtMs);
 
     expect(liveSignals.getSnapshot().values).toEqual({});
+  });
+
+  it('drop the samples of a stream that is a second late from its start', () => {
+    const { clock, liveSignals, sendTick } = openStream();
+    const sampledAtMs = clock.now();
+    clock.advanceBy(1000);
+
+    sendTick({ load: 20 }, sampledAtMs);
+
+    expect(liveSignals.getSnapshot().values).toEqual({});
+  });
+
+  it('start when the module clock has stepped backwards since the status', () => {
+    const { liveSignals, sendTick } = openStream();
+
+    sendTick({ load: 20 }, 0);
+
+    expect(liveSignals.getSnapshot().values.load).toBe(20);
   });
 
   it('continue when the module clock steps backwards', () => {

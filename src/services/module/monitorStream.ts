@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { AppError } from '../../utils/appError';
+import type { ModuleStatus } from '../../utils/crane/savedModule';
 import { parseJson } from '../../utils/parseJson';
 import { finiteNumberSchema, type Schema } from '../../utils/schemas';
 import type { DeviceAdapters } from '../deviceAdapters';
@@ -22,11 +23,12 @@ const sampleSchema: Schema<components['schemas']['MonitorSample']> = v.pipe(
 
 /**
  * Maps module timestamps to the phone clock, taking the fastest delivery so far as immediate.
- * That reveals samples which were held up on a congested link.
+ * That reveals samples which were held up on a congested link. The status that was read before the
+ * stream opened counts as the first delivery, which reveals a stream that is late from its start.
  */
-function createTimestampMapper() {
-  let offsetMs = Infinity;
-  let previousTs = -Infinity;
+function createTimestampMapper(statusTs: number, statusReceivedAtMs: number) {
+  let offsetMs = statusReceivedAtMs - statusTs;
+  let previousTs = statusTs;
   return (ts: number, receivedAtMs: number): number => {
     const hasModuleClockSteppedBack = ts < previousTs;
     offsetMs = Math.min(hasModuleClockSteppedBack ? Infinity : offsetMs, receivedAtMs - ts);
@@ -47,11 +49,18 @@ export function createMonitorStream(adapters: DeviceAdapters, liveSignals: LiveS
     liveSignals.markStale();
   }
 
-  /** Resolves at the first status sample. A loss before it rejects; a later one calls `onLoss`. */
-  function open(token: string, onLoss: () => void): Promise<void> {
+  /**
+   * Resolves at the first status sample. A loss before it rejects; a later one calls `onLoss`.
+   * `status` has just been read.
+   */
+  function open(
+    token: string,
+    status: Pick<ModuleStatus, 'clock'>,
+    onLoss: () => void,
+  ): Promise<void> {
     close();
     return new Promise((resolve, reject) => {
-      const mapToPhoneTime = createTimestampMapper();
+      const mapToPhoneTime = createTimestampMapper(Date.parse(status.clock), clock.now());
       let isEstablished = false;
       let cancelIdleTimeout = clock.setTimeout(handleLoss, idleTimeoutMs);
 
