@@ -32,9 +32,9 @@ function inferOutcome(
   if (technicianCode && technicianCode !== previousAccessCode) {
     return manager.getLogin()?.accessCode === technicianCode ? 'applied' : 'notApplied';
   }
-  const joinedCredentials = wifiLink.getJoinedCredentials();
-  if (!wifi || !joinedCredentials) return 'unconfirmed';
-  return joinedCredentials === wifi ? 'applied' : 'notApplied';
+  const verifiedCredentials = wifiLink.getVerifiedCredentials();
+  if (!wifi || !verifiedCredentials) return 'unconfirmed';
+  return verifiedCredentials === wifi ? 'applied' : 'notApplied';
 }
 
 /**

@@ -38,15 +38,15 @@ export function createWifiLink(
   // iOS fails every request while its local-network prompt is open.
   const firstProbeDurationMs = wifi.discovery === 'prefixJoin' ? 30_000 : 5000;
   let candidates: readonly WifiCredentials[] = [];
-  // The pair with which the last join reached the module. Null for a network that the user joined.
-  let joinedCredentials: WifiCredentials | null = null;
+  // The pair that the last join proved. Null for a network that the user joined.
+  let verifiedCredentials: WifiCredentials | null = null;
   let isJoining = false;
 
   function runJoin(signal: AbortSignal, join: () => Promise<JoinOutcome>): Promise<JoinOutcome> {
     const outcome = runExclusive(async () => {
       throwIfAborted(signal);
       isJoining = true;
-      joinedCredentials = null;
+      verifiedCredentials = null;
       return join().finally(() => (isJoining = false));
     });
     return rejectOnAbort(outcome, signal);
@@ -80,8 +80,13 @@ export function createWifiLink(
     // The old pair can work just before the module restarts its network, so the new one stays.
     const fallbacks =
       credentials === candidates[0] ? [] : candidates.filter((other) => other !== credentials);
+    // iOS tries no password while it is on the SSID, which the system settings may have kept joined.
+    const isPasswordUntested =
+      wifi.discovery === 'prefixJoin' &&
+      credentials === candidates[0] &&
+      credentials.ssid === candidates[1]?.ssid;
     candidates = [credentials, ...fallbacks];
-    joinedCredentials = credentials;
+    verifiedCredentials = isPasswordUntested ? null : credentials;
   }
 
   async function joinWithCredentials(options: {
@@ -116,7 +121,7 @@ export function createWifiLink(
     probeMs: number,
     signal: AbortSignal,
   ): Promise<JoinResult> {
-    joinedCredentials = null;
+    verifiedCredentials = null;
     await runExclusive(async () => (signal.aborted ? undefined : wifi.bindToCurrentNetwork()));
     const result = await pollStatus(probeMs, signal);
     if (result.outcome === 'reached' && expectedSerial && result.status.serial !== expectedSerial) {
@@ -127,7 +132,7 @@ export function createWifiLink(
 
   return {
     isJoining: () => isJoining,
-    getJoinedCredentials: () => joinedCredentials,
+    getVerifiedCredentials: () => verifiedCredentials,
     release: () => runExclusive(() => wifi.releaseNetwork()),
 
     /** A join that the user started. Throws `SERIAL_MISMATCH` when another crane answers. */

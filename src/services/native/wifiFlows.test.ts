@@ -102,9 +102,9 @@ describe('rejoining', () => {
 });
 
 describe.each([
-  ['the SSID and the password', newWifi],
-  ['only the password', passwordOnlyWifi],
-])('changing %s', (_, wifi) => {
+  ['the SSID and the password', newWifi, 'applied'],
+  ['only the password', passwordOnlyWifi, Platform.OS === 'ios' ? 'unconfirmed' : 'applied'],
+])('changing %s', (_, wifi, outcomeWithoutResponse) => {
   it('rejoins with the new pair', async () => {
     const { fake, changeWifi, loadPreferredPair } = await startConnectedPhone();
 
@@ -114,10 +114,11 @@ describe.each([
   });
 
   it('rejoins with the new pair when the response is lost', async () => {
-    const { phone, changeWifi } = await startConnectedPhone();
+    const { phone, changeWifi, loadPreferredPair } = await startConnectedPhone();
     phone.link.loseNextResponse({ pathPrefix: '/wifi' });
 
-    expect(await changeWifi(wifi)).toBe('applied');
+    expect(await changeWifi(wifi)).toBe(outcomeWithoutResponse);
+    expect(await loadPreferredPair()).toEqual(wifi);
   });
 
   it('returns to the old pair when the request is lost', async () => {
@@ -150,6 +151,17 @@ describe('on iOS', () => {
     expect(fake.phone.joinRequests).toHaveLength(1);
   });
 
+  it('does not report a lost password change as applied on a network of the system settings', async () => {
+    const { phone, fake, connect, changeWifi } = await startPhone('ios');
+    fake.joinInSystemSettings(oldWifi);
+    // Removing the app's configuration leaves the phone on a network that the user has saved.
+    fake.library.disconnectFromSSID = async () => undefined;
+    await connect();
+    phone.link.resetNextConnection({ pathPrefix: '/wifi' });
+
+    expect(await changeWifi(passwordOnlyWifi)).toBe('unconfirmed');
+  });
+
   it('replaces the prefix configuration with that of the new pair', async () => {
     const { fake, connect, changeWifi } = await startPhone('ios');
     await connect({ kind: 'prefix', password: oldWifi.password });
@@ -173,6 +185,18 @@ describe('on Android without the location permission', () => {
     phone.link.resetNextConnection({ pathPrefix: '/wifi' });
 
     expect(await changeWifi(newWifi)).toBe('unconfirmed');
+  });
+
+  it('stores the password that was typed before the join in the system settings', async () => {
+    const { fake, session, connect, runToCompletion, loadPreferredPair } =
+      await startPhone('android');
+    fake.phone.hasLocationPermission = false;
+    await runToCompletion(() => session.join({ kind: 'network', credentials: oldWifi }));
+    fake.joinInSystemSettings(oldWifi);
+
+    await connect({ kind: 'currentNetwork' });
+
+    expect(await loadPreferredPair()).toEqual(oldWifi);
   });
 
   it('connects when the user joins the new network in the system settings', async () => {
