@@ -4,6 +4,8 @@ export type Schema<Value> = v.GenericSchema<unknown, Value>;
 
 export const finiteNumberSchema = v.pipe(v.number(), v.finite());
 
+export const nonNegativeSchema = v.pipe(finiteNumberSchema, v.minValue(0));
+export const positiveSchema = v.pipe(finiteNumberSchema, v.gtValue(0));
 export const countSchema = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
 /** `YYYY-MM-DD`. */

@@ -1,6 +1,12 @@
 import * as v from 'valibot';
 
-import { countSchema, finiteNumberSchema, timestampSchema, type Schema } from '../schemas';
+import {
+  countSchema,
+  finiteNumberSchema,
+  nonNegativeSchema,
+  timestampSchema,
+  type Schema,
+} from '../schemas';
 
 export interface LogEntry {
   index: number;
@@ -29,7 +35,7 @@ export function createLogSchema<Entry extends LogEntry>(entrySchema: Schema<Entr
 export const runLogEntrySchema = v.object({
   index: countSchema,
   startAt: timestampSchema,
-  durationS: v.pipe(finiteNumberSchema, v.minValue(0)),
+  durationS: nonNegativeSchema,
   direction: v.picklist(['up', 'down']),
   maxLoadPct: finiteNumberSchema,
   maxCurrentA: finiteNumberSchema,

@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 
-import { countSchema, finiteNumberSchema } from '../schemas';
-
-const nonNegativeSchema = v.pipe(finiteNumberSchema, v.minValue(0));
+import { countSchema, nonNegativeSchema } from '../schemas';
 
 /** The module's lifetime counters, which no log rollover lowers. */
 export const usageCountersSchema = v.object({

@@ -2,7 +2,7 @@ import BigNumber from 'bignumber.js';
 import * as v from 'valibot';
 
 import { formatPlainNumber } from '../format/numberFormat';
-import { countSchema, finiteNumberSchema } from '../schemas';
+import { countSchema, finiteNumberSchema, positiveSchema } from '../schemas';
 
 /** In steps. Absorbs floating-point error only. */
 const stepTolerance = 1e-6;
@@ -18,7 +18,7 @@ export const parameterSchema = v.object({
   min: finiteNumberSchema,
   max: finiteNumberSchema,
   default: finiteNumberSchema,
-  step: v.pipe(finiteNumberSchema, v.gtValue(0)),
+  step: positiveSchema,
   decimals: v.pipe(countSchema, v.maxValue(maxDecimals)),
   options: v.nullable(v.array(v.object({ value: finiteNumberSchema, label: v.string() }))),
   quickSettingGroup: v.nullable(v.string()),

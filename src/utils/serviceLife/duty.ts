@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { calendarDateSchema, countSchema, finiteNumberSchema } from '../schemas';
+import { calendarDateSchema, countSchema, nonNegativeSchema, positiveSchema } from '../schemas';
 
 export const hoistClasses = ['M3', 'M4', 'M5', 'M6', 'M7', 'M8'] as const;
 export const loadSpectra = ['L1', 'L2', 'L3', 'L4'] as const;
@@ -10,15 +10,12 @@ export type HoistClass = (typeof hoistClasses)[number];
 export type LoadSpectrum = (typeof loadSpectra)[number];
 export type BaselineKind = (typeof baselineKinds)[number];
 
-const positiveSchema = v.pipe(finiteNumberSchema, v.gtValue(0));
-const hoursSchema = v.pipe(finiteNumberSchema, v.minValue(0));
-
 const baselineSchema = v.object({
   id: v.string(),
   kind: v.picklist(baselineKinds),
   date: calendarDateSchema,
-  baselineFullLoadH: hoursSchema,
-  recordedAtBaselineH: hoursSchema,
+  baselineFullLoadH: nonNegativeSchema,
+  recordedAtBaselineH: nonNegativeSchema,
   previousDesignLifeH: v.nullable(positiveSchema),
 });
 

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { countSchema, finiteNumberSchema, timestampSchema } from '../schemas';
+import { countSchema, finiteNumberSchema, positiveSchema, timestampSchema } from '../schemas';
 
 export const trendLogEntrySchema = v.object({
   index: countSchema,
@@ -8,7 +8,7 @@ export const trendLogEntrySchema = v.object({
   runIndex: countSchema,
   startAt: timestampSchema,
   channels: v.array(v.string()),
-  sampleHz: v.pipe(finiteNumberSchema, v.gtValue(0)),
+  sampleHz: positiveSchema,
   sampleCount: countSchema,
   sizeBytes: countSchema,
   preRunS: finiteNumberSchema,
