@@ -8,11 +8,10 @@ import type {
   SetReference,
 } from '../../utils/parameterSets/parameterSet';
 import {
-  createFileSizeError,
-  maxSetFileSizeBytes,
   parseParameterSetFile,
   writeParameterSetFile,
 } from '../../utils/parameterSets/parameterSetFile';
+import { createFileSizeError, maxSetFileSizeBytes } from '../../utils/parameterSets/setFileTable';
 import { createUniqueName } from '../../utils/parameterSets/parameterSetName';
 import type { AppThunk } from '../store';
 import { addPhoneSet, phoneSets, renamePhoneSet, selectPhoneSets } from './phoneSets';
