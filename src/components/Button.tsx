@@ -7,6 +7,7 @@ import type { ColorName } from './theme/colors';
 import { radius, sizes, spacing } from './theme/metrics';
 import { useTheme } from './theme/useTheme';
 import { Touchable } from './Touchable';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ButtonProps {
   label: string;
@@ -35,6 +36,8 @@ export function Button({
   isBusy = false,
 }: ButtonProps) {
   const { colors } = useTheme();
+  // A large label wraps, which would leave the icon alone at the button's edge.
+  const isLargeText = useIsLargeText();
   const { background, foreground } = appearances[disabled ? 'disabled' : variant];
 
   return (
@@ -46,7 +49,7 @@ export function Button({
       style={[styles.button, { backgroundColor: colors[background] }]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon icon={icon} color={foreground} />}
+      {!isBusy && !isLargeText && icon && <Icon icon={icon} color={foreground} />}
       <Text weight="semibold" color={foreground} align="center" style={styles.label}>
         {label}
       </Text>

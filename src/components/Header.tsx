@@ -32,8 +32,9 @@ export function Header({ title, subtitle, size = 'regular', onBack, left, right 
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
-  const isLarge = size === 'large' && title.length * WIDTH_PER_LARGE_CHARACTER <= width;
-  const minTitleWidth = MIN_TITLE_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE);
+  const textScale = Math.min(fontScale, MAX_TEXT_SCALE);
+  const isLarge = size === 'large' && title.length * WIDTH_PER_LARGE_CHARACTER * textScale <= width;
+  const minTitleWidth = MIN_TITLE_WIDTH * textScale;
 
   return (
     <View style={{ backgroundColor: colors.background, paddingTop: insets.top }}>

@@ -11,6 +11,7 @@ import { TextSlot } from './TextSlot';
 import type { ColorName } from './theme/colors';
 import { spacing } from './theme/metrics';
 import type { Tone } from './theme/tones';
+import { useIsLargeText } from './useIsLargeText';
 
 export interface ListRowProps extends Omit<RowProps, 'children'> {
   title: string;
@@ -30,9 +31,6 @@ export interface ListRowProps extends Omit<RowProps, 'children'> {
 
 const MIN_TITLE_WIDTH = 100;
 
-// Above this scale the leading view can move above the title, so that long words stay whole.
-const LARGE_TEXT_SCALE = 1.5;
-
 export function ListRow({
   title,
   titleColor,
@@ -46,7 +44,8 @@ export function ListRow({
   ...rowProps
 }: ListRowProps) {
   const { fontScale } = useWindowDimensions();
-  const isLargeText = fontScale > LARGE_TEXT_SCALE;
+  // With large text the leading view can move above the title, so that long words stay whole.
+  const isLargeText = useIsLargeText();
   const leadingView = icon ? <IconTile icon={icon} tone={tone} /> : leading;
 
   return (

@@ -16,6 +16,9 @@ interface SearchFieldProps {
   onChangeText(text: string): void;
 }
 
+// The placeholder cannot wrap, and is cut off above this scale.
+const MAX_TEXT_SCALE = 1.3;
+
 export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   const { colors } = useTheme();
   const { isFocused, focusHandlers } = useInputFocus({});
@@ -33,6 +36,7 @@ export function SearchField({ label, placeholder = label, value, onChangeText }:
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         {...focusHandlers}
         style={styles.input}
       />

@@ -6,6 +6,7 @@ import { useFormatter } from '../../components/FormatterContext';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { Stack } from '../../components/Stack';
+import { useIsLargeText } from '../../components/useIsLargeText';
 import { useIsShortWindow } from '../../components/useIsShortWindow';
 import { useInterval } from '../../services/queries/useInterval';
 import { useServices } from '../../services/ServicesContext';
@@ -39,6 +40,7 @@ export function CodeEntry({ title, message, submitCode }: CodeEntryProps) {
   const { formatCountdown } = useFormatter();
   const { remainingS, startLockout } = useLockout();
   const isShortWindow = useIsShortWindow();
+  const isLargeText = useIsLargeText();
   const [code, setCode] = useState('');
   const [errorText, setErrorText] = useState<string>();
 
@@ -61,7 +63,7 @@ export function CodeEntry({ title, message, submitCode }: CodeEntryProps) {
   return (
     <Screen>
       <Stack gap="xl" justify="center" isFlexible>
-        {isShortWindow ? (
+        {isShortWindow || isLargeText ? (
           <Hero size="regular" title={title} message={message} />
         ) : (
           <Hero icon={Lock} title={title} message={message} />
