@@ -23,6 +23,7 @@ interface NoticeProps {
 }
 
 const MIN_TEXT_WIDTH = 160;
+const PADDING = 14;
 
 const defaultIcons: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -75,9 +76,22 @@ export function Notice({ text, title, tone = 'neutral', icon, action }: NoticePr
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 14, borderRadius: radius.field },
+  notice: { flexDirection: 'row', gap: 10, paddingHorizontal: PADDING, borderRadius: radius.field },
   icon: { height: sizes.touchTarget, justifyContent: 'center' },
-  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: 14 },
-  action: { maxWidth: '100%', justifyContent: 'center' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
+    paddingVertical: PADDING,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  // The touch target extends into the padding, so that a wrapped action stays close to its text.
+  action: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    marginVertical: -PADDING,
+    paddingVertical: PADDING,
+  },
 });

@@ -1,4 +1,5 @@
 import Ruler from 'lucide-react-native/icons/ruler';
+import { StyleSheet, View } from 'react-native';
 
 import { describeError } from '../utils/errorText';
 import type { UnitSystem } from '../utils/format/formatter';
@@ -28,13 +29,17 @@ export function UnitsRow({ error, onChange }: UnitsRowProps) {
       subtitle={error ? describeError(error) : unitExamples[unitSystem]}
       subtitleColor={error ? 'fault' : undefined}
       trailing={
-        <SegmentedControl<UnitSystem>
-          label="Units"
-          options={unitOptions}
-          value={unitSystem}
-          onChange={onChange}
-        />
+        <View style={styles.control}>
+          <SegmentedControl<UnitSystem>
+            label="Units"
+            options={unitOptions}
+            value={unitSystem}
+            onChange={onChange}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ control: { minWidth: 156 } });
