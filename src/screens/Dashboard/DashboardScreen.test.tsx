@@ -14,6 +14,34 @@ describe('the Dashboard', () => {
     expect(screen.getByText('72% of 10,000 kg')).toBeOnTheScreen();
   });
 
+  it('shows the load as a share alone while the crane has no rated load', async () => {
+    const app = await renderApp({ role: 'operator', crane: cranePresets.uncommissioned });
+    await app.press('Set up later');
+
+    app.crane.setSignal('load', 104);
+    await app.advanceTime(250);
+
+    expect(screen.getByText('104% of rated load')).toBeOnTheScreen();
+  });
+
+  it('labels the frequency chart with a scale that covers its peak', async () => {
+    const { crane, advanceTime } = await renderApp({ role: 'operator' });
+
+    crane.setSignal('outputFrequency', 74.2);
+    await advanceTime(250);
+
+    expect(screen.getByText('Scale 0–75 Hz', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('does not claim "no inspections" before it has read them', async () => {
+    const { phone } = await renderApp();
+    phone.link.corruptNextResponse({ pathPrefix: '/inspections' });
+
+    await phone.connect('operator');
+
+    expect(screen.getByRole('button', { name: /^Inspections/ })).toHaveTextContent(/Not read from/);
+  });
+
   it('shows the direction of a run', async () => {
     const { crane, advanceTime } = await renderApp({ role: 'operator' });
 

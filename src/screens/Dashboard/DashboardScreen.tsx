@@ -24,9 +24,8 @@ export function DashboardScreen() {
 
   return (
     <Screen>
-      {!isConnected && <ConnectionCard moduleSerial={serial} />}
       <FaultCards moduleSerial={serial} />
-      {isConnected && <DriveCard moduleSerial={serial} />}
+      {isConnected ? <DriveCard moduleSerial={serial} /> : <ConnectionCard moduleSerial={serial} />}
       <LoadCards module={crane} />
       <DashboardNotices />
       <MaintenanceCards />

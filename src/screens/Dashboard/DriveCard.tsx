@@ -7,8 +7,9 @@ import { DriveStatusBadge } from '../../components/DriveStatusBadge';
 import { useFormatter } from '../../components/FormatterContext';
 import { Reading } from '../../components/Reading';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getChartTickCount } from '../../services/module/liveSignals';
+import { getChartTickCount, tickIntervalMs } from '../../services/module/liveSignals';
 import { useCurrentFaults } from '../../services/queries/activeFaults';
 import {
   useDriveStatus,
@@ -24,6 +25,8 @@ function FrequencyReading() {
   const { values, ticks } = useLiveSnapshot(useIsFocused());
   const history = ticks.map((tick) => tick.outputFrequency ?? null);
   const frequencyHz = values.outputFrequency;
+  const tickCount = getChartTickCount(ticks);
+  const scaleHz = Math.ceil(Math.max(minScaleHz, ...history.map((value) => value ?? 0)));
   return (
     <Stack gap="xs">
       <Reading
@@ -34,11 +37,19 @@ function FrequencyReading() {
       />
       <Sparkline
         values={history}
-        capacity={getChartTickCount(ticks)}
+        capacity={tickCount}
         min={0}
-        max={Math.max(minScaleHz, ...history.map((value) => value ?? 0))}
+        max={scaleHz}
         color={frequencyHz === undefined ? 'textMuted' : 'chart1'}
       />
+      <Stack aria-hidden direction="row" justify="space-between">
+        <Text variant="caption" color="textMuted" isTabular>
+          Last {formatNumber((tickCount * tickIntervalMs) / 1000)} s
+        </Text>
+        <Text variant="caption" color="textMuted" isTabular>
+          Scale 0–{formatNumber(scaleHz)} Hz
+        </Text>
+      </Stack>
     </Stack>
   );
 }

@@ -57,7 +57,11 @@ function LoadCard({ moduleSerial, onPress }: { moduleSerial: string; onPress(): 
 
   if (ratedLoadKg === undefined) {
     const figure = loadPct === null ? null : formatNumber(loadPct);
-    return <StatCard label="Load" unit="%" figure={figure} onPress={onPress} />;
+    return (
+      <StatCard label="Load" unit="%" figure={figure} onPress={onPress}>
+        {loadPct !== null && <RatedShare percent={loadPct} ratedText="rated load" color="chart3" />}
+      </StatCard>
+    );
   }
   const figure = loadPct === null ? null : formatMass((ratedLoadKg * loadPct) / 100).figure;
   return (

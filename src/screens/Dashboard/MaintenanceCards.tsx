@@ -10,7 +10,7 @@ import { Section } from '../../components/Section';
 import { ServiceLifeCard } from '../../components/ServiceLifeCard';
 import { StatusPhrases } from '../../components/StatusPhrases';
 import { useAppSelector, useOpenCrane } from '../../redux/hooks';
-import { selectInspectionSummary } from '../../redux/inspections/selectors';
+import { selectInspectionSummary, selectStoreId } from '../../redux/inspections/selectors';
 import { useRunLog } from '../../services/queries/logs';
 import { useServiceLife } from '../../services/queries/serviceLife';
 import { calculateUsageFigures } from '../../utils/history/usageFigures';
@@ -21,13 +21,20 @@ function InspectionsRow({ moduleSerial }: { moduleSerial: string }) {
   const { alerts, headline } = useAppSelector((state) =>
     selectInspectionSummary(state, moduleSerial, today),
   );
+  // The records on the phone say nothing about a module whose list has never been read.
+  const isListed = useAppSelector((state) => selectStoreId(state, moduleSerial) !== undefined);
+  const phrases = alerts.length > 0 ? alerts : [headline];
   return (
     <ListRow
       icon={ClipboardCheck}
       tone={headline.tone}
       title="Inspections"
       subtitle={
-        <StatusPhrases phrases={alerts.length > 0 ? alerts : [headline]} separator={'\n'} />
+        isListed || alerts.length > 0 ? (
+          <StatusPhrases phrases={phrases} separator={'\n'} />
+        ) : (
+          'Not read from the crane yet'
+        )
       }
       onPress={() => navigate('Inspections')}
     />
@@ -37,15 +44,16 @@ function InspectionsRow({ moduleSerial }: { moduleSerial: string }) {
 function UsageRow({ moduleSerial }: { moduleSerial: string }) {
   const { navigate } = useNavigation();
   const { getToday, formatCount, formatDuration, formatPercent } = useFormatter();
-  const runs = useRunLog(moduleSerial).data?.value.entries;
+  const { data, error } = useRunLog(moduleSerial);
+  const runs = data?.value.entries;
   const today = getToday();
   const figures = useMemo(
     () => runs && calculateUsageFigures(runs, { startDate: today, endDate: today }),
     [runs, today],
   );
 
-  function describeUsage(): string | undefined {
-    if (!figures) return undefined;
+  function describeUsage(): string {
+    if (!figures) return error ? 'Not available' : 'Reading…';
     const { runCount, runSeconds, averageLoadPct } = figures;
     if (averageLoadPct === null) return 'No runs yet';
     const runTimeS = runSeconds < 60 ? runSeconds : 60 * Math.round(runSeconds / 60);
@@ -70,7 +78,9 @@ function OfflineHistoryRow({ moduleSerial }: { moduleSerial: string }) {
     <ListRow
       icon={HistoryIcon}
       title="History"
-      subtitle={copiedAtMs ? `Copy on this phone · ${formatDateTime(copiedAtMs)}` : undefined}
+      subtitle={
+        copiedAtMs ? `Available offline · ${formatDateTime(copiedAtMs)}` : 'Not available offline'
+      }
       onPress={() => navigate('Crane', { screen: 'History' })}
     />
   );
