@@ -1,4 +1,5 @@
 import type { WifiFormValues } from '../utils/crane/credentialForm';
+import { factorySsidPrefix } from '../utils/crane/wifiRules';
 import type { FormErrors } from '../utils/formErrors';
 import { Stack } from './Stack';
 import { TextField } from './TextField';
@@ -21,7 +22,7 @@ export function WifiFields({ values, errors, onChange }: WifiFieldsProps) {
     <Stack>
       <TextField
         label="Wi-Fi name"
-        hint="1 to 32 characters. Give each crane its own name."
+        hint={`1 to 32 characters, unique to this crane. Start with “${factorySsidPrefix}” so that other phones find it.`}
         autoCapitalize="none"
         autoCorrect={false}
         {...getFieldProps('ssid')}

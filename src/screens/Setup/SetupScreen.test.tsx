@@ -7,6 +7,7 @@ import {
   fillAccessStep,
   fillSetupWizard,
   newAccessCodes,
+  newWifi,
   pickInstallDate,
 } from '../../../test/support/setupInput';
 
@@ -56,6 +57,16 @@ describe('the steps', () => {
     expect(screen.getByText('8 Jan 2027')).toBeOnTheScreen();
     await press('Back');
     expect(screen.getByLabelText('Crane name')).toHaveDisplayValue('Bay 7 main hoist');
+  });
+
+  it('shows the new password and codes in the last step only on request', async () => {
+    const { press } = await renderConfirmation();
+    const secrets = [newWifi.password, ...Object.values(newAccessCodes)];
+    for (const secret of secrets) expect(screen.queryByText(secret)).toBeNull();
+
+    await press('Show');
+
+    for (const secret of secrets) expect(screen.getByText(secret)).toBeOnTheScreen();
   });
 
   it('warns before finishing when the earlier use exceeds the design life', async () => {

@@ -38,7 +38,7 @@ export function SetupScreen({ navigation, route }: ScreenProps<'Setup'>) {
       <Screen>
         <StateView
           icon={Lock}
-          title="This module has not been set up"
+          title="This module is not set up"
           message="Setting it up needs the technician code."
           action={{ label: 'Enter technician code', onPress: () => navigation.navigate('Unlock') }}
           secondaryAction={{ label: 'Set up later', onPress: navigation.goBack }}

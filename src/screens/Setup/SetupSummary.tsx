@@ -1,5 +1,3 @@
-import KeyRound from 'lucide-react-native/icons/key-round';
-
 import { useFormatter } from '../../components/FormatterContext';
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
@@ -23,6 +21,7 @@ import {
   roundServiceLife,
 } from '../../utils/serviceLife/serviceLifeText';
 import type { SetupFormValues } from '../../utils/crane/setupForm';
+import { CredentialsNotice } from './CredentialsNotice';
 
 /** Every step of `values` must be valid. */
 export function SetupSummary({ values }: { values: SetupFormValues }) {
@@ -43,11 +42,7 @@ export function SetupSummary({ values }: { values: SetupFormValues }) {
           text={`${warning.text} If this is unexpected, check the hours in step 3.`}
         />
       )}
-      <Notice
-        tone="accent"
-        icon={KeyRound}
-        text="Write down the new password and both codes. The factory ones stop working."
-      />
+      <CredentialsNotice values={values} />
       <Section title="Crane">
         <ValueRow label="Name" value={values.craneName.trim()} />
         <ValueRow label="Module serial" value={serial} />
