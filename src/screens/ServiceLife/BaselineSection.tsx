@@ -71,7 +71,7 @@ export function BaselineSection({ life, onRemoved }: BaselineSectionProps) {
           subtitle={
             isFull
               ? `The module holds at most ${maxBaselineCount} baselines`
-              : 'A logbook figure, an estimate or an overhaul'
+              : 'Logbook, estimate or overhaul'
           }
           disabled={isFull}
           onPress={() => navigate('AddBaseline')}

@@ -48,6 +48,21 @@ describe('Service Life', () => {
 
     expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
   });
+
+  it('offers no duty data form while the crane has no duty data', async () => {
+    const { press } = await renderApp({ role: 'technician', crane: cranePresets.uncommissioned });
+    await press('Set up later');
+
+    await press(/^Service life/);
+
+    expect(screen.queryByRole('button', { name: 'Duty data' })).toBeNull();
+  });
+
+  it('shows no load-spectrum factor before the first run', async () => {
+    await openServiceLife();
+
+    expect(screen.getByText('–')).toBeOnTheScreen();
+  });
 });
 
 describe('duty data', () => {

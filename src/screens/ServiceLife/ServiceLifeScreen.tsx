@@ -23,7 +23,7 @@ import {
 import { BaselineSection } from './BaselineSection';
 import { LifeRingCard } from './LifeRingCard';
 import { LoadBandsCard } from './LoadBandsCard';
-import { ServiceLifeLoader } from './ServiceLifeLoader';
+import { ServiceLifeLoader, type LoadedServiceLife } from './ServiceLifeLoader';
 import { ShareReportButton } from './ShareReportButton';
 
 const savedTexts = {
@@ -49,13 +49,17 @@ function InputSection({ assessment }: { assessment: ServiceLifeAssessment }) {
       <ValueRow label="Rated load" value={formatMass(duty.ratedLoadKg).text} />
       <ValueRow label="Design life" value={formatHours(duty.designLifeH)} />
       <ValueRow label="Recorded run time" value={formatHours(usage.runSeconds / 3600, 1)} />
-      <ValueRow label="Load-spectrum factor" value={formatNumber(spectrumFactorKm, 3)} />
+      <ValueRow
+        label="Load-spectrum factor"
+        value={usage.loadBins.length > 0 ? formatNumber(spectrumFactorKm, 3) : null}
+      />
       <ValueRow label="Calculated" value={formatDateTime(calculatedAtMs)} />
     </Section>
   );
 }
 
-export function ServiceLifeScreen({ navigation, route }: ScreenProps<'ServiceLife'>) {
+function ServiceLifeView(props: ScreenProps<'ServiceLife'> & { life: LoadedServiceLife }) {
+  const { navigation, route, life } = props;
   const { isConnected } = useOpenCrane();
   const savedChange = route.params?.savedChange;
   const confirmRemoval = () => navigation.setParams({ savedChange: 'baselineRemoval' });
@@ -75,24 +79,28 @@ export function ServiceLifeScreen({ navigation, route }: ScreenProps<'ServiceLif
   }, [navigation]);
 
   return (
+    <Screen
+      toolbar={savedChange && <Notice tone="run" text={savedTexts[savedChange]} />}
+      footer={<ShareReportButton />}
+    >
+      <CopyNotice
+        isConnected={isConnected}
+        query={{ ...life, data: { copiedAtMs: life.assessment.calculatedAtMs } }}
+      />
+      <LifeRingCard assessment={life.assessment} />
+      <OutlookNotice assessment={life.assessment} />
+      <LoadBandsCard loadBins={life.assessment.usage.loadBins} />
+      <InputSection assessment={life.assessment} />
+      <BaselineSection life={life} onRemoved={confirmRemoval} />
+      <Footnote text={estimateDisclaimer} />
+    </Screen>
+  );
+}
+
+export function ServiceLifeScreen(props: ScreenProps<'ServiceLife'>) {
+  return (
     <ServiceLifeLoader fallbackFooter={<ShareReportButton variant="secondary" />}>
-      {(life) => (
-        <Screen
-          toolbar={savedChange && <Notice tone="run" text={savedTexts[savedChange]} />}
-          footer={<ShareReportButton />}
-        >
-          <CopyNotice
-            isConnected={isConnected}
-            query={{ ...life, data: { copiedAtMs: life.assessment.calculatedAtMs } }}
-          />
-          <LifeRingCard assessment={life.assessment} />
-          <OutlookNotice assessment={life.assessment} />
-          <LoadBandsCard loadBins={life.assessment.usage.loadBins} />
-          <InputSection assessment={life.assessment} />
-          <BaselineSection life={life} onRemoved={confirmRemoval} />
-          <Footnote text={estimateDisclaimer} />
-        </Screen>
-      )}
+      {(life) => <ServiceLifeView {...props} life={life} />}
     </ServiceLifeLoader>
   );
 }

@@ -28,6 +28,12 @@ it('shares an A4 report with the identity, the service life and the signature li
   expect(text).toContain('Inspector’s name Signature Date');
 });
 
+it('prints no recorded spectrum factor before the first run', async () => {
+  const { text } = await shareReport(await openServiceLife());
+
+  expect(text).toContain('Recorded spectrum factor –');
+});
+
 it('uses Letter and pounds with imperial units', async () => {
   const app = await openServiceLife();
   await app.runToCompletion(() => app.phone.app.store.dispatch(saveUnitSystem('imperial')));

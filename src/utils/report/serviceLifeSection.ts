@@ -10,7 +10,7 @@ import {
 } from '../serviceLife/dutyText';
 import { groupLoadBins } from '../serviceLife/loadBands';
 import { createMeasurementFormat, type UnitSystem } from '../format/measurementFormat';
-import { formatNumber, formatPercent } from '../format/numberFormat';
+import { formatNumber, formatPercent, MISSING_VALUE } from '../format/numberFormat';
 import type { ServiceLifeAssessment } from '../serviceLife/serviceLifeAssessment';
 import {
   describeForecast,
@@ -44,14 +44,17 @@ function renderResult(assessment: ServiceLifeAssessment): HtmlValue {
 }
 
 function renderInputs(assessment: ServiceLifeAssessment, unitSystem: UnitSystem): HtmlValue {
-  const { duty, spectrumFactorKm, fullLoadSinceBaselineH } = assessment;
+  const { duty, usage, spectrumFactorKm, fullLoadSinceBaselineH } = assessment;
   const { kind, date, baselineFullLoadH } = getNewestBaseline(duty);
   const nominalFactor = nominalSpectrumFactors[duty.designSpectrum];
   return renderFacts([
     ['Hoist class', formatHoistClass(duty.hoistClass)],
     ['Rated load', createMeasurementFormat(unitSystem).formatMass(duty.ratedLoadKg).text],
     ['Design spectrum (factor)', `${formatLoadSpectrum(duty.designSpectrum)} (${nominalFactor})`],
-    ['Recorded spectrum factor', formatNumber(spectrumFactorKm, 3)],
+    [
+      'Recorded spectrum factor',
+      usage.loadBins.length > 0 ? formatNumber(spectrumFactorKm, 3) : MISSING_VALUE,
+    ],
     ['Baseline', baselineKindLabels[kind]],
     ['Baseline date', formatCalendarDate(date)],
     ['Used at the baseline', formatFullLoadHours(baselineFullLoadH)],
