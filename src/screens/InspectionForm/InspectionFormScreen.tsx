@@ -1,4 +1,5 @@
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/DateField';
@@ -30,11 +31,18 @@ export function InspectionFormScreen({ navigation, route }: ScreenProps<'Inspect
     isResumed,
   );
   const { values, errors, touched } = form;
+  const inspectorRef = useRef<TextInput>(null);
   const isSuggestedDue = values.nextDue === suggestNextDue(values.type, values.date);
 
   useLayoutEffect(() => {
     if (draft.baseEditId !== null) navigation.setOptions({ title: 'Edit inspection' });
   }, [draft.baseEditId, navigation]);
+
+  async function saveForm() {
+    // The initials are above the checklist, which has scrolled them out of view by now.
+    if ((await form.validateForm()).inspector) inspectorRef.current?.focus();
+    await form.submitForm();
+  }
 
   return (
     <Screen
@@ -49,7 +57,7 @@ export function InspectionFormScreen({ navigation, route }: ScreenProps<'Inspect
             items={values.items}
             errors={form.submitCount > 0 ? errors : {}}
             isSaving={form.isSubmitting}
-            onSave={() => void form.submitForm()}
+            onSave={() => void saveForm()}
           />
         </>
       }
@@ -69,6 +77,7 @@ export function InspectionFormScreen({ navigation, route }: ScreenProps<'Inspect
           onChange={(date) => void form.setValues(changeDate(values, date))}
         />
         <TextField
+          ref={inspectorRef}
           label="Inspector initials"
           autoCapitalize="characters"
           autoCorrect={false}
