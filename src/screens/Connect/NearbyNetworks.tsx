@@ -8,7 +8,9 @@ import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
+import { SectionTitle } from '../../components/SectionTitle';
 import { Skeleton } from '../../components/Skeleton';
+import { Stack } from '../../components/Stack';
 import { StateView } from '../../components/StateView';
 import type { ScanResult } from '../../services/module/session';
 import { useServices } from '../../services/ServicesContext';
@@ -29,7 +31,14 @@ export function NearbyNetworks({ scan, isScanning, savedSsids, onScan }: NearbyN
   const [isShowingAll, setIsShowingAll] = useState(false);
   const scanAction = { label: 'Scan again', icon: RotateCcw, isBusy: isScanning, onPress: onScan };
 
-  if (!scan) return <Skeleton count={2} label="Scanning for cranes" />;
+  if (!scan) {
+    return (
+      <Stack gap="sm">
+        <SectionTitle title="Scanning…" />
+        <Skeleton count={2} label="Scanning for cranes" />
+      </Stack>
+    );
+  }
   if (scan.outcome === 'failed') {
     return (
       <StateView

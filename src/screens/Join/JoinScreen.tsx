@@ -13,7 +13,8 @@ import { useJoin } from './useJoin';
 
 function describeForm(params: JoinParams, craneName: string | undefined) {
   if (params.kind === 'prefix') {
-    const message = 'Stand under the crane and enter its module’s Wi-Fi password.';
+    const message =
+      'Stand near the crane, clear of the load, and enter its module’s Wi-Fi password.';
     return { title: 'Find a new module', message, hasSsidField: false };
   }
   if (params.kind === 'network' && params.ssid) {

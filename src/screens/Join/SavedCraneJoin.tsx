@@ -4,6 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { StateView } from '../../components/StateView';
+import { Text } from '../../components/Text';
 import type { SavedModule } from '../../utils/crane/savedModule';
 
 interface SavedCraneJoinProps {
@@ -35,14 +36,19 @@ export function SavedCraneJoin(props: SavedCraneJoinProps) {
           icon={WifiOff}
           tone="alarm"
           title={failureText.title}
-          message={`${module.craneName} · ${module.ssid}\n${failureText.message}`}
+          message={
+            <>
+              <Text weight="semibold" color="text">{`${module.craneName} · ${module.ssid}\n`}</Text>
+              {failureText.message}
+            </>
+          }
           secondaryAction={{ label: 'Edit name or password', onPress: onEdit }}
         />
       ) : (
         <StateView
           icon={Wifi}
           title={`Joining ${module.craneName}`}
-          message={`If the phone asks, allow it to join ${module.ssid}.`}
+          message={`If the phone asks, allow it to join\n“${module.ssid}”.`}
         />
       )}
     </Screen>

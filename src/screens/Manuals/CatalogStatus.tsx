@@ -28,7 +28,7 @@ function useOfflineAdvice({ availability, isFetching, refetch }: CatalogQuery) {
   return {
     cause: 'The manual library cannot be reached',
     remedy: 'Check the phone’s internet connection.',
-    action: { label: isFetching ? 'Trying…' : 'Try again', onPress: refetch },
+    action: { label: isFetching ? 'Trying…' : 'Try again', isBusy: isFetching, onPress: refetch },
   };
 }
 

@@ -28,9 +28,9 @@ export function WifiSettingsScreen() {
       change={change}
       texts={{
         appliedTitle: 'Wi-Fi changed',
-        appliedMessage: `${craneName} is now on ${ssid}. Other phones need the new name and password.`,
+        appliedMessage: `${craneName} now uses the network “${ssid}”. Other phones need the new name and password.`,
         reconnectAdvice: 'The phone keeps the new and the previous Wi-Fi password, and tries both.',
-        reconnectedMessage: `${craneName} is on ${ssid}. If the new password does not work on another phone, change it again.`,
+        reconnectedMessage: `${craneName} uses the network “${ssid}”. If the new password does not work on another phone, change it again.`,
       }}
       ssid={parseWifiForm(form.values).ssid}
       hasChanges={form.dirty}
