@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import HistoryIcon from 'lucide-react-native/icons/history';
 
-import { CodeTile } from '../../components/CodeTile';
 import { useFormatter } from '../../components/FormatterContext';
 import { ListRow } from '../../components/ListRow';
 import { Section } from '../../components/Section';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
 import { useFaultLog } from '../../services/queries/logs';
-import { findFaultDefinition } from '../../utils/drive/faults';
+import { findFaultDefinition, formatFaultTitle } from '../../utils/drive/faults';
 
 export function ReferenceLinks(props: { moduleSerial: string; hasActiveFault: boolean }) {
   const { navigate } = useNavigation();
@@ -20,8 +20,8 @@ export function ReferenceLinks(props: { moduleSerial: string; hasActiveFault: bo
     <Section title="Look up">
       {!props.hasActiveFault && lastFault && (
         <ListRow
-          leading={<CodeTile code={lastFault.code} tone="neutral" />}
-          title={lastFault.name}
+          icon={HistoryIcon}
+          title={formatFaultTitle(lastFault)}
           subtitle={`Last fault · ${formatDateTime(lastEntry.occurredAt)}`}
           onPress={() => navigate('FaultDetail', { code: lastFault.code, kind: 'fault' })}
         />
