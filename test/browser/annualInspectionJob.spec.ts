@@ -22,7 +22,7 @@ test('a technician records the annual inspection and hands over its reports in i
   await user.press('Add inspection');
   await user.press('Periodic', 'radio');
   await user.type('Inspector initials', 'DW');
-  for (const radio of await page.getByRole('radio', { name: 'Pass' }).all()) await radio.click();
+  await user.passAllItems();
   const brakeWear = page.getByRole('radiogroup', { name: 'Brake wear' });
   await brakeWear.getByRole('radio', { name: 'Fail' }).click();
   await user.type('Notes', notes);

@@ -1,16 +1,22 @@
-import { cranePresets } from '../../dev/simulator';
 import { testLogins } from '../../dev/testLogins';
 import { test } from './support/fixtures';
-
-const { working, faulted, otherModel, uncommissioned } = cranePresets;
+import { holdRequests } from './support/holdRequests';
 
 test('Connect explains each way in which connecting can fail', async ({
   openApp,
   user,
   inspect,
+  page,
 }) => {
+  const { failRequests, restoreRequests } = await holdRequests(page, ['/control/wifi/networks']);
   const { crane } = await openApp();
-  await user.expectText('CRANE-0931');
+  await user.expectText('Choose a crane');
+  await inspect('connect-scanning');
+  failRequests();
+  await user.expectText('The phone could not scan');
+  await inspect('connect-scan-failed');
+
+  await restoreRequests();
   crane.powerOff();
   await user.press('Scan again');
   await user.expectText('Move closer or check module power');
@@ -67,27 +73,4 @@ test('iOS finds a module without a scan', async ({ openApp, user, inspect }) => 
   await inspect('join-ios-prefix');
   await user.press('Join');
   await user.expectText('Bay 2 main hoist · serial 5A17-20931');
-});
-
-test('a technician visits three cranes in a row', async ({ openApp, user, inspect }) => {
-  const { cranes } = await openApp({ cranes: [otherModel, faulted, working, uncommissioned] });
-  for (const crane of cranes.slice(0, 3)) {
-    await user.connect(crane, 'technician');
-    await user.expectText(crane.getStatus().craneName);
-    await user.expectText(/of .* kg/);
-    await inspect(`dashboard-${crane.serial}`);
-    await user.openTab('More');
-    await user.press('Disconnect');
-  }
-
-  cranes[0]?.powerOff();
-  await user.press('Scan again');
-  await user.expectText(/Out of range/);
-  await inspect('connect-saved');
-  await user.press(/Press shop hoist/);
-  await user.expectText('Could not join the network');
-  await inspect('join-saved-failed');
-  await user.press('Open without connecting');
-  await user.expectText('Not connected');
-  await inspect('dashboard-offline');
 });

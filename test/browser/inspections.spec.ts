@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { cranePresets } from '../../dev/simulator';
 import { createDailyInspections } from '../fixtures/inspections';
 import { expect, test } from './support/fixtures';
+import { holdRequests } from './support/holdRequests';
 
 const { pastInspections } = cranePresets.working;
-
-async function passAllItems(page: Page) {
-  for (const radio of await page.getByRole('radio', { name: 'Pass' }).all()) await radio.click();
-}
 
 test('a technician drafts, saves and deletes an inspection', async ({
   openApp,
@@ -32,15 +27,17 @@ test('a technician drafts, saves and deletes an inspection', async ({
   await inspect('inspections-draft');
 
   await user.press('Continue draft');
-  await passAllItems(page);
+  await user.passAllItems();
   await user.press('Add item');
   await user.type('What to check', 'Radio remote battery and range at the far end of the bay');
   await inspect('inspections-add-item');
   await user.press('Add to checklist');
   await user.press('Fail', 'radio');
   await user.type('Notes', 'Remote drops out beyond column 14. Spare battery ordered.');
+  await inspect('inspections-form-complete');
   await user.press('Save');
   await user.expectText('Check the inspector initials');
+  await expect(page.getByLabel('Inspector initials')).toBeFocused();
   await inspect('inspections-form-invalid');
   await user.type('Inspector initials', 'AB');
   await user.press('Save');
@@ -65,11 +62,12 @@ test('a technician edits a record through a refusal, a conflict and a power loss
   await user.press('Inspections');
   await user.expectText('Status by type');
   await inspect('inspections-operator');
+  await user.press(/^Periodic\s*Next due/);
+  await inspect('inspections-detail-operator');
   await user.press('Unlock');
   await user.enterCode(crane.getAccessCodes().technicianCode);
 
   crane.setStorageFull(true);
-  await user.press(/^Periodic\s*Next due/);
   await user.press('Edit');
   await user.type('Notes', 'Brake lining 7.0 mm. Air gap set to 0.4 mm.');
   await user.press('Save');
@@ -96,6 +94,25 @@ test('a technician edits a record through a refusal, a conflict and a power loss
   await user.press('Save');
   await user.expectText(/^Saved on this phone\. It will be sent/);
   await inspect('inspections-pending');
+  await user.press('Back');
+  await user.expectText(/^1 inspection will be sent/);
+  await inspect('inspections-offline');
+});
+
+test('the list shows a slow and then invalid response as an error', async ({
+  openApp,
+  user,
+  inspect,
+  page,
+}) => {
+  const { failRequests } = await holdRequests(page, ['/module/inspections']);
+  await openApp({ cranes: [{ pastInspections }], role: 'technician' });
+  await user.press(/^Inspections/);
+  await inspect('inspections-loading');
+
+  failRequests();
+  await user.expectText('Not up to date with the crane');
+  await inspect('inspections-read-error');
 });
 
 test('a list of 1000 inspections renders one window of rows, and scrolls past its first page', async ({

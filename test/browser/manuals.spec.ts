@@ -84,6 +84,7 @@ test('a manual from the real server is read after the server stops', async ({
   await user.connect(site.crane, 'operator');
   await user.press('Manuals');
   await user.expectText('The crane’s Wi-Fi has no internet');
+  await user.expectText(offlineText);
   await inspect('manuals-joined');
   await user.press(/^Open HV4-4031 quick start guide/);
   await expectPdfPage(page, /^Page 2:.*Before you start/);
@@ -112,13 +113,20 @@ test('the list shows progress, failures, updates and withdrawn manuals', async (
   await user.press('Manuals');
   await user.expectText(offlineText);
   await inspect('manuals-no-catalog');
+  catalog.setMode('slow');
   await user.press('Disconnect');
+  await inspect('manuals-loading');
+  catalog.setMode('normal');
   await user.expectText('No manuals for HV4-4031');
   await inspect('manuals-empty');
 
   publishVersion('encoder', longTitle, '2.0');
   publishVersion('manual', 'Instruction manual', '1.0');
   await user.press('Check again');
+  catalog.setFileMode('corrupt');
+  await user.press('Download Instruction manual');
+  await user.expectText('The download arrived damaged. Try again.');
+  await inspect('manuals-download-damaged');
   catalog.setFileMode('stalled');
   await user.press('Download all');
   await user.expectText('1.2 MB of 2.4 MB');

@@ -24,6 +24,7 @@ test('an operator connects, watches a lift, and resets a fault', async ({
   await user.enterCode(testLogins.operatorCode.slice(2));
 
   await user.expectText('No faults or alarms');
+  await user.expectText(/of .* kg/);
   await inspect('dashboard-stopped');
   crane.startRun({ direction: 'up', loadPct: 72 });
   await expect(page.getByRole('group', { name: /^Output frequency: 60\.0 Hz/ })).toBeVisible();

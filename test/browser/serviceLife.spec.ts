@@ -1,6 +1,7 @@
 import { cranePresets } from '../../dev/simulator';
 import { createUsedDuty } from '../support/dutyFactory';
 import { expect, test } from './support/fixtures';
+import { holdRequests } from './support/holdRequests';
 import { openReport, printableWidthPx } from './support/openReport';
 
 const craneName = 'Melt shop ladle transfer hoist 2';
@@ -11,7 +12,10 @@ test('a technician edits the duty data and the baselines', async ({
   user,
   inspect,
 }) => {
-  await openApp({ cranes: [{ ...cranePresets.working, runCount: 9000 }], role: 'technician' });
+  const { link } = await openApp({
+    cranes: [{ ...cranePresets.working, runCount: 9000 }],
+    role: 'technician',
+  });
   await user.openTab('More');
   await user.press(/^Service life/);
   await user.expectText('Run time by load');
@@ -22,11 +26,16 @@ test('a technician edits the duty data and the baselines', async ({
   await user.expectText(/allows at most 6,300 h/);
   await inspect('service-life-duty-invalid');
   await user.type('Design life', '6000');
+  link.refuseNextRequest({ method: 'PUT', pathPrefix: '/duty' }, 'STORAGE_FULL');
+  await user.press('Save');
+  await user.expectText('Not saved');
+  await inspect('service-life-duty-refused');
   await user.press('Save');
   await user.expectText('Duty data saved on the crane.');
 
   await user.press(/^Add baseline/);
   await user.press(/^Use so far/);
+  await inspect('service-life-baseline-kinds');
   await user.press(/^Estimate/, 'radio');
   await user.type('Past run hours', '1200');
   await user.press(/^Actual load spectrum/);
@@ -73,22 +82,17 @@ test('the service life recovers from a slow and then invalid response', async ({
   user,
   inspect,
 }) => {
-  let releaseResponses = () => {};
-  const responsesReleased = new Promise<void>((resolve) => (releaseResponses = resolve));
-  await page.route('**/module/**/duty', async (route) => {
-    await responsesReleased;
-    await route.fulfill({ json: {} });
-  });
+  const { failRequests, restoreRequests } = await holdRequests(page, ['/module/duty']);
   await openApp({ role: 'technician' });
   await user.press(/^Service life/);
   await expect(page.getByRole('progressbar', { name: 'Reading the service life' })).toBeVisible();
   await inspect('service-life-loading');
 
-  releaseResponses();
+  failRequests();
   await user.expectText('Could not read the service life');
   await inspect('service-life-read-error');
 
-  await page.unrouteAll({ behavior: 'wait' });
+  await restoreRequests();
   await user.expectText('Run time by load');
 });
 

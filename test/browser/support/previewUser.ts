@@ -27,6 +27,17 @@ export function createPreviewUser(page: Page) {
     expectText: (text: string | RegExp, timeout?: number) =>
       expect(getText(text)).toBeVisible({ timeout }),
 
+    async fillWifiFields(ssid: string) {
+      await type('Wi-Fi name', ssid);
+      await type('New password', 'correct horse');
+      await type('Repeat password', 'correct horse');
+    },
+
+    async passAllItems() {
+      for (const radio of await page.getByRole('radio', { name: 'Pass' }).all())
+        await radio.click();
+    },
+
     /** From Connect to the open crane, for a crane that is not saved yet. */
     async connect(crane: SimulatedCrane, role: Role) {
       await press(new RegExp(crane.getStatus().ssid));
