@@ -55,6 +55,17 @@ const missingGlobals = Object.keys({ ...globals.browser, ...globals.node }).filt
   (name) => !phoneGlobals.includes(name) && !(name in globals.es2021),
 );
 
+// TypeScript declares these, but Hermes and React Native's AbortSignal lack them.
+const missingProperties = ['toSorted', 'throwIfAborted'].map((property) => ({
+  property,
+  message: 'It is undefined on a phone.',
+}));
+
+const partialIntl = {
+  name: 'Intl',
+  message: 'Hermes implements only part of it, differently on Android and iOS. Use utils/format.',
+};
+
 function restrictImports(...patterns) {
   const nodeModulePattern = {
     regex: `^(node:.*|${builtinModules.join('|')})$`,
@@ -98,7 +109,8 @@ module.exports = defineConfig([
         'error',
         { basePath: __dirname, zones: [...layerZones, ...screenZones, shippedCodeZone] },
       ],
-      'no-restricted-globals': ['error', ...missingGlobals, '__DEV__'],
+      'no-restricted-globals': ['error', ...missingGlobals, partialIntl, '__DEV__'],
+      'no-restricted-properties': ['error', ...missingProperties],
       'no-restricted-syntax': [
         'error',
         {
