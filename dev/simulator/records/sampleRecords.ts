@@ -1,44 +1,9 @@
+import { standardChecklists } from '../../../src/utils/inspections/inspectionChecklists';
 import type { Schemas } from '../contract';
 import { DAY_MS, formatDate, formatDateTime } from '../time';
 import type { InspectionInput } from './inspectionStore';
 
-const dailyItems = [
-  'Controls',
-  'Upper limit switch',
-  'Hoist brake',
-  'Hook and latch',
-  'Wire rope or load chain',
-  'Emergency stop and warning device',
-  'No leaks',
-];
-const frequentItems = [
-  ...dailyItems,
-  'Mechanisms and noise',
-  'All limit devices',
-  'Hook wear and throat opening',
-  'Rope or chain wear and ends',
-  'Reeving',
-];
-const periodicItems = [
-  ...frequentItems,
-  'Structure',
-  'Fasteners',
-  'Drum and sheaves',
-  'Bearings, shafts and gears',
-  'Bumpers and end stops',
-  'Brake wear',
-  'Contactors and pendant',
-  'Labels',
-  'Overload device',
-  'Drive fans and braking resistor',
-  'Service life recorded',
-];
-
-const checklists = {
-  daily: { labels: dailyItems, intervalDays: 1 },
-  frequent: { labels: frequentItems, intervalDays: 30 },
-  periodic: { labels: periodicItems, intervalDays: 365 },
-};
+const intervalDaysByType = { daily: 1, frequent: 30, periodic: 365 };
 
 export interface PastInspection {
   type: Schemas['InspectionType'];
@@ -53,7 +18,7 @@ export function createPastInspection(
   id: string,
   nowMs: number,
 ): InspectionInput {
-  const { labels, intervalDays } = checklists[past.type];
+  const labels = standardChecklists[past.type];
   const timeMs = nowMs - past.daysAgo * DAY_MS;
   return {
     id,
@@ -64,7 +29,7 @@ export function createPastInspection(
     inspector: past.inspector,
     items: labels.map((label) => ({ label, result: label === past.failedLabel ? 'fail' : 'pass' })),
     notes: past.notes ?? '',
-    nextDue: formatDate(timeMs + intervalDays * DAY_MS),
+    nextDue: formatDate(timeMs + intervalDaysByType[past.type] * DAY_MS),
   };
 }
 
