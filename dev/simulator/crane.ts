@@ -104,9 +104,6 @@ export function createCrane({ clock, ...options }: { clock: Clock } & CraneOptio
     setClock: (timeMs: number): void =>
       void module.updateSettings({ clock: formatDateTime(timeMs) }),
     updateSettings: module.updateSettings,
-    setFirmware(firmware: string): void {
-      module.state.firmware = firmware;
-    },
     /** Refuses to store inspections and new sets. */
     setStorageFull(isFull: boolean): void {
       module.state.isStorageFull = isFull;

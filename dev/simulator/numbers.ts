@@ -9,8 +9,8 @@ export function clampValue(value: number, min: number, max: number): number {
 }
 
 /** A repeatable value in [0, 1) for each pair of integers. */
-export function hashToFraction(seed: number, position: number): number {
-  let bits = Math.imul(seed, 0x9e3779b1) + Math.imul(position, 0x85ebca6b);
+export function hashToFraction(seed: number, index: number): number {
+  let bits = Math.imul(seed, 0x9e3779b1) + Math.imul(index, 0x85ebca6b);
   bits = Math.imul(bits ^ (bits >>> 16), 0x7feb352d);
   bits = Math.imul(bits ^ (bits >>> 15), 0x846ca68b);
   return ((bits ^ (bits >>> 16)) >>> 0) / 2 ** 32;
@@ -22,9 +22,9 @@ export interface Random {
 }
 
 export function createRandom(seed: number): Random {
-  let position = 0;
+  let index = 0;
   const getBetween = (min: number, max: number) =>
-    min + hashToFraction(seed, ++position) * (max - min);
+    min + hashToFraction(seed, ++index) * (max - min);
 
   return {
     getBetween,

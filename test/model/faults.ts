@@ -19,7 +19,7 @@ export function setForeground({ user, device }: ModelPhone, isForeground: boolea
   device.foregroundListeners.forEach((notify) => notify(isForeground));
 }
 
-const writeMethods = ['PUT', 'PUT', 'POST', 'DELETE', 'PATCH', 'GET'];
+const requestMethods = ['PUT', 'PUT', 'POST', 'DELETE', 'PATCH', 'GET'];
 
 export const faults = {
   dropTraffic({ phone: { link }, scheduleEnd }) {
@@ -31,7 +31,7 @@ export const faults = {
     scheduleEnd(crane.powerOn);
   },
   loseResponse: ({ phone, choice }) =>
-    phone.link.loseNextResponse({ method: selectItem(writeMethods, choice) }),
+    phone.link.loseNextResponse({ method: selectItem(requestMethods, choice) }),
   corruptResponse: ({ phone }) => phone.link.corruptNextResponse({ method: 'GET' }),
   interruptWrite: ({ phone, choice }) =>
     phone.link.dropConnectionAtWrite({

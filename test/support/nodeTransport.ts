@@ -13,8 +13,6 @@ const axios: AxiosStatic = require('axios/dist/node/axios.cjs');
 
 export const createNodeHttp = () => axios.create({ adapter: 'http', proxy: false });
 
-export type NodeTransport = ReturnType<typeof createNodeTransport>;
-
 /** The module transport over real TLS. It knows what is in flight, so that no test needs a sleep. */
 export function createNodeTransport(link: Pick<PhoneLink, 'caCertificate' | 'getHeldRequestIds'>) {
   const secureContext = createSecureContext({ ca: link.caCertificate });

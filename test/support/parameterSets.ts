@@ -4,6 +4,7 @@ import type { SimulatedCrane } from '../../dev/simulator';
 import { writeSet, type WriteSetOptions } from '../../src/redux/parameterSets/writeSet';
 import type { ParameterSet } from '../../src/utils/parameterSets/parameterSet';
 import { planSetWrite } from '../../src/utils/parameterSets/setWritePlan';
+import { listParameterWrites } from './parameterFixtures';
 import type { TestPhone } from './testSite';
 
 export function getDriveValues(crane: SimulatedCrane): ParameterSet['values'] {
@@ -52,8 +53,5 @@ export function startSetWrite(
 
 /** The code of each parameter write that reached the module's link, in order. */
 export function listWrittenCodes(crane: SimulatedCrane): string[] {
-  return crane
-    .getRequests()
-    .filter(({ method, path }) => method === 'PUT' && path.startsWith('/params/'))
-    .map(({ path }) => path.slice('/params/'.length));
+  return listParameterWrites(crane).map(({ code }) => code);
 }

@@ -19,7 +19,7 @@ import { startAppProcess } from './appProcess';
 import { createTestDevice } from './testDevice';
 
 /** A Wednesday, 14:30 local time. */
-export const testStartAtMs = new Date(2027, 0, 13, 14, 30).getTime();
+const testStartAtMs = new Date(2027, 0, 13, 14, 30).getTime();
 
 export interface PhoneOptions {
   /** Default: a stand-in that scans, as Android does. */
@@ -42,26 +42,25 @@ export interface SiteOptions {
 export type TestSite = ReturnType<typeof createTestSite>;
 export type TestPhone = Awaited<ReturnType<TestSite['addPhone']>>;
 
-export function getAccessCode(role: Role): string {
+function getAccessCode(role: Role): string {
   return role === 'operator' ? testLogins.operatorCode : testLogins.technicianCode;
 }
 
 /** Simulated cranes and the phones near them, on one manual clock and real TLS on loopback. */
 export function createTestSite(options: SiteOptions = {}) {
-  const { cranes: craneOptions = [{}], runStep } = options;
+  const { cranes: craneOptions = [{}], runStep = (step) => step() } = options;
   const { yieldToEventLoop = () => yieldToTimers(0) } = options;
   const clock = createManualClock(testStartAtMs);
   const cranes = craneOptions.map((options) =>
     createCrane({ clock, ...cranePresets.empty, ...options }),
   );
   const phones: { link: PhoneLink; app: ReturnType<typeof startAppProcess> }[] = [];
-  const run = runStep ?? ((step) => step());
 
   /** Resolves when nothing more can happen until the clock moves. */
   async function waitUntilIdle(): Promise<void> {
     // A response causes a render, whose effects can send the next request.
     for (let idleRoundCount = 0; idleRoundCount < 2;) {
-      await run(async () => {
+      await runStep(async () => {
         await Promise.all(phones.map(({ app }) => app.transport.flushSockets()));
         const wasIdle = phones.every(({ app }) => app.transport.isIdle());
         await yieldToEventLoop();
@@ -73,7 +72,7 @@ export function createTestSite(options: SiteOptions = {}) {
 
   async function advanceToNextTimer(limitAtMs: number) {
     const stepMs = Math.min(clock.getNextDueAtMs(), limitAtMs) - clock.now();
-    await run(async () => clock.advanceBy(Math.max(0, stepMs)));
+    await runStep(async () => clock.advanceBy(Math.max(0, stepMs)));
     await waitUntilIdle();
   }
 
@@ -98,7 +97,7 @@ export function createTestSite(options: SiteOptions = {}) {
   async function runToCompletion<Value>(task: () => Promise<Value>): Promise<Value> {
     let isSettled = false;
     let result!: Promise<Value>;
-    await run(async () => {
+    await runStep(async () => {
       result = task();
       result.catch(() => undefined).then(() => (isSettled = true));
     });
@@ -136,7 +135,9 @@ export function createTestSite(options: SiteOptions = {}) {
       },
 
       async setForeground(isForeground: boolean) {
-        await run(async () => device.foregroundListeners.forEach((notify) => notify(isForeground)));
+        await runStep(async () =>
+          device.foregroundListeners.forEach((notify) => notify(isForeground)),
+        );
         await waitUntilIdle();
       },
     };

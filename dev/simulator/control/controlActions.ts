@@ -4,11 +4,11 @@ import { parseInput } from '../api/requestSchemas';
 import type { SimulatedCrane } from '../crane';
 import type { PhoneLink } from '../link/phoneLink';
 
-const amount = v.pipe(v.number(), v.finite(), v.minValue(0));
+const nonNegativeNumber = v.pipe(v.number(), v.finite(), v.minValue(0));
 const switchInput = v.object({ isEnabled: v.boolean() });
 const runInput = v.object({
   direction: v.picklist(['up', 'down']),
-  loadPct: v.pipe(amount, v.maxValue(200)),
+  loadPct: v.pipe(nonNegativeNumber, v.maxValue(200)),
 });
 const faultInput = v.object({ code: v.string(), isPersistent: v.optional(v.boolean()) });
 const codeInput = v.object({ code: v.string() });
@@ -54,7 +54,7 @@ export const craneActions: Record<string, Action<SimulatedCrane>> = {
   'power-on': (crane) => crane.powerOn(),
   'expire-tokens': (crane) => crane.expireTokens(),
   'restore-factory-access': (crane) => crane.restoreFactoryAccess(),
-  'set-clock': defineAction(v.object({ timeMs: amount }), (crane, { timeMs }) =>
+  'set-clock': defineAction(v.object({ timeMs: nonNegativeNumber }), (crane, { timeMs }) =>
     crane.setClock(timeMs),
   ),
   'set-parameter': defineAction(parameterInput, (crane, { code, value }) =>
@@ -75,11 +75,12 @@ export const linkActions: Record<string, Action<PhoneLink>> = {
   'drop-traffic': defineAction(switchInput, (link, { isEnabled }) =>
     link.setTrafficDropped(isEnabled),
   ),
-  latency: defineAction(v.object({ latencyMs: amount }), (link, { latencyMs }) =>
+  latency: defineAction(v.object({ latencyMs: nonNegativeNumber }), (link, { latencyMs }) =>
     link.setLatencyMs(latencyMs),
   ),
-  bandwidth: defineAction(v.object({ bytesPerSecond: amount }), (link, { bytesPerSecond }) =>
-    link.setBandwidthLimit(bytesPerSecond || null),
+  bandwidth: defineAction(
+    v.object({ bytesPerSecond: nonNegativeNumber }),
+    (link, { bytesPerSecond }) => link.setBandwidthLimit(bytesPerSecond || null),
   ),
   'drop-at-write': defineAction(interruptionInput, (link, input) =>
     link.dropConnectionAtWrite(input),

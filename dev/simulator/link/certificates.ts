@@ -26,7 +26,7 @@ const CA_VALIDITY_DAYS = 3650;
 const LEAF_VALIDITY_DAYS = 820;
 const SAN_TYPE_IP_ADDRESS = 7;
 
-export const certificateDirectory = join(__dirname, '../../../.local/certificates');
+const certificateDirectory = join(__dirname, '../../../.local/certificates');
 
 // TLS checks validity against the system time, so this file does not use the injected clock.
 function createCertificate(

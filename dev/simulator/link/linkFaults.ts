@@ -49,8 +49,6 @@ const createHealthyConditions = () => ({
   bytesPerSecond: Infinity,
 });
 
-export type LinkFaults = ReturnType<typeof createLinkFaults>;
-
 export function createLinkFaults() {
   const conditions = createHealthyConditions();
   let armedFaults: ArmedFault[] = [];

@@ -95,7 +95,7 @@ export function createMonitorStreams(context: LinkContext) {
   function serveUpgrade(message: IncomingMessage, socket: Duplex, head: Buffer): void {
     const exchange = context.openExchange(message, undefined);
     const { crane, request } = exchange;
-    // The HTTP server no longer reads this socket, so it would miss a client that gives up.
+    // The HTTP server no longer reads this socket, so it would miss a client that disconnects.
     socket.on('error', exchange.destroyConnection).on('end', exchange.destroyConnection).resume();
     if (!crane || !context.isReachable(crane)) {
       exchange.abandonRequest();

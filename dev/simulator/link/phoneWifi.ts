@@ -5,8 +5,6 @@ interface AccessPoint extends WifiCredentials {
   crane: SimulatedCrane;
 }
 
-export type PhoneWifi = ReturnType<typeof createPhoneWifi>;
-
 /** The networks that one phone sees, and the one that it has joined. */
 export function createPhoneWifi(cranes: readonly SimulatedCrane[], onJoinEnded: () => void) {
   let joined: AccessPoint | null = null;

@@ -122,10 +122,10 @@ function recordEvents(
   runs: Map<number, TimedRun>,
 ): void {
   const [oldestIndex, oldestRun] = [...runs].at(-1) ?? [];
-  events.forEach((event, position) => {
+  events.forEach((event, index) => {
     const { runIndex } = event;
     if (runIndex === null || !oldestIndex || !oldestRun) {
-      const ageMs = (events.length - position) * STANDSTILL_EVENT_INTERVAL_MS;
+      const ageMs = (events.length - index) * STANDSTILL_EVENT_INTERVAL_MS;
       log.appendEvent(createEvent(event, null, context.nowMs - ageMs, context.nowMs));
       return;
     }

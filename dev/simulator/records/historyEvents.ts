@@ -63,10 +63,10 @@ export function planEvents(
   runCount: number,
   random: Random,
 ): PlannedEvent[] {
-  return Array.from({ length: eventCount }, (_, position) => {
-    const lastRun = Math.floor(((position + 1) * runCount) / eventCount);
-    const span = lastRun - Math.floor((position * runCount) / eventCount);
-    const maxOffset = position === eventCount - 1 ? Math.min(span, RECENT_RUN_COUNT) : span;
+  return Array.from({ length: eventCount }, (_, index) => {
+    const lastRun = Math.floor(((index + 1) * runCount) / eventCount);
+    const span = lastRun - Math.floor((index * runCount) / eventCount);
+    const maxOffset = index === eventCount - 1 ? Math.min(span, RECENT_RUN_COUNT) : span;
     const type = random.pickWeighted(eventTypes[kind]);
     return {
       ...type,

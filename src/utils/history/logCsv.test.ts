@@ -1,8 +1,5 @@
-import {
-  createFaultEntry,
-  createRunEntry,
-  createTrendLogEntry,
-} from '../../../test/fixtures/logEntries';
+import { createFaultEntry, createRunEntry } from '../../../test/fixtures/logEntries';
+import { createTrendEntry } from '../../../test/support/trendFixtures';
 import { writeFaultLogCsv, writeRunLogCsv, writeTrendLogCsv } from './logCsv';
 
 const splitLines = (text) => text.trim().split('\r\n');
@@ -36,7 +33,13 @@ it('writes a run with its units', () => {
 });
 
 it('writes a trend with the duration of its run', () => {
-  expect(splitLines(writeTrendLogCsv([createTrendLogEntry({ tripCode: 'oV' })]))).toEqual([
+  const entry = createTrendEntry({
+    startAt: '2027-01-13T10:00:00.000Z',
+    sampleCount: 715,
+    tripCode: 'oV',
+  });
+
+  expect(splitLines(writeTrendLogCsv([entry]))).toEqual([
     'Trend,Run,Started at,Duration (s),Trip code,Sample rate (Hz),Samples per channel,Size (bytes)',
     '1,1,2027-01-13T10:00:00.000Z,10.30,oV,50,715,2860',
   ]);

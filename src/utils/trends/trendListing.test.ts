@@ -1,7 +1,9 @@
-import { createTrendLogEntry } from '../../../test/fixtures/logEntries';
+import { createTrendEntry } from '../../../test/support/trendFixtures';
 import { findRunTrend, mergeDownloadedTrends } from './trendListing';
 
-const createTrends = (ids) => ids.map((id) => createTrendLogEntry({ id, runIndex: id }));
+/** Each run lasts 10.3 s. */
+const runFields = { startAt: '2027-01-13T10:00:00.000Z', sampleCount: 715 };
+const createTrends = (ids) => ids.map((id) => createTrendEntry({ ...runFields, id, runIndex: id }));
 
 it.each([
   [
