@@ -23,6 +23,6 @@ it('reports the development Wi-Fi password', () => {
   ]);
 });
 
-it('reports a source map whose paths it cannot judge', () => {
+it('reports a source map with an unknown path format', () => {
   expect(findBundleViolations(['/home/app/index.ts'], Buffer.from('code'))).toHaveLength(1);
 });

@@ -63,9 +63,12 @@ it('removes the overlay and storage permissions of libraries', () => {
   );
 });
 
-it('disables backup and applies the security and extraction rules', () => {
+it('disables backup', () => {
+  expect(parseManifest().application.allowBackup).toBe('false');
+});
+
+it('applies the security and extraction rules', () => {
   expect(parseManifest().application).toMatchObject({
-    allowBackup: 'false',
     dataExtractionRules: '@xml/data_extraction_rules',
     networkSecurityConfig: '@xml/network_security_config',
   });
@@ -95,7 +98,9 @@ it('in a release forbids cleartext and trusts only the module CA for the module 
 
 it('in a debug build trusts the CA and cleartext for the development machine only', () => {
   const config = parseSecurityConfig('debug');
-  const hosts = config['domain-config'].flatMap(({ domain }) => domain.map((it) => it['#text']));
+  const hosts = config['domain-config'].flatMap(({ domain }) =>
+    domain.map((entry) => entry['#text']),
+  );
   expect(config['base-config']).toEqual({ cleartextTrafficPermitted: 'false' });
   expect(hosts).toEqual(['127.0.0.1', 'localhost', '10.0.2.2']);
 });

@@ -26,10 +26,12 @@ it('has the name and version of app.json', () => {
   });
 });
 
-it.each(['Debug', 'Release'])('%s has the id of app.json and targets iOS 16.4', (name) => {
-  const settings = getBuildSettings(name);
-  expect(settings.PRODUCT_BUNDLE_IDENTIFIER).toBe(expo.ios.bundleIdentifier);
-  expect(String(settings.IPHONEOS_DEPLOYMENT_TARGET)).toBe('16.4');
+it.each(['Debug', 'Release'])('%s has the id of app.json', (name) => {
+  expect(getBuildSettings(name).PRODUCT_BUNDLE_IDENTIFIER).toBe(expo.ios.bundleIdentifier);
+});
+
+it.each(['Debug', 'Release'])('%s targets iOS 16.4', (name) => {
+  expect(String(getBuildSettings(name).IPHONEOS_DEPLOYMENT_TARGET)).toBe('16.4');
 });
 
 it.each(['Debug', 'Release'])('%s is entitled to join and identify Wi-Fi networks', (name) => {

@@ -30,10 +30,15 @@ test('wifi/networks lists what a scan finds', async () => {
   expect(JSON.parse(response.text)).toEqual([{ ssid: 'CRANE-0931', signalDbm: -48 }]);
 });
 
-test('wifi/leave and wifi/join change the joined crane', async () => {
-  const { crane, link, sendControlRequest } = await startControlServer();
+test('wifi/leave ends the join', async () => {
+  const { link, sendControlRequest } = await startControlServer();
   await sendControlRequest('POST', '/wifi/leave');
   expect(link.getJoinedCrane()).toBeNull();
+});
+
+test('wifi/join joins the crane', async () => {
+  const { crane, link, sendControlRequest } = await startControlServer();
+  link.leaveNetwork();
   const response = await sendControlRequest('POST', '/wifi/join', crane.getWifi());
   expect(JSON.parse(response.text)).toEqual({ joined: true });
   expect(link.getJoinedCrane()).toBe(crane);

@@ -12,12 +12,24 @@ async function openStream() {
 
 const countTicks = (monitor) => monitor.messages.length / signalDefinitions.length;
 
-test('the first tick arrives at once, with one timestamp and status last', async () => {
-  const { monitor } = await openStream();
-  const samples = monitor.messages.map((message) => JSON.parse(message));
-  expect(samples).toHaveLength(13);
-  expect(new Set(samples.map((sample) => sample.ts))).toEqual(new Set([START_TIME_MS]));
-  expect(samples.at(-1).signal).toBe('status');
+describe('the first tick', () => {
+  async function readFirstTick() {
+    const { monitor } = await openStream();
+    return monitor.messages.map((message) => JSON.parse(message));
+  }
+
+  test('arrives at once', async () => {
+    expect(await readFirstTick()).toHaveLength(13);
+  });
+
+  test('has one timestamp', async () => {
+    const samples = await readFirstTick();
+    expect(new Set(samples.map((sample) => sample.ts))).toEqual(new Set([START_TIME_MS]));
+  });
+
+  test('ends with status', async () => {
+    expect((await readFirstTick()).at(-1).signal).toBe('status');
+  });
 });
 
 test('a stream ticks four times a second', async () => {
@@ -56,7 +68,7 @@ test('leaving the network closes the stream', async () => {
   expect(await monitor.closed).toBe(1006);
 });
 
-test('an upgrade into dropped traffic is held until the client gives up', async () => {
+test('an upgrade into dropped traffic is held until the client disconnects', async () => {
   const { link, openMonitor } = await connectToCrane();
   link.setTrafficDropped(true);
   const monitor = openMonitor();

@@ -36,13 +36,19 @@ test('the load bins keep runs that the log has overwritten', () => {
   });
 });
 
-test('a reset of the run log leaves no reference to its runs, and keeps the counters', () => {
+test('a reset of the run log leaves no reference to its runs', () => {
   const crane = createTestCrane({ runCount: 50, faultCount: 2 });
-  const [usage, { logId }] = [crane.getUsage(), crane.getFaultLog()];
+  const { logId } = crane.getFaultLog();
   crane.resetLog('runs');
   expect(crane.getFaultLog().logId).not.toBe(logId);
   expect(crane.getFaultLog().entries).toMatchObject([{ runIndex: null }, { runIndex: null }]);
   expect(crane.getTrendLog()).toMatchObject({ usedBytes: 0, entries: [] });
+});
+
+test('a reset of the run log keeps the counters', () => {
+  const crane = createTestCrane({ runCount: 50 });
+  const usage = crane.getUsage();
+  crane.resetLog('runs');
   expect(crane.getUsage()).toEqual(usage);
 });
 

@@ -112,7 +112,7 @@ describe('a lost response', () => {
     expect(listModuleNotes()).toEqual(['third']);
   });
 
-  it('does not bring back a record that was deleted before its confirmation', async () => {
+  it('does not restore a record that was deleted before its confirmation', async () => {
     const { client, listModuleNotes } = await loseSaveResponse();
     await client.deleteNewest();
 

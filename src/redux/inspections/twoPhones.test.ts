@@ -59,7 +59,7 @@ describe('a change on another phone', () => {
     expect(listModuleNotes()).toEqual(['first']);
   });
 
-  it('becomes a conflict when it lands between the listing and the write', async () => {
+  it('becomes a conflict when it arrives between the listing and the write', async () => {
     const { crane, second } = await startTwoPhoneSite();
     await second.editNewest('second');
     const unsubscribe = crane.subscribeToRequests(({ path }) => {
@@ -75,13 +75,17 @@ describe('a change on another phone', () => {
 });
 
 describe('a conflict', () => {
-  it('keeps both edits across a restart, and sends nothing', async () => {
-    const { second, listModuleNotes } = await createConflict('first', 'second');
+  it('keeps both edits across a restart', async () => {
+    const { second } = await createConflict('first', 'second');
     await second.phone.restartApp();
 
     expect(second.list()).toMatchObject([
       { syncState: 'failed', conflict: { local: { notes: 'second' }, remote: { notes: 'first' } } },
     ]);
+  });
+
+  it("leaves the module's version unchanged", async () => {
+    const { listModuleNotes } = await createConflict('first', 'second');
     expect(listModuleNotes()).toEqual(['first']);
   });
 

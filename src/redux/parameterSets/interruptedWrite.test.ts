@@ -44,7 +44,7 @@ async function startInterruptedWrite() {
   };
 }
 
-function expectTrueResult(crane, { parameter, newValue, outcome }) {
+function expectResultToMatchDrive(crane, { parameter, newValue, outcome }) {
   const possibleValues = {
     verified: [newValue],
     unconfirmed: [parameter.value, newValue],
@@ -59,33 +59,36 @@ describe.each(['wifiLoss', 'silence', 'connectionReset'])('a %s during a set wri
     ['before', 'after'].map((moment) => [moment, name, index + 1]),
   );
 
-  it.each(cases)('%s the write of %s gives a true report', async (moment, _name, writeNumber) => {
-    const { crane, phone, set, oldValues, writeSet, advanceTime } = await startWrite();
-    phone.link.dropConnectionAtWrite({ writeNumber, moment, effect });
+  it.each(cases)(
+    '%s the write of %s gives a report that matches the drive',
+    async (moment, _name, writeNumber) => {
+      const { crane, phone, set, oldValues, writeSet, advanceTime } = await startWrite();
+      phone.link.dropConnectionAtWrite({ writeNumber, moment, effect });
 
-    const report = await writeSet().catch(() => null);
-    const writtenCodes = listWrittenCodes(crane);
-    phone.link.clearFaults();
-    await advanceTime(reconnectMs);
+      const report = await writeSet().catch(() => null);
+      const writtenCodes = listWrittenCodes(crane);
+      phone.link.clearFaults();
+      await advanceTime(reconnectMs);
 
-    expect(phone.app.store.getState().session.state).toBe('connected');
-    expect(listWrittenCodes(crane)).toEqual(writtenCodes);
-    expect(writtenCodes).toEqual(
-      ['B01-02', 'E02-01', 'E02-03', 'E02-01'].slice(0, writtenCodes.length),
-    );
-    if (report === null) {
-      expect(getDriveValues(crane)).toEqual(oldValues);
-      return;
-    }
-    expect(report.results.map(({ parameter }) => parameter.code)).toEqual(
-      Object.keys(valuesByCode),
-    );
-    report.results.forEach((result) => expectTrueResult(crane, result));
-    expect(crane.getSets()).toMatchObject([{ id: report.backupSetId, values: oldValues }]);
-    const { incompleteWrite } = crane.getStatus();
-    if (report.isFinished) expect(incompleteWrite).toBeNull();
-    if (incompleteWrite === null) expect(getDriveValues(crane)).toEqual(set.values);
-  });
+      expect(phone.app.store.getState().session.state).toBe('connected');
+      expect(listWrittenCodes(crane)).toEqual(writtenCodes);
+      expect(writtenCodes).toEqual(
+        ['B01-02', 'E02-01', 'E02-03', 'E02-01'].slice(0, writtenCodes.length),
+      );
+      if (report === null) {
+        expect(getDriveValues(crane)).toEqual(oldValues);
+        return;
+      }
+      expect(report.results.map(({ parameter }) => parameter.code)).toEqual(
+        Object.keys(valuesByCode),
+      );
+      report.results.forEach((result) => expectResultToMatchDrive(crane, result));
+      expect(crane.getSets()).toMatchObject([{ id: report.backupSetId, values: oldValues }]);
+      const { incompleteWrite } = crane.getStatus();
+      if (report.isFinished) expect(incompleteWrite).toBeNull();
+      if (incompleteWrite === null) expect(getDriveValues(crane)).toEqual(set.values);
+    },
+  );
 });
 
 describe('a set write that stops', () => {

@@ -121,7 +121,7 @@ describe('sets on the phone', () => {
   });
 });
 
-it('does not bring back a module set that another phone deletes during a rename', async () => {
+it('does not restore a module set that another phone deletes during a rename', async () => {
   const { crane, runThunk, saveDrive } = await startSets();
   const { set } = await saveDrive();
   crane.subscribeToRequests(() => crane.deleteSet(set.id));

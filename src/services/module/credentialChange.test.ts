@@ -89,7 +89,7 @@ describe('a Wi-Fi change', () => {
     expect(await runChange(change)).toBe('applied');
   });
 
-  it('gives up after 30 s, with both pairs still stored', async () => {
+  it('times out after 30 s, with both pairs still stored', async () => {
     const { crane, clock, getSession, runChange, loadStoredPairs } = await startConnectedSite();
     crane.setNetworkRestartMs(Infinity);
     const startAtMs = clock.now();

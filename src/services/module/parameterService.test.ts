@@ -9,11 +9,11 @@ async function connectToDrive(role: Role = 'technician') {
   const site = await startSite({ role });
   const { parameters, session } = site.phone.app.services;
   const connection = session.getConnection(site.serial);
-  const seen = await site.runToCompletion(() => parameters.readAll(connection));
+  const readParameters = await site.runToCompletion(() => parameters.readAll(connection));
 
   function writeValues(values: Record<string, number>, options?: WriteOptions) {
     const changes = Object.entries(values).map(([code, newValue]) => ({
-      parameter: seen.find((parameter) => parameter.code === code)!,
+      parameter: readParameters.find((parameter) => parameter.code === code)!,
       newValue,
     }));
     return site.runToCompletion(() => parameters.writeChanges(connection, changes, options));
@@ -24,21 +24,21 @@ async function connectToDrive(role: Role = 'technician') {
     await site.advanceTime(500);
   }
 
-  return { ...site, seen, writeValues, startRun };
+  return { ...site, readParameters, writeValues, startRun };
 }
 
 describe('readAll', () => {
   it('stops being current at a connection loss, also after the reconnect', async () => {
-    const { phone, seen, serial, advanceUntil } = await connectToDrive();
+    const { phone, readParameters, serial, advanceUntil } = await connectToDrive();
     const { parameters, session } = phone.app.services;
-    expect(parameters.isCurrent(seen)).toBe(true);
+    expect(parameters.isCurrent(readParameters)).toBe(true);
 
     phone.link.setTrafficDropped(true);
     await advanceUntil(() => session.findConnection(serial) === null);
     phone.link.setTrafficDropped(false);
     await advanceUntil(() => session.findConnection(serial) !== null);
 
-    expect(parameters.isCurrent(seen)).toBe(false);
+    expect(parameters.isCurrent(readParameters)).toBe(false);
   });
 });
 
@@ -61,7 +61,7 @@ describe('writeChanges', () => {
     expect(results).toMatchObject([{ outcome: 'mismatch', readBackValue: 4.5 }]);
   });
 
-  it('leaves a value that someone else changed, and goes on with the next', async () => {
+  it('leaves a value that someone else changed, and continues with the next', async () => {
     const { crane, writeValues } = await connectToDrive();
     crane.setParameter('B05-01', 7);
 

@@ -15,7 +15,7 @@ describe('a stored Wi-Fi password', () => {
     expect(await credentials.load(serial)).toEqual([crane.getWifi()]);
   });
 
-  it('is not replaced by those of a Wi-Fi change on the previous crane', async () => {
+  it('is not replaced by the credentials of a Wi-Fi change on the previous crane', async () => {
     const { phone, cranes, serial, advanceTime, runToCompletion } = await startSite({
       role: 'technician',
       cranes: [{}, { ...cranePresets.empty, serial: '5A17-99999', ssid: 'CRANE-9999' }],

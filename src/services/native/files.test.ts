@@ -41,10 +41,15 @@ it('excludes the directory of a written or moved file from backups', async () =>
   ]);
 });
 
-it('reports the size and SHA-256 of a file', async () => {
+it('reports the size of a file', async () => {
   const { adapter } = createFixture();
   await adapter.writeText('a.txt', 'abc');
   expect(await adapter.getSizeBytes('a.txt')).toBe(3);
+});
+
+it('calculates the SHA-256 of a file', async () => {
+  const { adapter } = createFixture();
+  await adapter.writeText('a.txt', 'abc');
   expect(await adapter.calculateSha256('a.txt')).toBe(
     'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad',
   );
@@ -78,11 +83,17 @@ it('percent-encodes the URI of a file', () => {
   );
 });
 
-it('downloads into a new directory and reports progress', async () => {
-  const { adapter, download, onProgress, job } = await startDownload();
+it('downloads into a new directory', async () => {
+  const { adapter, download, job } = await startDownload();
   job.respond(200, '%PDF-');
   expect(await download.result).toEqual({ statusCode: 200 });
   expect(await adapter.readText('manuals/1.part')).toBe('%PDF-');
+});
+
+it('reports the progress of a download', async () => {
+  const { download, onProgress, job } = await startDownload();
+  job.respond(200, '%PDF-');
+  await download.result;
   expect(onProgress).toHaveBeenCalledWith(5);
 });
 

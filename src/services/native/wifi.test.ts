@@ -238,7 +238,7 @@ describe('on iOS', () => {
     expect(phone.hotspotConfigurations.get('CRANE-1042')).toBe('battery staple');
   });
 
-  it('gives the phone time to leave a removed network before it joins', async () => {
+  it('joins only after the disassociation delay', async () => {
     const { wifi, phone, clock } = createFixture('ios', { skipsDisassociationDelay: false });
     const join = wifi.joinNetwork(credentials, 60_000);
     await flushPromises();

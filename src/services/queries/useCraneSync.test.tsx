@@ -35,7 +35,7 @@ describe('the copies of the open crane', () => {
     expect(readCopy('runLog').value.entries).toEqual([]);
   });
 
-  it('gain at once a fault that came and went while the app was in the background', async () => {
+  it('gain at once a fault that occurred and cleared while the app was in the background', async () => {
     const { crane, phone, advanceTime, readCopy } = await openCrane();
     await phone.setForeground(false);
     crane.raiseFault('oV');

@@ -17,8 +17,11 @@ describe('createBlankValues', () => {
 describe('changing the type or the date', () => {
   const frequent = createBlankValues('frequent', '2027-01-13');
 
-  it('moves the suggested due date', () => {
+  it('moves the suggested due date with the type', () => {
     expect(changeType(frequent, 'periodic', standardChecklists).nextDue).toBe('2028-01-13');
+  });
+
+  it('moves the suggested due date with the date', () => {
     expect(changeDate(frequent, '2027-01-10').nextDue).toBe('2027-02-10');
   });
 

@@ -44,7 +44,7 @@ describe('validateAddedLabel', () => {
     ['a long label', 'x'.repeat(201), 1, 'Enter 1 to 200 characters.'],
     ['a duplicate in another case', ' item 0', 1, 'This item is already on the checklist.'],
     ['a full checklist', 'Radio', 100, 'A checklist holds up to 100 items.'],
-  ])('judges %s', (_title, label, itemCount, expectedMessage) => {
+  ])('validates %s', (_title, label, itemCount, expectedMessage) => {
     expect(validateAddedLabel(label, createItems(itemCount))).toBe(expectedMessage);
   });
 });

@@ -14,7 +14,7 @@ describe('isSameValue', () => {
     expect(isSameValue(time, 0.1 + 0.2, 0.3)).toBe(true);
   });
 
-  it('tells adjacent steps apart', () => {
+  it('distinguishes adjacent steps', () => {
     expect(isSameValue(time, 0.3, 0.4)).toBe(false);
   });
 });
@@ -32,7 +32,7 @@ describe('findValueProblem', () => {
     ['an option', loadCheck, 3, null],
     ['a number between two options', loadCheck, 2, 'unknownOption'],
     ['a number that rounds to an option', loadCheck, 2.9, 'unknownOption'],
-  ] as const)('judges %s', (_title, parameter, value, expected) => {
+  ] as const)('classifies %s', (_title, parameter, value, expected) => {
     expect(findValueProblem(parameter, value)).toBe(expected);
   });
 });

@@ -80,7 +80,7 @@ describe('getFieldState', () => {
     expect(getFieldState(time, { text: '5,', seenValue: 5 }, false).status).toBe('unchanged');
   });
 
-  it('does not judge a drive value that the user has not edited', () => {
+  it('does not validate a drive value that the user has not edited', () => {
     expect(getFieldState({ ...time, value: 99 }, undefined, false).status).toBe('unchanged');
   });
 

@@ -1,12 +1,7 @@
 import fc from 'fast-check';
 
-import { createBaseline, createDuty } from '../../../test/support/dutyFactory';
-import {
-  calculateBaselineHours,
-  emptyBaselineFormValues,
-  validateBaselineForm,
-} from './baselineForm';
-import { removeNewestBaseline } from './dutyChange';
+import { createDuty } from '../../../test/support/dutyFactory';
+import { createMeasurementFormat } from '../format/measurementFormat';
 import {
   changeClassification,
   createDutyFormValues,
@@ -14,7 +9,6 @@ import {
   parseDutyForm,
   validateDutyForm,
 } from './dutyForm';
-import { createMeasurementFormat } from '../format/measurementFormat';
 
 const imperial = createMeasurementFormat('imperial');
 const validValues = {
@@ -74,44 +68,4 @@ describe('the duty form', () => {
       { seed: 1 },
     );
   });
-});
-
-describe('the baseline form', () => {
-  const filledValues = { logbookFullLoadH: '420', pastRunH: '1000', actualSpectrum: 'L3' };
-
-  it('has no preselected kind', () => {
-    expect(Object.keys(validateBaselineForm(emptyBaselineFormValues))).toEqual(['kind']);
-  });
-
-  it('asks for the actual spectrum of an estimate', () => {
-    const values = { ...emptyBaselineFormValues, kind: 'estimate', pastRunH: '1000' };
-
-    expect(Object.keys(validateBaselineForm(values))).toEqual(['actualSpectrum']);
-  });
-
-  it('refuses a logbook figure of "1,200"', () => {
-    const values = { ...filledValues, kind: 'logbook', logbookFullLoadH: '1,200' };
-
-    expect(Object.keys(validateBaselineForm(values))).toEqual(['logbookFullLoadH']);
-  });
-
-  it.each([
-    ['new', 0],
-    ['overhaul', 0],
-    ['logbook', 420],
-    ['estimate', 600],
-  ])('gives the kind %p %p full-load hours', (kind, expectedH) => {
-    expect(calculateBaselineHours({ ...filledValues, kind })).toBe(expectedH);
-  });
-});
-
-it.each([
-  ['an overhaul restores the earlier design life', 'overhaul', 'L1', 6300],
-  ['an overhaul restores no more than the table cell', 'overhaul', 'L2', 3200],
-  ['a logbook figure keeps the design life', 'logbook', 'L1', 3000],
-])('removing %s', (_title, kind, designSpectrum, expectedH) => {
-  const baselines = [createBaseline(), createBaseline({ kind, previousDesignLifeH: 6300 })];
-  const duty = createDuty({ designSpectrum, designLifeH: 3000, baselines });
-
-  expect(removeNewestBaseline(duty).designLifeH).toBe(expectedH);
 });

@@ -5,7 +5,7 @@ import { AppError } from '../appError';
 import { parseTrendFile } from './trendFile';
 
 const runOptions = { seed: 5, numRuns: 300 };
-const withCode = (code) => expect.objectContaining({ code });
+const matchErrorCode = (code) => expect.objectContaining({ code });
 
 describe('parseTrendFile', () => {
   it('reads little-endian float32 values, channel after channel', () => {
@@ -38,19 +38,19 @@ describe('parseTrendFile', () => {
     const { entry, bytes } = createTrendFile({ load: [1, 2, 3], torque: [4, 5, 6] });
     for (let length = 0; length < bytes.length; length += 1) {
       expect(() => parseTrendFile(entry, bytes.subarray(0, length))).toThrow(
-        withCode('TREND_TRUNCATED'),
+        matchErrorCode('TREND_TRUNCATED'),
       );
     }
   });
 
   it('rejects a file that is longer than its entry states', () => {
     const { entry, bytes } = createTrendFile({ load: [1, 2, 3] }, { sampleCount: 2 });
-    expect(() => parseTrendFile(entry, bytes)).toThrow(withCode('DOWNLOAD_CORRUPT'));
+    expect(() => parseTrendFile(entry, bytes)).toThrow(matchErrorCode('DOWNLOAD_CORRUPT'));
   });
 
   it.each([NaN, Infinity, -Infinity])('rejects a sample of %p', (value) => {
     const { entry, bytes } = createTrendFile({ load: [1, value, 3] });
-    expect(() => parseTrendFile(entry, bytes)).toThrow(withCode('DOWNLOAD_CORRUPT'));
+    expect(() => parseTrendFile(entry, bytes)).toThrow(matchErrorCode('DOWNLOAD_CORRUPT'));
   });
 
   it('returns the encoded values of arbitrary input, or throws an AppError', () => {
