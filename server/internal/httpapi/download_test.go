@@ -40,7 +40,7 @@ func startDownload(t *testing.T, server *testServer, filePath string) io.ReadClo
 	return result.Body
 }
 
-func TestDownloadReturnsTheFileWithImmutableCaching(t *testing.T) {
+func TestDownloadReturnsTheFile(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	filePath, pdf := server.publishFile(t, multiChunkBytes)
@@ -52,11 +52,20 @@ func TestDownloadReturnsTheFileWithImmutableCaching(t *testing.T) {
 	assert.Equal(t, "application/pdf", actual.header.Get("Content-Type"))
 	assert.Equal(t, "2500000", actual.header.Get("Content-Length"))
 	assert.Equal(t, "bytes", actual.header.Get("Accept-Ranges"))
+}
+
+func TestDownloadAllowsImmutableCaching(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	filePath, pdf := server.publishFile(t, 5000)
+
+	actual := server.sendGet(t, filePath)
+
 	assert.Equal(t, buildETag(pdf), actual.header.Get("ETag"))
 	assert.Equal(t, "public, max-age=31536000, immutable", actual.header.Get("Cache-Control"))
 }
 
-func TestHeadReturnsTheHeadersOnly(t *testing.T) {
+func TestHeadReturnsTheSizeAndTheETag(t *testing.T) {
 	t.Parallel()
 	server := startServer(t)
 	filePath, pdf := server.publishFile(t, 5000)
