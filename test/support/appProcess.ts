@@ -16,8 +16,6 @@ interface AppProcessOptions {
   catalogOrigin: string;
 }
 
-export type AppProcess = ReturnType<typeof startAppProcess>;
-
 /** One launch of the app's real services and store. After `kill` it affects nothing any more. */
 export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: AppProcessOptions) {
   const transport = createNodeTransport(link);
@@ -85,6 +83,8 @@ export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: Ap
     kill() {
       isKilled = true;
       device.foregroundListeners.clear();
+      // A mutation that never settles would reschedule its garbage collection timer forever.
+      runtime.queryClient.getMutationCache().clear();
       transport.destroy();
       link.leaveNetwork();
     },
