@@ -1,17 +1,22 @@
-// These packages ship ES modules or untranspiled source.
-const transformedPackages = [
+// These packages need Babel for JSX, Flow or TypeScript.
+const babelPackages = [
   '.*react-native.*',
   'expo.*',
   '@expo.*',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
+];
+
+// These packages are plain JavaScript in ES modules.
+const esModulePackages = [
   '@exodus/bytes',
-  'echarts',
-  'zrender',
-  'immer',
   '@reduxjs/toolkit',
+  'echarts',
+  'immer',
+  'lucide-react-native',
   'react-redux',
+  'zrender',
 ];
 
 // These tests run under both native presets; the others under one.
@@ -21,13 +26,18 @@ const crossPlatformTests = [
 ];
 
 function createProject(platform, testMatch) {
+  const transformedPackages = [...babelPackages, ...esModulePackages];
+  // With `engine`, Babel keeps the syntax that Hermes supports, as it does for a phone.
+  const caller = { name: 'metro', bundler: 'jest', platform, engine: 'hermes' };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test'],
     testMatch,
     transform: {
-      '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+      [`/node_modules/(${esModulePackages.join('|')})/.+\\.m?js$`]:
+        '<rootDir>/test/transformEsModule.js',
+      '\\.[jt]sx?$': ['babel-jest', { caller }],
     },
     transformIgnorePatterns: [`/node_modules/(?!(${transformedPackages.join('|')})/)`],
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/setupGlobals.ts'],
