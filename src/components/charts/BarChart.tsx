@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useNativeViews } from '../NativeViewsContext';
 import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/useTheme';
 import { createBarChartOption, type Bar } from './barChartOption';
+import { MAX_CHART_FONT_SCALE } from './trendChartLayout';
 import { useChartWidth } from './useChartWidth';
 
 interface BarChartProps {
@@ -19,11 +20,21 @@ interface BarChartProps {
   height?: number;
 }
 
+const labelProps = {
+  variant: 'caption',
+  color: 'textMuted',
+  maxFontSizeMultiplier: MAX_CHART_FONT_SCALE,
+} as const;
+
 export function BarChart({ bars, unit, summary, categoryTitle, height = 200 }: BarChartProps) {
   const { colors } = useTheme();
   const { ChartSurface } = useNativeViews();
   const { width, onLayout } = useChartWidth();
-  const option = useMemo(() => createBarChartOption(bars, unit, colors), [bars, unit, colors]);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHART_FONT_SCALE);
+  const option = useMemo(
+    () => createBarChartOption({ bars, unit, colors, fontScale }),
+    [bars, unit, colors, fontScale],
+  );
 
   return (
     <Stack gap="xs">
@@ -33,16 +44,14 @@ export function BarChart({ bars, unit, summary, categoryTitle, height = 200 }: B
         </View>
       </View>
       {categoryTitle ? (
-        <Text variant="caption" color="textMuted" align="center">
+        <Text {...labelProps} align="center">
           {categoryTitle}
         </Text>
       ) : null}
       {bars.some((bar) => bar.value === null) && (
         <Stack direction="row" gap="sm" justify="center">
           <View style={[styles.swatch, { backgroundColor: colors.surfaceMuted }]} />
-          <Text variant="caption" color="textMuted">
-            No data
-          </Text>
+          <Text {...labelProps}>No data</Text>
         </Stack>
       )}
     </Stack>

@@ -18,20 +18,32 @@ function formatTick(value: number): string {
   return formatNumber(value, decimals);
 }
 
-export function createBarChartOption(
-  bars: readonly Bar[],
-  unit: string,
-  colors: Colors,
-): EChartsCoreOption {
+interface BarChartInput {
+  bars: readonly Bar[];
+  unit: string;
+  colors: Colors;
+  fontScale: number;
+}
+
+export function createBarChartOption({
+  bars,
+  unit,
+  colors,
+  fontScale,
+}: BarChartInput): EChartsCoreOption {
   // ECharts ignores parts that are already registered.
   registerChartParts([BarChart, GridComponent]);
 
-  const textStyle = { color: colors.textMuted, fontFamily: fontFamilies.medium, fontSize: 12 };
+  const textStyle = {
+    color: colors.textMuted,
+    fontFamily: fontFamilies.medium,
+    fontSize: 12 * fontScale,
+  };
   const barStyle = { type: 'bar', silent: true, barWidth: '68%', barMaxWidth: 36, barGap: '-100%' };
 
   return {
     animation: false,
-    grid: { left: 32, right: 2, top: 28, bottom: 24 },
+    grid: { left: 32 * fontScale, right: 2, top: 28 * fontScale, bottom: 24 * fontScale },
     xAxis: {
       type: 'category',
       data: bars.map((bar) => bar.label),
