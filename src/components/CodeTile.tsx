@@ -5,6 +5,8 @@ import { radius, spacing } from './theme/metrics';
 import { tones, type Tone } from './theme/tones';
 import { useTheme } from './theme/useTheme';
 
+export const CODE_TILE_WIDTH = 48;
+
 /** A fault or alarm code at the start of a row. */
 export function CodeTile({ code, tone }: { code: string; tone: Tone }) {
   const { colors } = useTheme();
@@ -20,7 +22,7 @@ export function CodeTile({ code, tone }: { code: string; tone: Tone }) {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: 48,
+    minWidth: CODE_TILE_WIDTH,
     minHeight: 40,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.field,

@@ -4,6 +4,7 @@ import { Button } from './Button';
 import { Hero, type HeroProps } from './Hero';
 import { Sheet } from './Sheet';
 import { Stack } from './Stack';
+import { useIsShortWindow } from './useIsShortWindow';
 
 interface ConfirmSheetProps extends PropsWithChildren, Omit<HeroProps, 'size'> {
   isVisible: boolean;
@@ -20,6 +21,7 @@ interface ConfirmSheetProps extends PropsWithChildren, Omit<HeroProps, 'size'> {
 /** The buttons follow the content, so that nobody confirms changes that are scrolled out of view. */
 export function ConfirmSheet({
   isVisible,
+  icon,
   confirmLabel,
   cancelLabel = 'Cancel',
   onConfirm,
@@ -31,6 +33,9 @@ export function ConfirmSheet({
   children,
   ...heroProps
 }: ConfirmSheetProps) {
+  // On a short screen the icon would push Cancel out of view.
+  const isShortWindow = useIsShortWindow();
+
   function cancelUnlessBusy() {
     if (!isBusy) onCancel();
   }
@@ -43,7 +48,7 @@ export function ConfirmSheet({
       onClose={cancelUnlessBusy}
     >
       <Stack gap="lg">
-        <Hero {...heroProps} tone={tone} />
+        <Hero {...heroProps} icon={isShortWindow ? undefined : icon} tone={tone} />
         {children}
         <Stack>
           <Button

@@ -64,6 +64,7 @@ export function InlineField({ label, unit, status, disabled, ...inputProps }: In
 const styles = StyleSheet.create({
   frame: {
     maxWidth: '100%',
+    alignSelf: 'flex-end',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -15,6 +15,6 @@ export function ParameterReadState({ isConnected, isCurrent, query }: ParameterR
   if (isCurrent) return null;
   // Until a new connection's first read arrives, the values are as much a copy as offline.
   if (query.data) return <CopyNotice isConnected={isConnected && !!query.error} query={query} />;
-  if (!query.error) return <Skeleton count={6} label="Reading the parameters" />;
+  if (!query.error) return <Skeleton layout="values" count={6} label="Reading the parameters" />;
   return <QueryErrorView subject="the parameters" error={query.error} onRetry={query.refetch} />;
 }

@@ -15,7 +15,7 @@ interface SetLoadViewProps {
 /** The screen while a set or the drive is being read, or after that failed. */
 export function SetLoadView({ subject, error, refetch }: SetLoadViewProps) {
   function renderState() {
-    if (!error) return <Skeleton count={6} label={`Reading ${subject}`} />;
+    if (!error) return <Skeleton layout="values" count={6} label={`Reading ${subject}`} />;
     if (!hasErrorCode(error, 'NOT_FOUND')) {
       return <QueryErrorView subject={subject} error={error} onRetry={refetch} />;
     }

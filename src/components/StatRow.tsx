@@ -1,6 +1,9 @@
+import { StyleSheet } from 'react-native';
+
 import { Card } from './Card';
 import { Columns } from './Columns';
 import { Reading, type ReadingProps } from './Reading';
+import { spacing } from './theme/metrics';
 
 type Stat = Pick<ReadingProps, 'label' | 'figure' | 'unit' | 'color'>;
 
@@ -13,7 +16,7 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
   const figureWidths = stats.map((stat) => (stat.figure?.length ?? 0) * DIGIT_WIDTH);
 
   return (
-    <Card>
+    <Card style={styles.card}>
       <Columns minColumnWidth={Math.max(MIN_COLUMN_WIDTH, ...figureWidths)}>
         {stats.map((stat) => (
           <Reading key={stat.label} {...stat} isCentered />
@@ -22,3 +25,6 @@ export function StatRow({ stats }: { stats: readonly Stat[] }) {
     </Card>
   );
 }
+
+// The centred columns need the padding's width for their labels on a 320-point screen.
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.xs } });

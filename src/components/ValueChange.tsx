@@ -23,11 +23,9 @@ export function ValueChange({ from, to, color = 'accent' }: ValueChangeProps) {
       gap="sm"
       style={styles.change}
     >
-      <Text color="textMuted" isTabular>
-        {from}
-      </Text>
+      <Text color="textMuted">{from}</Text>
       <Icon icon={ArrowRight} size={16} color="textMuted" />
-      <Text weight="semibold" color={color} isTabular>
+      <Text weight="semibold" color={color}>
         {to}
       </Text>
     </Stack>

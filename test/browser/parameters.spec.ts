@@ -35,6 +35,7 @@ test('a technician tunes quick settings and uses the keypad', async ({
   crane.startRun({ direction: 'up', loadPct: 40 });
   await user.press('ENTER');
   await user.expectText('1 change saved');
+  await inspect('keypad-saved');
   await user.press('Done');
   await user.press('Back');
   expect(crane.getParameterValue('B01-01')).toBe(15.1);
@@ -61,8 +62,12 @@ test('a technician tunes quick settings and uses the keypad', async ({
   await user.press('Back');
   await user.press(/^Keypad/);
   crane.powerOff();
-  await user.expectText('Connect to the crane to use its keypad.');
+  await user.expectText('The keypad needs a connection.');
   await inspect('keypad-offline');
+  await user.press('Back');
+  await inspect('parameters-offline');
+  await user.press(/^Quick settings/);
+  await inspect('quick-settings-offline');
 });
 
 test('an operator reviews what changed, and looks a parameter up', async ({
@@ -70,18 +75,28 @@ test('an operator reviews what changed, and looks a parameter up', async ({
   user,
   inspect,
 }) => {
-  const { crane } = await openApp({ role: 'operator' });
+  const craneName = 'Press shop bridge crane north 12';
+  const { crane } = await openApp({ cranes: [{ craneName }], role: 'operator' });
   await user.openTab('Parameters');
   await user.expectText(/0 changed from default/);
   await user.openTab('More');
   await user.press('Disconnect');
   const changedValues = { 'B01-02': 35, 'B05-01': 4, 'B03-03': 6, 'C08-11': 0.9 };
   Object.entries(changedValues).forEach(([code, value]) => crane.setParameter(code, value));
-  await user.press(new RegExp(crane.getStatus().craneName));
+  await user.press(new RegExp(craneName));
   await user.enterCode(crane.getAccessCodes().operatorCode);
   await user.openTab('Parameters');
   await user.expectText('Changed since your last visit');
   await inspect('parameters-changed');
+
+  await user.press(/^Quick settings/);
+  await inspect('quick-settings-operator');
+  await user.press('Back');
+  await user.press(/^Keypad/);
+  for (const key of ['Down', 'ENTER', 'Down', 'ENTER', 'ENTER', 'Up']) await user.press(key);
+  await user.expectText(/^Operators can only view/);
+  await inspect('keypad-operator');
+  await user.press('Back');
 
   await user.press(/^All parameters/);
   await user.expectText('Control method');
@@ -95,6 +110,8 @@ test('an operator reviews what changed, and looks a parameter up', async ({
   crane.powerOff();
   await user.expectText(/^Copy on this phone/);
   await inspect('parameter-detail-offline');
+  await user.press('Back');
+  await inspect('all-parameters-offline');
 });
 
 test('a list of 6000 parameters mounts only the rows near the viewport', async ({

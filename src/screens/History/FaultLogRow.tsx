@@ -28,7 +28,9 @@ function describeTimes({ entry, isLogCurrent }: FaultLogRowProps): string {
   const timeText = formatTime(entry.occurredAt, 'seconds');
   if (entry.clearedAt === null) return isLogCurrent ? timeText : `${timeText} · Not cleared`;
   const durationS = getFaultDurationS(entry);
-  return durationS === null ? timeText : `${timeText} · ${formatDuration(durationS)}`;
+  if (durationS === null) return timeText;
+  // Non-breaking spaces keep the duration on one line.
+  return `${timeText} · ${formatDuration(durationS).replaceAll(' ', '\u00a0')}`;
 }
 
 export function FaultLogRow(props: FaultLogRowProps) {

@@ -77,7 +77,7 @@ describe('the list', () => {
     crane.clearAlarm('oH');
     await advanceTime(500);
 
-    expect(listRowTexts()[0]).toMatch(/\d (s|min)$/);
+    expect(listRowTexts()[0]).toMatch(/\d\s(s|min)$/);
   });
 
   it('offers a retry when the log cannot be read', async () => {

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { CodeTile } from '../../components/CodeTile';
+import { CODE_TILE_WIDTH, CodeTile } from '../../components/CodeTile';
+import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useOpenCrane } from '../../redux/hooks';
 import { useDownloadedTrends } from '../../services/queries/trendFiles';
@@ -66,14 +68,16 @@ export function TrendLogTab(filterProps: FilterProps) {
     return isOverwritten ? 'Only on this phone' : 'Downloaded';
   }
 
+  function renderTile({ id, tripCode }: TrendLogEntry) {
+    if (tripCode !== null) return <CodeTile code={tripCode} tone="fault" />;
+    if (downloadedIds.has(id)) return <IconTile icon={Smartphone} tone="accent" />;
+    return <IconTile icon={ChartLine} />;
+  }
+
   function renderRow(trend: TrendLogEntry) {
-    const isDownloaded = downloadedIds.has(trend.id);
-    const icon = isDownloaded ? Smartphone : ChartLine;
     return (
       <ListRow
-        icon={trend.tripCode === null ? icon : undefined}
-        tone={isDownloaded ? 'accent' : 'neutral'}
-        leading={trend.tripCode !== null && <CodeTile code={trend.tripCode} tone="fault" />}
+        leading={<View style={styles.tile}>{renderTile(trend)}</View>}
         title={formatRunTitle(trend.runIndex)}
         subtitle={`${formatTime(trend.startAt, 'seconds')} · ${describeFile(trend)}`}
         trailing={formatDuration(getRunDurationS(trend))}
@@ -96,3 +100,6 @@ export function TrendLogTab(filterProps: FilterProps) {
     />
   );
 }
+
+// Both kinds of tile take the same width, so that the titles align.
+const styles = StyleSheet.create({ tile: { minWidth: CODE_TILE_WIDTH, alignItems: 'center' } });

@@ -57,25 +57,12 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
       return (
         differences.length === 0 && <Notice text="The drive has the same values as the backup." />
       );
-    if (backup.error)
-      return (
-        <QueryErrorView
-          variant="card"
-          subject="the backup"
-          error={backup.error}
-          onRetry={backup.refetch}
-        />
-      );
-    if (query.error)
-      return (
-        <QueryErrorView
-          variant="card"
-          subject="the drive"
-          error={query.error}
-          onRetry={query.refetch}
-        />
-      );
-    return <Skeleton count={3} label="Comparing the drive with the backup" />;
+    const { error, refetch } = backup.error ? backup : query;
+    if (error) {
+      const subject = backup.error ? 'the backup' : 'the drive';
+      return <QueryErrorView variant="card" subject={subject} error={error} onRetry={refetch} />;
+    }
+    return <Skeleton layout="values" count={3} label="Comparing the drive with the backup" />;
   }
 
   const header = (
@@ -94,7 +81,7 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
           <ListRow
             icon={FileSliders}
             title="Write a set"
-            subtitle="The same one again, or another"
+            subtitle="The same one, or another"
             onPress={() => navigation.navigate('ParameterSets')}
           />
           {parameters && differences && (

@@ -8,6 +8,7 @@ import { ReadOnlyNotice } from '../../components/ReadOnlyNotice';
 import { SafetyConfirmSheet } from '../../components/SafetyConfirmSheet';
 import { SaveSheet } from '../../components/SaveSheet';
 import { Screen } from '../../components/Screen';
+import { useIsShortWindow } from '../../components/useIsShortWindow';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenCrane } from '../../redux/hooks';
 import { useKeypad } from '../../services/queries/keypad';
@@ -28,6 +29,7 @@ export function KeypadScreen({ navigation }: ScreenProps<'Keypad'>) {
   const crane = useOpenCrane();
   const { system } = useServices().adapters;
   const isLive = useDriveStatus() !== null;
+  const isShortWindow = useIsShortWindow();
   const { keypad, display, readError, keyError, confirmation, isStoring, saveState, closeSummary } =
     useKeypad(crane.serial, useIsFocused());
 
@@ -37,9 +39,13 @@ export function KeypadScreen({ navigation }: ScreenProps<'Keypad'>) {
   }
 
   function renderNotice() {
-    if (!keypad) return <Notice text="Connect to the crane to use its keypad." />;
+    if (!keypad) return <Notice text="The keypad needs a connection." />;
     if (!isLive) return <Notice tone="alarm" text={errorTexts.READINGS_STALE} />;
-    if (readError) return <Notice tone="alarm" text={describeError(readError)} />;
+    if (readError) {
+      return (
+        <Notice tone="alarm" title="Could not read the display" text={describeError(readError)} />
+      );
+    }
     if (!display) return <Notice text="Reading the display…" />;
     // An operator can browse, so the role matters only once there is a value to store.
     if (display.pendingWrite && !crane.canWrite) {
@@ -48,13 +54,17 @@ export function KeypadScreen({ navigation }: ScreenProps<'Keypad'>) {
     return keyError ? <Notice tone="fault" text={describeError(keyError)} /> : null;
   }
 
+  const notice = renderNotice();
+  // A short screen has room for the keys and only one of the two texts.
+  const hasFootnote = !notice || !isShortWindow;
+
   return (
     <Screen>
       <Card>
         <DisplayPanel display={isLive ? display : null} />
-        <Footnote text="The keypad cannot move the hoist" />
+        {hasFootnote && <Footnote text="The keypad cannot move the hoist" />}
       </Card>
-      {renderNotice()}
+      {notice}
       <KeyGrid disabled={!isLive || !display} onPress={pressKey} />
       <SafetyConfirmSheet
         crane={crane}

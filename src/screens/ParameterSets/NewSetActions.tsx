@@ -74,7 +74,7 @@ export function NewSetActions({ crane, sets, onResult }: NewSetActionsProps) {
       </Columns>
       {isNamingDriveSet && (
         <NameSheet
-          title="Read the drive into a new set"
+          title="New set from the drive"
           initialName=""
           submitLabel="Read and save"
           validateName={(name) => validateSetName(name, [...sets.phone, ...sets.module])}

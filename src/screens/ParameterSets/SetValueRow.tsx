@@ -24,7 +24,7 @@ export function SetValueRow({ definitions, code, value, secondValue }: SetValueR
       subtitle={parameter && <ParameterCaption parameter={parameter} />}
       trailing={
         secondValue === undefined ? (
-          <Text isTabular>{formatValue(value)}</Text>
+          <Text isTabular={!parameter?.options}>{formatValue(value)}</Text>
         ) : (
           <ValueChange from={formatValue(value)} to={formatValue(secondValue)} />
         )
