@@ -52,7 +52,7 @@ export function ParameterSetScreen({ navigation, route }: ScreenProps<'Parameter
   const values = createSection('Values', set.values, (value) => (
     <SetValueRow definitions={definitions} {...value} />
   ));
-  const footer = crane && (
+  const footer = crane ? (
     <>
       {!crane.isConnected && <Footnote text="Writing needs a connection to the crane." />}
       <Button
@@ -61,11 +61,13 @@ export function ParameterSetScreen({ navigation, route }: ScreenProps<'Parameter
         onPress={() => navigation.navigate('WriteSet', route.params)}
       />
     </>
+  ) : (
+    <Footnote text="Connect to a crane to write this set to its drive." />
   );
 
   return (
     <Screen layout="list" footer={footer}>
-      <SectionedList header={header} sections={[values]} hasFooter={crane !== null} />
+      <SectionedList header={header} sections={[values]} hasFooter />
     </Screen>
   );
 }

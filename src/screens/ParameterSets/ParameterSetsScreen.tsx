@@ -12,7 +12,10 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { StateView } from '../../components/StateView';
 import type { ScreenProps } from '../../navigation/routes';
-import type { SetLocation } from '../../utils/parameterSets/parameterSet';
+import { useAppSelector } from '../../redux/hooks';
+import { savedModules } from '../../redux/savedModules';
+import { groupByTitle } from '../../utils/parameters/parameterSearch';
+import type { SetLocation, SetSummary } from '../../utils/parameterSets/parameterSet';
 import { NewSetActions } from './NewSetActions';
 import { SetRow } from './SetRow';
 import { locationTexts, type ActionResult } from './setText';
@@ -23,15 +26,23 @@ const minSearchableSetCount = 8;
 
 export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>) {
   const { crane, sets, moduleQuery } = useSetLists();
+  const modulesBySerial = useAppSelector(savedModules.selectAll);
   const [chosenLocation, setLocation] = useState<SetLocation | null>(null);
   const [searchText, setSearchText] = useState('');
   const [result, setResult] = useState<ActionResult | null>(null);
 
+  // A replacement module takes over the crane's name, so the name alone does not identify a source.
+  function describeSource({ sourceSerial }: SetSummary): string {
+    if (sourceSerial === null) return 'Unknown crane';
+    const moduleText = sourceSerial === crane?.serial ? 'This module' : `Module ${sourceSerial}`;
+    return [modulesBySerial[sourceSerial]?.craneName, moduleText].filter(Boolean).join(' · ');
+  }
+
   const hasModuleSetsOnly = sets.phone.length === 0 && sets.module.length > 0;
   const location = chosenLocation ?? (hasModuleSetsOnly ? 'module' : 'phone');
   const searchKey = searchText.trim().toLowerCase();
-  const matches = sets[location].filter(({ name, driveModel }) =>
-    `${name} ${driveModel}`.toLowerCase().includes(searchKey),
+  const matches = sets[location].filter((set) =>
+    `${set.name} ${set.driveModel} ${describeSource(set)}`.toLowerCase().includes(searchKey),
   );
 
   function showResult(newResult: ActionResult | null) {
@@ -59,7 +70,7 @@ export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>
           icon={SearchX}
           tone="neutral"
           title="No matching set"
-          message="Search by name or drive model."
+          message="Search by name, crane or drive model."
         />
       );
     }
@@ -101,9 +112,9 @@ export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>
       )}
     </>
   );
-  const rows = createSection(null, matches, (set) => (
-    <SetRow set={set} onPress={() => openSet(set.id)} />
-  ));
+  const sections = groupByTitle(matches, describeSource).map(({ title, members }) =>
+    createSection(title, members, (set) => <SetRow set={set} onPress={() => openSet(set.id)} />),
+  );
 
   return (
     <Screen
@@ -114,7 +125,7 @@ export function ParameterSetsScreen({ navigation }: ScreenProps<'ParameterSets'>
       {matches.length === 0 ? (
         renderEmptyState()
       ) : (
-        <SectionedList key={location} sections={[rows]} hasFooter />
+        <SectionedList key={location} sections={sections} hasFooter />
       )}
     </Screen>
   );

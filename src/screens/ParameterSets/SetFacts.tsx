@@ -8,18 +8,13 @@ import type { ParameterSet } from '../../utils/parameterSets/parameterSet';
 export function SetFacts({ set }: { set: ParameterSet }) {
   const { formatFullDateTime, formatNumber } = useFormatter();
   const { sourceSerial } = set;
-  const sourceName = useAppSelector(
-    (state) =>
-      Object.values(savedModules.selectAll(state)).find(({ serial }) => serial === sourceSerial)
-        ?.craneName,
-  );
+  const source = useAppSelector((state) => savedModules.selectAll(state)[sourceSerial ?? '']);
   return (
     <Section>
       <ValueRow label="Drive model" value={set.driveModel} />
       {set.firmware !== null && <ValueRow label="Firmware" value={set.firmware} />}
-      {sourceSerial !== null && (
-        <ValueRow label="Read from" value={sourceName ?? `Serial ${sourceSerial}`} />
-      )}
+      {source && <ValueRow label="Read from" value={source.craneName} />}
+      {sourceSerial !== null && <ValueRow label="Module serial" value={sourceSerial} />}
       <ValueRow label="Created" value={formatFullDateTime(set.createdAt)} />
       <ValueRow label="Parameters" value={formatNumber(set.values.length)} />
     </Section>

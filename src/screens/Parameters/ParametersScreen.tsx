@@ -30,6 +30,8 @@ export function ParametersScreen() {
   const { query, reading, isCurrent } = useParameters(serial);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
+  const isAtFactoryDefaults = isCurrent && !reading?.parameters.some(isChangedFromDefault);
+
   async function refreshValues() {
     setIsRefreshing(true);
     await query.refetch();
@@ -69,7 +71,7 @@ export function ParametersScreen() {
           icon={Calculator}
           tone="accent"
           title="Keypad"
-          subtitle="The drive’s own display and keys"
+          subtitle="The drive’s display and keys"
           onPress={() => navigate('Keypad')}
         />
         <ListRow
@@ -80,6 +82,14 @@ export function ParametersScreen() {
           onPress={() => navigate('ParameterSets')}
         />
       </Section>
+      {canWrite && isAtFactoryDefaults && (
+        <Notice
+          tone="accent"
+          title="The drive is at its factory defaults"
+          text="If it replaces another drive, write that drive’s set before the hoist is used."
+          action={{ label: 'Choose a set', onPress: () => navigate('ParameterSets') }}
+        />
+      )}
       {reading && <VisitChanges moduleSerial={serial} reading={reading} />}
     </Screen>
   );

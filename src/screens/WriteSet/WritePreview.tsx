@@ -22,7 +22,7 @@ import type { ParameterChange } from '../../utils/parameters/parameterChange';
 import type { ParameterSet } from '../../utils/parameterSets/parameterSet';
 import { planSetWrite } from '../../utils/parameterSets/setWritePlan';
 import { createPlanSections } from './planSections';
-import { OriginNotices, PlanNotices } from './PreviewNotices';
+import { FactoryDefaultsNotice, OriginNotices, PlanNotices } from './PreviewNotices';
 import { UnfinishedWriteNotice } from './UnfinishedWriteNotice';
 import { describeRejection, stopHoistText } from './writeText';
 
@@ -90,6 +90,7 @@ export function WritePreview({
         ]}
       />
       <PlanNotices plan={plan} />
+      <FactoryDefaultsNotice set={set} parameters={parameters} />
       <OriginNotices set={set} />
     </>
   );

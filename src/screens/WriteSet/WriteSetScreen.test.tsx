@@ -5,6 +5,7 @@ import { openWritePreview } from '../../../test/support/parameterSetScreens';
 import { renderApp } from '../../../test/support/renderApp';
 
 const twoChanges = { 'B01-02': 35, 'C08-11': 0.9 };
+const factoryDefaultsText = 'Every value in this set is the factory default.';
 
 async function openPreview(values = twoChanges, overrides = {}, role = 'technician') {
   const app = await renderApp({ role });
@@ -19,12 +20,24 @@ async function openPreview(values = twoChanges, overrides = {}, role = 'technici
 const getWriteButton = () => screen.getByRole('button', { name: /^Write \d/ });
 
 describe('the preview of a set write', () => {
-  it('warns about other firmware and another crane, and still allows the write', async () => {
+  it('warns about other firmware and another module, and still allows the write', async () => {
     await openPreview(twoChanges, { firmware: '4.10', sourceSerial: '5A17-18442' });
 
     expect(screen.getByText('Set is from firmware 4.10; drive has 4.12.')).toBeOnTheScreen();
-    expect(screen.getByText(/read from another crane \(serial 5A17-18442\)/)).toBeOnTheScreen();
+    expect(screen.getByText(/read from another module \(serial 5A17-18442\)/)).toBeOnTheScreen();
     expect(getWriteButton()).toBeEnabled();
+  });
+
+  it('warns about a set that holds only factory defaults', async () => {
+    await openPreview({});
+
+    expect(screen.getByText(factoryDefaultsText)).toBeOnTheScreen();
+  });
+
+  it('does not warn about factory defaults when a value differs from its default', async () => {
+    await openPreview();
+
+    expect(screen.queryByText(factoryDefaultsText)).toBeNull();
   });
 
   it('lists missing and read-only codes as skipped', async () => {
