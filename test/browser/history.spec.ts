@@ -11,6 +11,15 @@ async function openLogTab(page: Page, name: string) {
   await expect.poll(async () => (await dateFilter.boundingBox())?.x).toBe(16);
 }
 
+/** Runs in the page. Writes invalid JSON to `path` in the preview's file store. */
+async function writeCorruptFile(path: string) {
+  const request = indexedDB.open('hoistline-files');
+  await new Promise((resolve) => (request.onsuccess = resolve));
+  const transaction = request.result.transaction('files', 'readwrite');
+  transaction.objectStore('files').put(new TextEncoder().encode('{'), path);
+  await new Promise((resolve) => (transaction.oncomplete = resolve));
+}
+
 test('a technician filters, ranks and exports full logs', async ({
   page,
   openApp,
@@ -142,6 +151,15 @@ test('a list keeps its open sheet when the connection is lost', async ({ page, o
   await user.expectText('By downtime');
 });
 
+test('Usage shows a hoist that has not run yet', async ({ openApp, user, inspect }) => {
+  await openApp({ role: 'operator' });
+  await user.openTab('More');
+  await user.press('Usage');
+
+  await user.expectText('0 runs in all');
+  await inspect('usage-empty');
+});
+
 test('History and Usage show their empty and offline states', async ({
   page,
   openApp,
@@ -157,13 +175,20 @@ test('History and Usage show their empty and offline states', async ({
   await user.openTab('More');
   await user.press('Disconnect');
   crane.powerOff();
+  await page.evaluate(writeCorruptFile, `modules/${crane.serial}/trends/1.json`);
   await user.press(/Bay 2 main hoist/);
   await user.press('Open without connecting');
   await user.openTab('History');
   await openLogTab(page, 'Alarms');
   await user.expectText('Not cleared');
   await inspect('history-offline');
+  await user.press(/Heatsink hot/);
+  await user.expectText('Not when this copy was made');
+  await inspect('history-alarm-detail-offline');
+  await user.press('Back');
   await openLogTab(page, 'Trends');
+  await user.expectText('1 damaged download on this phone');
+  await inspect('history-damaged-download');
   await user.press(/^Run 900/);
   await user.expectText('Not available offline');
   await inspect('trend-offline');

@@ -113,6 +113,13 @@ test('a technician goes from a fault to its trend, zooms, and exports its sample
   await expect(page.getByRole('group', { name: /^DC bus voltage: .*compared run/ })).toBeVisible();
   await inspect('trend-comparison');
 
+  crane.powerOff();
+  await page
+    .getByText(/^Copy on this phone/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await inspect('trend-offline-copy');
+
   await user.press(/^Remove from this phone/);
   await inspect('trend-removal');
 });
