@@ -1,16 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { CardRow } from './CardRow';
 import { ListContainer } from './ListContainer';
 import { SectionTitle } from './SectionTitle';
 import { Stack } from './Stack';
-import { spacing } from './theme/metrics';
 import { useListContentStyle } from './useListContentStyle';
 
 type ListEntry = { key: string } & (
-  | { type: 'title'; title: string | null }
+  | { type: 'title'; title: string }
   | { type: 'row'; isFirst: boolean; isLast: boolean; renderRow(): ReactElement }
 );
 
@@ -18,7 +16,7 @@ export type ListSection = ListEntry[];
 
 /** A card of rows under `title`, which is unique in its list. Without items there is no section. */
 export function createSection<Item>(
-  title: string | null,
+  title: string,
   items: readonly Item[],
   renderItem: (item: Item) => ReactElement,
 ): ListSection {
@@ -30,13 +28,11 @@ export function createSection<Item>(
     isLast: index === items.length - 1,
     renderRow: () => renderItem(item),
   }));
-  return [{ key: `${title}`, type: 'title', title }, ...rows];
+  return [{ key: title, type: 'title', title }, ...rows];
 }
 
 function renderEntry({ item }: { item: ListEntry }) {
-  if (item.type === 'title') {
-    return item.title ? <SectionTitle title={item.title} isInList /> : <View style={styles.gap} />;
-  }
+  if (item.type === 'title') return <SectionTitle title={item.title} isInList />;
   return (
     <CardRow isFirst={item.isFirst} isLast={item.isLast}>
       {item.renderRow()}
@@ -70,5 +66,3 @@ export function SectionedList({ sections, header, hasFooter }: SectionedListProp
     </ListContainer>
   );
 }
-
-const styles = StyleSheet.create({ gap: { height: spacing.sm } });
