@@ -156,7 +156,7 @@ test('Usage shows a hoist that has not run yet', async ({ openApp, user, inspect
   await user.openTab('More');
   await user.press('Usage');
 
-  await user.expectText('0 runs in all');
+  await user.expectText('No runs yet');
   await inspect('usage-empty');
 });
 
@@ -187,7 +187,7 @@ test('History and Usage show their empty and offline states', async ({
   await inspect('history-alarm-detail-offline');
   await user.press('Back');
   await openLogTab(page, 'Trends');
-  await user.expectText('1 damaged download on this phone');
+  await user.expectText('1 damaged download');
   await inspect('history-damaged-download');
   await user.press(/^Run 900/);
   await user.expectText('Not available offline');

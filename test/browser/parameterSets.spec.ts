@@ -135,7 +135,7 @@ test('an operator can read a set and an unfinished write, also offline', async (
   await user.openTab('Parameters');
   await user.press(/Parameter sets/);
   await user.press(/^Hoist A after/);
-  await user.expectText('Needs the technician code');
+  await user.expectText('Changing the module’s sets needs the technician code.');
   await inspect('sets-detail-operator');
   await user.press('Write to drive…');
   await user.expectText('Writing needs the technician code.');

@@ -72,7 +72,7 @@ test('a technician restores a replacement drive behind the old module', async ({
   await user.press(/Bay 2 main hoist/);
   await user.enterCode(testLogins.technicianCode);
   await user.openTab('Parameters');
-  await user.expectText('The drive is at its factory defaults');
+  await user.expectText('Drive at factory defaults');
   await inspect('parameters-factory-defaults');
   await user.press('Choose a set');
   await user.press(/^Bay 2 before the swap/);

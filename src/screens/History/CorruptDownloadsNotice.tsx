@@ -9,11 +9,11 @@ export function CorruptDownloadsNotice({ trendIds }: { trendIds: readonly number
   return (
     <Notice
       tone="alarm"
-      title={`${formatCount(trendIds.length, 'damaged download')} on this phone`}
+      title={formatCount(trendIds.length, 'damaged download')}
       text={
         removal.isError
           ? 'The removal failed. Try again.'
-          : 'A trend that the module still has is downloaded again when you open it.'
+          : 'If the module still has a trend, opening it downloads it again.'
       }
       action={{ label: 'Remove', onPress: () => removal.mutate(trendIds) }}
     />

@@ -53,7 +53,7 @@ describe('downloaded trends', () => {
     files.set(`modules/${app.serial}/trends/1.json`, Uint8Array.of(123));
     await app.openTab('History');
     await app.press(/^Trends/, 'tab');
-    expect(screen.getByText('1 damaged download on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('1 damaged download')).toBeOnTheScreen();
 
     await app.press('Remove');
 

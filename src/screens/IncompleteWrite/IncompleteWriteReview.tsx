@@ -72,7 +72,7 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
         title="A parameter write has not finished. Do not operate the hoist."
         text={`Set “${write.setName}” (${formatDateTime(write.startedAt)}). Unless another phone is still writing it, the drive may have a mix of old and new values.`}
       />
-      {crane.role === 'operator' && (
+      {crane.isConnected && !crane.canWrite && (
         <ReadOnlyNotice onUnlock={() => navigation.navigate('Unlock')} />
       )}
       {renderReadState()}

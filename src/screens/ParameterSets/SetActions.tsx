@@ -38,9 +38,9 @@ export function SetActions({ set, location, definitions }: SetActionsProps) {
   const destination = location === 'phone' ? 'module' : 'phone';
   const otherCopy = sets[destination].find(({ id }) => id === set.id);
   const canChange = (target: SetLocation) => target === 'phone' || crane?.canWrite === true;
-  const lockReason = crane?.isConnected ? 'Needs the technician code' : 'Needs a connection';
-  const getLockProps = (target: SetLocation) =>
-    canChange(target) ? {} : { disabled: true, subtitle: lockReason };
+  const hasCopyAction = crane !== null && !otherCopy;
+  const hasLockedAction = !canChange(location) || (hasCopyAction && !canChange(destination));
+  const lockText = `Changing the module’s sets needs ${crane?.isConnected ? 'the technician code' : 'a connection'}.`;
 
   const showError = (error: unknown) => setResult({ tone: 'fault', text: describeSetError(error) });
   const rename = useSetMutation((name: string) => renameSet(reference, name));
@@ -58,7 +58,7 @@ export function SetActions({ set, location, definitions }: SetActionsProps) {
   return (
     <>
       {result && <Notice {...result} />}
-      <Section>
+      <Section footnote={hasLockedAction ? lockText : undefined}>
         <ListRow
           icon={GitCompareArrows}
           title="Compare"
@@ -71,14 +71,13 @@ export function SetActions({ set, location, definitions }: SetActionsProps) {
           disabled={share.isPending}
           onPress={() => share.mutate()}
         />
-        {crane && !otherCopy && (
+        {hasCopyAction && (
           <ListRow
             icon={Copy}
             title={`Copy to ${locationTexts[destination]}`}
             hasChevron={false}
-            disabled={copy.isPending}
+            disabled={copy.isPending || !canChange(destination)}
             onPress={() => copy.mutate(undefined, { onSuccess: showCopied, onError: showError })}
-            {...getLockProps(destination)}
           />
         )}
         <ListRow
@@ -86,7 +85,7 @@ export function SetActions({ set, location, definitions }: SetActionsProps) {
           title="Rename"
           hasChevron={false}
           onPress={() => setOpenSheet('rename')}
-          {...getLockProps(location)}
+          disabled={!canChange(location)}
         />
         <ListRow
           icon={Trash}
@@ -95,7 +94,7 @@ export function SetActions({ set, location, definitions }: SetActionsProps) {
           titleColor="fault"
           hasChevron={false}
           onPress={() => setOpenSheet('delete')}
-          {...getLockProps(location)}
+          disabled={!canChange(location)}
         />
       </Section>
       {openSheet === 'rename' && (

@@ -85,8 +85,8 @@ export function ParametersScreen() {
       {canWrite && isAtFactoryDefaults && (
         <Notice
           tone="accent"
-          title="The drive is at its factory defaults"
-          text="If it replaces another drive, write that drive’s set before the hoist is used."
+          title="Drive at factory defaults"
+          text="If it is a replacement, write the old drive’s set before use."
           action={{ label: 'Choose a set', onPress: () => navigate('ParameterSets') }}
         />
       )}

@@ -1,8 +1,11 @@
+import ArrowDownUp from 'lucide-react-native/icons/arrow-down-up';
+
 import { CopyNotice } from '../../components/CopyNotice';
 import { useFormatter } from '../../components/FormatterContext';
 import { QueryErrorView } from '../../components/QueryErrorView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { StateView } from '../../components/StateView';
 import { useOpenCrane } from '../../redux/hooks';
 import { useRunLog } from '../../services/queries/logs';
 import { useUsage } from '../../services/queries/usage';
@@ -43,12 +46,21 @@ export function UsageScreen() {
   return (
     <Screen>
       <CopyNotice isConnected={isConnected} query={counters.error ? counters : runLog} />
-      <PeriodUsage
-        runs={runLog.data.value.entries}
-        lifetimeRunCount={counters.data.value.runCount}
-        installDate={installDate}
-        endDate={endDate}
-      />
+      {counters.data.value.runCount === 0 ? (
+        <StateView
+          variant="card"
+          icon={ArrowDownUp}
+          title="No runs yet"
+          message="The daily run time and the load figures appear after the first run."
+        />
+      ) : (
+        <PeriodUsage
+          runs={runLog.data.value.entries}
+          lifetimeRunCount={counters.data.value.runCount}
+          installDate={installDate}
+          endDate={endDate}
+        />
+      )}
       <LifetimeCounters counters={counters.data.value} installDate={installDate} />
     </Screen>
   );

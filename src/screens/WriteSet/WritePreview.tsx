@@ -69,6 +69,7 @@ export function WritePreview({
   // A write that was interrupted before its first value is finished by writing its unchanged backup.
   const canFinishWrite = crane.incompleteWrite !== null && plan.notInSetCount === 0;
   const isFinishOnly = changeCount === 0 && canFinishWrite;
+  const hasNothingToWrite = changeCount + plan.invalidChanges.length === 0 && !canFinishWrite;
   const header = (
     <>
       {rejection ? (
@@ -76,7 +77,7 @@ export function WritePreview({
       ) : null}
       <UnfinishedWriteNotice />
       <CopyNotice isConnected={crane.isConnected} query={query} />
-      {crane.role === 'operator' && (
+      {crane.isConnected && !crane.canWrite && (
         <ReadOnlyNotice onUnlock={() => navigation.navigate('Unlock')} />
       )}
       <StatRow
@@ -94,7 +95,9 @@ export function WritePreview({
       <OriginNotices set={set} />
     </>
   );
-  const footer = (
+  const footer = hasNothingToWrite ? (
+    <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
+  ) : (
     <>
       {blockReason ? (
         <Footnote text={blockReason} />
@@ -103,7 +106,7 @@ export function WritePreview({
       )}
       <Button
         label={isFinishOnly ? 'Finish the write' : `Write ${formatCount(changeCount, 'change')}`}
-        disabled={blockReason !== null || (changeCount === 0 && !isFinishOnly)}
+        disabled={blockReason !== null}
         onPress={() => setChangesToConfirm(plan.changes)}
       />
     </>

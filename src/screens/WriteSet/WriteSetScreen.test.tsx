@@ -40,6 +40,13 @@ describe('the preview of a set write', () => {
     expect(screen.queryByText(factoryDefaultsText)).toBeNull();
   });
 
+  it('offers no write for a set that changes nothing', async () => {
+    await openPreview({});
+
+    expect(screen.queryByRole('button', { name: /^Write \d/ })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Go back' })).toBeEnabled();
+  });
+
   it('lists missing and read-only codes as skipped', async () => {
     await openPreview({ 'B03-10': 1, 'C12-09': 1 });
 
