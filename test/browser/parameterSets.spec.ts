@@ -186,4 +186,10 @@ test('a set write that is blocked or stores another value says so', async ({
   await user.press('Back up and write');
   await user.expectText('The drive stored 0.8 s instead.');
   await inspect('sets-write-mismatch');
+
+  await user.press(/^Restore the backup/);
+  await user.expectText('will change');
+  crane.powerOff();
+  await user.expectText(/^Copy on this phone/);
+  await inspect('sets-write-offline');
 });

@@ -59,6 +59,16 @@ describe('an unfinished write', () => {
     expect(screen.queryByText('Accept the current values')).toBeNull();
   });
 
+  it('offers no Unlock without a connection', async () => {
+    const { phone, advanceTime } = await openIncompleteWrite({ role: 'operator' });
+    expect(screen.getByRole('button', { name: 'Unlock' })).toBeOnTheScreen();
+
+    phone.link.setTrafficDropped(true);
+    await advanceTime(3500);
+
+    expect(screen.queryByRole('button', { name: 'Unlock' })).toBeNull();
+  });
+
   it('offers another set when the backup is missing', async () => {
     await openIncompleteWrite({ hasBackup: false });
 
