@@ -31,6 +31,7 @@ export function BarChart({ bars, unit, summary, categoryTitle, height = 200 }: B
   const { ChartSurface } = useNativeViews();
   const { width, onLayout } = useChartWidth();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHART_FONT_SCALE);
+  const scaledHeight = height * fontScale;
   const option = useMemo(
     () => createBarChartOption({ bars, unit, colors, fontScale }),
     [bars, unit, colors, fontScale],
@@ -38,9 +39,15 @@ export function BarChart({ bars, unit, summary, categoryTitle, height = 200 }: B
 
   return (
     <Stack gap="xs">
-      <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        onLayout={onLayout}
+        style={{ height: scaledHeight }}
+      >
         <View style={styles.surface}>
-          <ChartSurface option={option} width={width} height={height} />
+          <ChartSurface option={option} width={width} height={scaledHeight} />
         </View>
       </View>
       {categoryTitle ? (
