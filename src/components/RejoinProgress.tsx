@@ -20,7 +20,7 @@ export function RejoinProgress({ ssid }: { ssid: string }) {
       <StateView
         icon={Wifi}
         title="The module is restarting its Wi-Fi"
-        message={`Stay near the crane for up to 30 seconds. If the phone asks, allow it to join\n“${ssid}”.`}
+        message={`Stay near the crane for up to 30 seconds. If the phone asks, allow it to join “${ssid}”.`}
       />
     </Screen>
   );

@@ -20,7 +20,7 @@ export function SystemJoinSteps(props: SystemJoinStepsProps) {
   const { ssid, isJoining, failureText, onContinue, onOpenOffline } = props;
   const { permissions } = useServices().adapters;
   const steps = [
-    `Join ${ssid || 'the crane’s network'} in the Wi-Fi settings.`,
+    `Join ${ssid || 'the crane’s network'} in the settings.`,
     'If the phone warns that there is no internet, stay connected.',
     'Come back here and continue.',
   ];
