@@ -1,6 +1,8 @@
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 
+import type { SignalHistory } from '../../utils/drive/signalHistory';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 import {
@@ -10,36 +12,54 @@ import {
 } from './sparklinePaths';
 import { useChartWidth } from './useChartWidth';
 
-interface SparklineProps extends Omit<SparklineGeometry, 'width' | 'height'> {
-  height?: number;
-  color?: ColorName;
+const HEIGHT = 56;
+
+interface PathsProps extends Omit<SparklineGeometry, 'values'> {
+  /** The values are an external store, so that a new sample renders only the two paths. */
+  subscribe(listener: () => void): () => void;
+  getValues(): SignalHistory;
+}
+
+interface SparklineProps extends Omit<PathsProps, 'width' | 'height'> {
+  color: ColorName;
+}
+
+function SparklinePaths({ subscribe, getValues, ...geometry }: PathsProps) {
+  const values = useSyncExternalStore(subscribe, getValues);
+  const { line, area } = createSparklinePaths({ ...geometry, values });
+  return (
+    <>
+      <Path d={area} stroke="none" />
+      <Path d={line} fill="none" />
+    </>
+  );
 }
 
 /** Fills its parent's width. Hidden from screen readers: the reading beside it gives the value. */
-export function Sparkline({ height = 56, color = 'chart1', ...geometry }: SparklineProps) {
+export function Sparkline({ color, ...pathsProps }: SparklineProps) {
   const { colors } = useTheme();
   const { width, onLayout } = useChartWidth();
-  const { line, area } = createSparklinePaths({ ...geometry, width, height });
-  const viewBox = `0 0 ${width * PATH_UNITS_PER_POINT} ${height * PATH_UNITS_PER_POINT}`;
+  const viewBox = `0 0 ${width * PATH_UNITS_PER_POINT} ${HEIGHT * PATH_UNITS_PER_POINT}`;
 
   return (
-    <View aria-hidden onLayout={onLayout} style={[styles.container, { height }]}>
-      <Svg width={width} height={height} viewBox={viewBox} style={styles.drawing}>
-        <Path d={area} fill={colors[color]} fillOpacity={0.12} />
-        <Path
-          d={line}
-          fill="none"
+    <View aria-hidden onLayout={onLayout} style={styles.container}>
+      <Svg width={width} height={HEIGHT} viewBox={viewBox} style={styles.drawing}>
+        <G
+          fill={colors[color]}
+          fillOpacity={0.12}
           stroke={colors[color]}
           strokeWidth={2 * PATH_UNITS_PER_POINT}
           strokeLinecap="round"
           strokeLinejoin="round"
-        />
+        >
+          <SparklinePaths {...pathsProps} width={width} height={HEIGHT} />
+        </G>
       </Svg>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { alignSelf: 'stretch', overflow: 'hidden' },
+  container: { height: HEIGHT, alignSelf: 'stretch', overflow: 'hidden' },
   drawing: { position: 'absolute' },
 });

@@ -1,5 +1,7 @@
+import { findRange, type SignalHistory } from '../../utils/drive/signalHistory';
+
 export interface SparklineGeometry {
-  values: readonly (number | null)[];
+  values: SignalHistory;
   width: number;
   height: number;
   /** The number of samples that fill the width. Fewer samples end at the right edge. */
@@ -20,13 +22,10 @@ export function createSparklinePaths(geometry: SparklineGeometry) {
   const { values, capacity = 0 } = geometry;
   const width = geometry.width * PATH_UNITS_PER_POINT;
   const height = geometry.height * PATH_UNITS_PER_POINT;
-  let min = geometry.min ?? Infinity;
-  let max = geometry.max ?? -Infinity;
-  for (const value of values) {
-    if (value === null) continue;
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
+  const range = findRange(values);
+  if (!range) return { line: '', area: '' };
+  const min = Math.min(range.min, geometry.min ?? Infinity);
+  const max = Math.max(range.max, geometry.max ?? -Infinity);
 
   const stepX = (width - 2 * INSET) / Math.max(1, capacity - 1, values.length - 1);
   const firstX = width - INSET - (values.length - 1) * stepX;

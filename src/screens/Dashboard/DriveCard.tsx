@@ -1,58 +1,13 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 
 import { Card } from '../../components/Card';
 import { CardHeader } from '../../components/CardHeader';
-import { Sparkline } from '../../components/charts/Sparkline';
 import { DriveStatusBadge } from '../../components/DriveStatusBadge';
 import { useFormatter } from '../../components/FormatterContext';
-import { Reading } from '../../components/Reading';
-import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { getChartTickCount, tickIntervalMs } from '../../services/module/liveSignals';
 import { useCurrentFaults } from '../../services/queries/activeFaults';
-import {
-  useDriveStatus,
-  useLiveSnapshot,
-  useStaleSinceMs,
-} from '../../services/queries/liveSignals';
-
-/** Keeps the line of a slow or idle hoist at the bottom of the chart. */
-const minScaleHz = 60;
-
-function FrequencyReading() {
-  const { formatNumber } = useFormatter();
-  const { values, ticks } = useLiveSnapshot(useIsFocused());
-  const history = ticks.map((tick) => tick.outputFrequency ?? null);
-  const frequencyHz = values.outputFrequency;
-  const tickCount = getChartTickCount(ticks);
-  const scaleHz = Math.ceil(Math.max(minScaleHz, ...history.map((value) => value ?? 0)));
-  return (
-    <Stack gap="xs">
-      <Reading
-        label="Output frequency"
-        size="large"
-        unit="Hz"
-        figure={frequencyHz === undefined ? null : formatNumber(frequencyHz, 1)}
-      />
-      <Sparkline
-        values={history}
-        capacity={tickCount}
-        min={0}
-        max={scaleHz}
-        color={frequencyHz === undefined ? 'textMuted' : 'chart1'}
-      />
-      <Stack aria-hidden direction="row" justify="space-between">
-        <Text variant="caption" color="textMuted" isTabular>
-          Last {formatNumber((tickCount * tickIntervalMs) / 1000)} s
-        </Text>
-        <Text variant="caption" color="textMuted" isTabular>
-          Scale 0–{formatNumber(scaleHz)} Hz
-        </Text>
-      </Stack>
-    </Stack>
-  );
-}
+import { useDriveStatus, useStaleSinceMs } from '../../services/queries/liveSignals';
+import { FrequencyView } from './FrequencyView';
 
 export function DriveCard({ moduleSerial }: { moduleSerial: string }) {
   const { navigate } = useNavigation();
@@ -77,7 +32,7 @@ export function DriveCard({ moduleSerial }: { moduleSerial: string }) {
         />
       </Touchable>
       <Touchable onPress={() => navigate('Crane', { screen: 'Monitor' })}>
-        <FrequencyReading />
+        <FrequencyView />
       </Touchable>
     </Card>
   );

@@ -19,7 +19,7 @@ function getBitState(bits: number | undefined, bitIndex: number) {
 }
 
 export function BitsCard({ signal, heldSnapshot }: SignalProps) {
-  const bits = useLiveSelector((liveSnapshot) => (heldSnapshot ?? liveSnapshot).values[signal.id]);
+  const bits = useLiveSelector(({ values }) => values[signal.id], heldSnapshot);
   return (
     <Card>
       <Text variant="caption" color="textMuted">

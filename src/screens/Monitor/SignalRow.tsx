@@ -4,8 +4,9 @@ import { Reading } from '../../components/Reading';
 import { Row } from '../../components/Row';
 import { Stack } from '../../components/Stack';
 import type { ColorName } from '../../components/theme/colors';
-import { getChartTickCount, type LiveSnapshot } from '../../services/module/liveSignals';
-import { useLiveSelector } from '../../services/queries/liveSignals';
+import { getHistory, type LiveSnapshot } from '../../services/module/liveSignals';
+import { useHistorySource, useLiveSelector } from '../../services/queries/liveSignals';
+import { findRange } from '../../utils/drive/signalHistory';
 import type { SignalDefinition } from '../../utils/drive/signals';
 
 export interface SignalProps {
@@ -18,25 +19,13 @@ interface SignalRowProps extends SignalProps {
   color: ColorName;
 }
 
-function findRange(ticks: LiveSnapshot['ticks'], signalId: string) {
-  let min = Infinity;
-  let max = -Infinity;
-  for (const tick of ticks) {
-    const value = tick[signalId];
-    if (value === undefined) continue;
-    if (value < min) min = value;
-    if (value > max) max = value;
-  }
-  return min <= max ? { min, max } : null;
-}
-
 function SignalReading({ signal, heldSnapshot }: SignalProps) {
   const { formatMeasurement, convertUnit } = useFormatter();
-  const { values, ticks } = useLiveSelector((liveSnapshot) => heldSnapshot ?? liveSnapshot);
+  const snapshot = useLiveSelector((wholeSnapshot) => wholeSnapshot, heldSnapshot);
   const formatFigure = (value: number) =>
     formatMeasurement(value, signal.unit, signal.decimals).figure;
-  const value = values[signal.id];
-  const range = findRange(ticks, signal.id);
+  const value = snapshot.values[signal.id];
+  const range = findRange(getHistory(snapshot, signal.id));
 
   return (
     <Reading
@@ -49,26 +38,17 @@ function SignalReading({ signal, heldSnapshot }: SignalProps) {
   );
 }
 
-function SignalSparkline({ signal, heldSnapshot, color }: SignalRowProps) {
-  const { values, ticks } = useLiveSelector((liveSnapshot) => heldSnapshot ?? liveSnapshot);
-  return (
-    <Sparkline
-      values={ticks.map((tick) => tick[signal.id] ?? null)}
-      capacity={getChartTickCount(ticks)}
-      color={values[signal.id] === undefined || heldSnapshot ? 'textMuted' : color}
-    />
-  );
-}
-
 /** The reading and the sparkline subscribe separately, so that a tick renders none of the layout. */
 export function SignalRow({ signal, heldSnapshot, color }: SignalRowProps) {
+  const historySource = useHistorySource(signal.id, heldSnapshot);
+  const isLive = useLiveSelector(({ values }) => !heldSnapshot && values[signal.id] !== undefined);
   return (
     <Row>
       <Stack isFlexible>
         <SignalReading signal={signal} heldSnapshot={heldSnapshot} />
       </Stack>
       <Stack isFlexible>
-        <SignalSparkline signal={signal} heldSnapshot={heldSnapshot} color={color} />
+        <Sparkline {...historySource} color={isLive ? color : 'textMuted'} />
       </Stack>
     </Row>
   );

@@ -1,5 +1,5 @@
 import { createManualClock } from '../../../dev/standIns/manualClock';
-import { createLiveSignals, maxTickCount } from './liveSignals';
+import { createLiveSignals, getHistory, maxTickCount } from './liveSignals';
 import { createMonitorStream } from './monitorStream';
 
 /** The real stream and buffer behind a socket whose messages the test writes. */
@@ -23,9 +23,14 @@ function openStream() {
     }
     clock.advanceBy(250);
   }
-  const getHistory = (signal) =>
-    liveSignals.getSnapshot().ticks.map((tick) => tick[signal] ?? null);
-  return { clock, liveSignals, sendTick, getHistory, sendText: (text) => handlers.onMessage(text) };
+  const readHistory = (signal) => getHistory(liveSignals.getSnapshot(), signal);
+  return {
+    clock,
+    liveSignals,
+    sendTick,
+    readHistory,
+    sendText: (text) => handlers.onMessage(text),
+  };
 }
 
 describe('the live signals', () => {
@@ -39,13 +44,22 @@ describe('the live signals', () => {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
+  it('publish a tick as soon as its status arrives', () => {
+    const { clock, liveSignals, sendText } = openStream();
+
+    sendText(JSON.stringify({ signal: 'load', value: 40, unit: '%', ts: clock.now() }));
+    sendText(JSON.stringify({ signal: 'status', value: 1, unit: '', ts: clock.now() }));
+
+    expect(liveSignals.getSnapshot().values).toEqual({ load: 40, status: 1 });
+  });
+
   it('keep only the last 30 s', () => {
-    const { sendTick, getHistory } = openStream();
+    const { sendTick, readHistory } = openStream();
 
     for (let load = 1; load <= 500; load += 1) sendTick({ load });
 
-    expect(getHistory('load')).toHaveLength(maxTickCount);
-    expect(getHistory('load').at(0)).toBe(381);
+    expect(readHistory('load')).toHaveLength(maxTickCount);
+    expect(readHistory('load').at(0)).toBe(381);
   });
 
   it('keep a bounded number of different signals', () => {
@@ -58,13 +72,23 @@ describe('the live signals', () => {
   });
 
   it('record ticks that never arrived as a gap', () => {
-    const { clock, sendTick, getHistory } = openStream();
+    const { clock, sendTick, readHistory } = openStream();
 
     sendTick({ load: 10 });
     clock.advanceBy(500);
     sendTick({ load: 40 });
 
-    expect(getHistory('load')).toEqual([10, null, null, 40]);
+    expect(readHistory('load')).toEqual([10, null, null, 40]);
+  });
+
+  it('record a signal that one tick lacks as a gap', () => {
+    const { sendTick, readHistory } = openStream();
+
+    sendTick({ load: 10 });
+    sendTick({});
+    sendTick({ load: 30 });
+
+    expect(readHistory('load')).toEqual([10, null, 30]);
   });
 
   it('drop a signal that stops while the others continue', () => {
@@ -122,12 +146,12 @@ describe('the live signals', () => {
     '{"signal":"load","value":1e999,"unit":"%","ts":1000250}',
     '{"signal":"status","value":1.5,"unit":"","ts":1000250}',
   ])('ignore the malformed message %s', (text) => {
-    const { clock, liveSignals, sendTick, sendText } = openStream();
+    const { liveSignals, sendTick, sendText } = openStream();
     sendTick({ load: 10 });
 
     sendText(text);
-    clock.advanceBy(100);
-
+    expect(liveSignals.getSnapshot().values).toEqual({ load: 10, status: 0 });
+    sendTick({});
     expect(liveSignals.getSnapshot().values).toEqual({ load: 10, status: 0 });
   });
 });

@@ -1,5 +1,6 @@
 import type { CancelTimer, Clock } from '../../utils/clock';
 import { decodeDriveStatus, type DriveStatus } from '../../utils/drive/driveStatus';
+import type { SignalHistory } from '../../utils/drive/signalHistory';
 import { createEmitter } from '../../utils/emitter';
 
 export const staleAfterMs = 1000;
@@ -7,10 +8,6 @@ export const tickIntervalMs = 250;
 /** 30 s of history. */
 export const maxTickCount = 120;
 const maxSignalCount = 64;
-/** The signals of one tick arrive as separate messages within this time. */
-const batchDelayMs = 10;
-
-export type SignalValues = Readonly<Record<string, number>>;
 
 export interface LiveSample {
   signal: string;
@@ -23,17 +20,22 @@ export interface LiveSample {
 
 export interface LiveSnapshot {
   /** Holds only current values: a signal without a recent sample is absent. */
-  values: SignalValues;
-  /** Oldest first, one per tick interval. A tick that never arrived is empty. */
-  ticks: readonly SignalValues[];
+  values: Readonly<Record<string, number>>;
+  /** All histories end with the same tick. */
+  histories: ReadonlyMap<string, SignalHistory>;
   lastReadingAtMs: number | null;
 }
 
-export const emptySnapshot: LiveSnapshot = { values: {}, ticks: [], lastReadingAtMs: null };
+export const emptySnapshot: LiveSnapshot = {
+  values: {},
+  histories: new Map(),
+  lastReadingAtMs: null,
+};
 
-/** A chart spans 5 s at first and widens to the whole history, so that it fills quickly. */
-export function getChartTickCount(ticks: LiveSnapshot['ticks']): number {
-  return Math.max(ticks.length, 5000 / tickIntervalMs);
+const emptyHistory: SignalHistory = [];
+
+export function getHistory({ histories }: LiveSnapshot, signalId: string): SignalHistory {
+  return histories.get(signalId) ?? emptyHistory;
 }
 
 export type LiveSignals = ReturnType<typeof createLiveSignals>;
@@ -42,39 +44,41 @@ export type LiveSignals = ReturnType<typeof createLiveSignals>;
 export function createLiveSignals(clock: Clock) {
   const { subscribe, emit } = createEmitter();
   const latestSamples = new Map<string, LiveSample>();
-  let ticks: SignalValues[] = [];
-  let lastSample: LiveSample | null = null;
+  let histories = emptySnapshot.histories;
+  let lastReadingAtMs: number | null = null;
   let snapshot = emptySnapshot;
-  let cancelBatch: CancelTimer | null = null;
   let cancelExpiry: CancelTimer | null = null;
 
+  function isCurrent(sample: LiveSample, nowMs: number): boolean {
+    // The absolute value keeps a phone clock that stepped backwards from prolonging a sample.
+    return Math.abs(nowMs - sample.sampledAtMs) < staleAfterMs;
+  }
+
   function publishSnapshot() {
-    cancelBatch?.();
     cancelExpiry?.();
-    cancelBatch = null;
-    const samples = [...latestSamples.values()].filter(isCurrent);
-    snapshot = {
-      values: Object.fromEntries(samples.map(({ signal, value }) => [signal, value])),
-      ticks: [...ticks],
-      lastReadingAtMs: lastSample?.sampledAtMs ?? null,
-    };
+    const nowMs = clock.now();
+    const samples = [...latestSamples.values()].filter((sample) => isCurrent(sample, nowMs));
+    const values = Object.fromEntries(samples.map(({ signal, value }) => [signal, value]));
+    snapshot = { values, histories, lastReadingAtMs };
     if (samples.length > 0) {
       const oldestAtMs = Math.min(...samples.map((sample) => sample.sampledAtMs));
-      cancelExpiry = clock.setTimeout(publishSnapshot, oldestAtMs + staleAfterMs - clock.now());
+      cancelExpiry = clock.setTimeout(publishSnapshot, oldestAtMs + staleAfterMs - nowMs);
     }
     emit();
   }
 
-  function isCurrent(sample: LiveSample): boolean {
-    // The absolute value keeps a phone clock that stepped backwards from prolonging a sample.
-    return Math.abs(clock.now() - sample.sampledAtMs) < staleAfterMs;
-  }
-
-  function startTick(sample: LiveSample) {
-    const elapsedMs = lastSample ? sample.sampledAtMs - lastSample.sampledAtMs : 0;
-    const elapsedTickCount = Math.min(Math.round(elapsedMs / tickIntervalMs), maxTickCount);
-    const newTicks = Array.from({ length: Math.max(1, elapsedTickCount) }, () => ({}));
-    ticks = [...ticks, ...newTicks].slice(-maxTickCount);
+  function appendTick({ tickId, sampledAtMs }: LiveSample) {
+    const elapsedMs = sampledAtMs - (lastReadingAtMs ?? sampledAtMs);
+    const missedTickCount = Math.min(Math.round(elapsedMs / tickIntervalMs) - 1, maxTickCount);
+    const gap = Array.from({ length: missedTickCount }, () => null);
+    const nextHistories = new Map<string, SignalHistory>();
+    latestSamples.forEach((sample, signal) => {
+      const value = sample.tickId === tickId ? sample.value : null;
+      const history = histories.get(signal) ?? emptyHistory;
+      nextHistories.set(signal, history.concat(gap, value).slice(-maxTickCount));
+    });
+    histories = nextHistories;
+    lastReadingAtMs = sampledAtMs;
   }
 
   function markStale() {
@@ -87,24 +91,24 @@ export function createLiveSignals(clock: Clock) {
     getSnapshot: () => snapshot,
     markStale,
 
+    /** `status` is the last signal of a tick, so it publishes the tick. */
     addSample(sample: LiveSample) {
       if (latestSamples.size >= maxSignalCount && !latestSamples.has(sample.signal)) return;
-      if (sample.tickId !== lastSample?.tickId) startTick(sample);
-      ticks[ticks.length - 1] = { ...ticks[ticks.length - 1], [sample.signal]: sample.value };
       latestSamples.set(sample.signal, sample);
-      lastSample = sample;
-      cancelBatch ??= clock.setTimeout(publishSnapshot, batchDelayMs);
+      if (sample.signal !== 'status') return;
+      appendTick(sample);
+      publishSnapshot();
     },
 
     /** The drive's status as of the newest sample, or null while it is stale. */
     getDriveStatus(): DriveStatus | null {
       const sample = latestSamples.get('status');
-      return sample && isCurrent(sample) ? decodeDriveStatus(sample.value) : null;
+      return sample && isCurrent(sample, clock.now()) ? decodeDriveStatus(sample.value) : null;
     },
 
     clear() {
-      ticks = [];
-      lastSample = null;
+      histories = emptySnapshot.histories;
+      lastReadingAtMs = null;
       markStale();
     },
   };

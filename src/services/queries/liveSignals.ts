@@ -1,23 +1,29 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { decodeDriveStatus, type DriveStatus } from '../../utils/drive/driveStatus';
-import { emptySnapshot, type LiveSnapshot } from '../module/liveSignals';
+import { getHistory, tickIntervalMs, type LiveSnapshot } from '../module/liveSignals';
 import { useServices } from '../ServicesContext';
 
-/** Renders when the selected value changes, so `select` must not build a new object. */
-export function useLiveSelector<Selected>(select: (snapshot: LiveSnapshot) => Selected): Selected {
-  const { liveSignals } = useServices();
-  return useSyncExternalStore(liveSignals.subscribe, () => select(liveSignals.getSnapshot()));
-}
+/** A chart spans 5 s at first and widens to the whole history, so that it fills quickly. */
+const minChartTickCount = 5000 / tickIntervalMs;
 
-/** Null while the signal is stale. */
-export function useLiveValue(signalId: string): number | null {
-  return useLiveSelector(({ values }) => values[signalId] ?? null);
+/**
+ * Renders when the selected value changes, so `select` must not build a new object.
+ * `heldSnapshot` replaces the live samples.
+ */
+export function useLiveSelector<Selected>(
+  select: (snapshot: LiveSnapshot) => Selected,
+  heldSnapshot: LiveSnapshot | null = null,
+): Selected {
+  const { liveSignals } = useServices();
+  return useSyncExternalStore(liveSignals.subscribe, () =>
+    select(heldSnapshot ?? liveSignals.getSnapshot()),
+  );
 }
 
 /** Null while readings are stale. Renders only when a status bit changes. */
 export function useDriveStatus(): DriveStatus | null {
-  const bits = useLiveValue('status');
+  const bits = useLiveSelector(({ values }) => values.status ?? null);
   return useMemo(() => (bits === null ? null : decodeDriveStatus(bits)), [bits]);
 }
 
@@ -28,7 +34,12 @@ export function useStaleSinceMs(): number | null {
   );
 }
 
-/** Renders once per tick. A screen that is covered passes false, and gets no readings or renders. */
-export function useLiveSnapshot(isVisible: boolean): LiveSnapshot {
-  return useLiveSelector((snapshot) => (isVisible ? snapshot : emptySnapshot));
+/** A signal's history as the source of a sparkline. */
+export function useHistorySource(signalId: string, heldSnapshot: LiveSnapshot | null) {
+  const { liveSignals } = useServices();
+  return {
+    subscribe: liveSignals.subscribe,
+    getValues: () => getHistory(heldSnapshot ?? liveSignals.getSnapshot(), signalId),
+    capacity: minChartTickCount,
+  };
 }
