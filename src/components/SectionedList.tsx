@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 
 import { CardRow } from './CardRow';
-import { ListContainer } from './ListContainer';
 import { SectionTitle } from './SectionTitle';
 import { Stack } from './Stack';
 import { useListContentStyle } from './useListContentStyle';
@@ -50,19 +49,17 @@ interface SectionedListProps {
 /** The body of a `<Screen layout="list">`. Only the visible rows are rendered. */
 export function SectionedList({ sections, header, hasFooter }: SectionedListProps) {
   return (
-    <ListContainer>
-      <FlashList
-        data={sections.flat()}
-        renderItem={renderEntry}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        ListHeaderComponent={<Stack>{header}</Stack>}
-        contentContainerStyle={useListContentStyle({ hasFooter })}
-        // A notice that appears in the header must move the rows, and not stay out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        tabIndex={0}
-      />
-    </ListContainer>
+    <FlashList
+      data={sections.flat()}
+      renderItem={renderEntry}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={<Stack>{header}</Stack>}
+      contentContainerStyle={useListContentStyle({ hasFooter })}
+      // A notice that appears in the header must move the rows, and not stay out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    />
   );
 }

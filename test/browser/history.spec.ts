@@ -122,9 +122,7 @@ test('a long log scrolls to its oldest entry and keeps its position', async ({
     await page.mouse.wheel(0, 3000);
     await expect(oldestRow).toBeInViewport({ timeout: 200 });
   }).toPass({ intervals: [0], timeout: 30_000 });
-  // react-native-web emits a last scroll event 100 ms after a scroll, with offset 0 if the list is
-  // covered by then. A press as long as a finger's ends after that event.
-  await oldestRow.click({ delay: 200 });
+  await oldestRow.click();
   await user.press('Back');
   await expect(oldestRow).toBeInViewport();
 

@@ -3,7 +3,6 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { memo, useMemo } from 'react';
 
 import { CardRow } from '../../components/CardRow';
-import { ListContainer } from '../../components/ListContainer';
 import { ListRow } from '../../components/ListRow';
 import { ParameterCaption } from '../../components/ParameterCaption';
 import { SectionTitle } from '../../components/SectionTitle';
@@ -57,16 +56,14 @@ export const ParameterList = memo(function ParameterList(props: { parameters: Pa
   const items = useMemo(() => createListItems(props.parameters), [props.parameters]);
   const contentStyle = useListContentStyle();
   return (
-    <ListContainer>
-      <FlashList
-        data={items}
-        renderItem={renderItem}
-        keyExtractor={getItemKey}
-        getItemType={getItemType}
-        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-      />
-    </ListContainer>
+    <FlashList
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
+      contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+    />
   );
 });

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 
 import { CardRow } from '../../components/CardRow';
 import { useFormatter } from '../../components/FormatterContext';
-import { ListContainer } from '../../components/ListContainer';
 import { SectionTitle } from '../../components/SectionTitle';
 import { useListContentStyle } from '../../components/useListContentStyle';
 import { toCalendarDate } from '../../utils/calendarDate';
@@ -62,21 +61,19 @@ export function DayList<Entry>(props: DayListProps<Entry>) {
   }
 
   return (
-    <ListContainer>
-      <FlashList
-        data={rows}
-        keyExtractor={getKey}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        ListEmptyComponent={emptyView}
-        contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
-        // By default FlashList scrolls past a new first row, which would hide it and the notices.
-        maintainVisibleContentPosition={{ disabled: true }}
-        onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
-        onEndReachedThreshold={2}
-        refreshing={isRefreshing}
-        onRefresh={refreshList}
-      />
-    </ListContainer>
+    <FlashList
+      data={rows}
+      keyExtractor={getKey}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyView}
+      contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
+      // By default FlashList scrolls past a new first row, which would hide it and the notices.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
+      onEndReachedThreshold={2}
+      refreshing={isRefreshing}
+      onRefresh={refreshList}
+    />
   );
 }

@@ -2,7 +2,6 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 
 import { CardRow } from '../../components/CardRow';
-import { ListContainer } from '../../components/ListContainer';
 import { ListRow } from '../../components/ListRow';
 import { SectionTitle } from '../../components/SectionTitle';
 import { SyncStateBadge } from '../../components/SyncStateBadge';
@@ -60,18 +59,16 @@ export function InspectionList({ inspections, header, hasFooter, onOpen }: Inspe
   }
 
   return (
-    <ListContainer>
-      <FlashList
-        data={rows}
-        keyExtractor={({ id }) => id}
-        renderItem={renderItem}
-        ListHeaderComponent={header}
-        contentContainerStyle={contentStyle}
-        onEndReached={() => setRowLimit(rows.length + pageSize)}
-        onEndReachedThreshold={2}
-        // By default a new first row is inserted above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-      />
-    </ListContainer>
+    <FlashList
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      contentContainerStyle={contentStyle}
+      onEndReached={() => setRowLimit(rows.length + pageSize)}
+      onEndReachedThreshold={2}
+      // By default a new first row is inserted above the visible area.
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
   );
 }
