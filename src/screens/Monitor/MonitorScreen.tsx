@@ -43,7 +43,7 @@ export function MonitorScreen() {
         {error ? (
           <QueryErrorView subject="the signals" error={error} onRetry={refetch} />
         ) : (
-          <Skeleton count={5} />
+          <Skeleton layout="values" count={5} />
         )}
       </Screen>
     );

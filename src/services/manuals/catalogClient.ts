@@ -16,7 +16,7 @@ export const driveModelListSchema: Schema<DriveModelList> = v.object({
   driveModels: v.array(v.string()),
 });
 
-export const catalogTimeoutMs = 20_000;
+const catalogTimeoutMs = 20_000;
 
 export type CatalogClient = ReturnType<typeof createCatalogClient>;
 

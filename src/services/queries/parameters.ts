@@ -12,7 +12,7 @@ import { useServices } from '../ServicesContext';
 import { createCopiedQueryOptions, getResourceKey } from './copiedResource';
 import { refreshQueries } from './queryClient';
 
-export const parameterReadingKind = {
+const parameterReadingKind = {
   name: 'parameters',
   version: 1,
   schema: parameterReadingSchema,

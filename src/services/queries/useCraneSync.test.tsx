@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { renderApp } from '../../../test/support/renderApp';
 import { logCheckIntervalMs } from './useCraneSync';
 
@@ -74,5 +76,34 @@ describe('the file of an unchanged log', () => {
     await refetchAll();
 
     expect(readCopy('runLog').copiedAtMs).toBe(clock.now());
+  });
+});
+
+describe('the retry of a failed first read', () => {
+  async function openFailedMonitor() {
+    const app = await renderApp();
+    // Connecting and opening the screen each read once.
+    app.phone.link.corruptNextResponse({ pathPrefix: '/signals' });
+    app.phone.link.corruptNextResponse({ pathPrefix: '/signals' });
+    await app.phone.connect('operator');
+    await app.openTab('Monitor');
+    return app;
+  }
+
+  it('leaves the error on screen while it waits for the response', async () => {
+    const { phone, advanceTime } = await openFailedMonitor();
+    phone.link.loseNextResponse({ pathPrefix: '/signals' });
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('Could not read the signals')).toBeOnTheScreen();
+  });
+
+  it('replaces the error with the data', async () => {
+    const { advanceTime } = await openFailedMonitor();
+
+    await advanceTime(6000);
+
+    expect(screen.getByText('DC bus voltage')).toBeOnTheScreen();
   });
 });

@@ -79,6 +79,31 @@ export function useCraneSync(moduleSerial: string): void {
     refreshResources(log === runLogResource ? [log, usageResource] : [log]);
   }
 
+  /** Reads beside the query, whose own refetch would replace the error with the loading state. */
+  async function retryFirstRead(connection: ModuleConnection, resource: AnyResource) {
+    const isReadable = await queryClient.fetchQuery({
+      queryKey: [moduleSerial, 'retry', resource.name],
+      queryFn: () =>
+        resource.fetch(connection, undefined).then(
+          () => true,
+          () => false,
+        ),
+    });
+    if (isReadable) refreshResources([resource]);
+  }
+
+  function pollResource(connection: ModuleConnection, resource: AnyResource) {
+    const queryKey = getKey(resource);
+    const query = queryClient.getQueryState(queryKey);
+    const hasFailed = query?.status === 'error';
+    if (hasFailed && !query.data) {
+      // A new connection cancels the retry, and reads everything by itself.
+      retryFirstRead(connection, resource).catch(() => undefined);
+    } else if (hasFailed || resource === activeFaultsResource) {
+      void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
+    }
+  }
+
   function checkLogs(logs: AnyResource[]) {
     const connection = session.findConnection(moduleSerial);
     if (!connection || !liveSignals.getDriveStatus()) return;
@@ -115,13 +140,7 @@ export function useCraneSync(moduleSerial: string): void {
     if (!connection || !status) return;
     // A failed probe ends the connection, which the session reports.
     connection.refreshStatus().catch(() => undefined);
-    for (const resource of allResources) {
-      const queryKey = getKey(resource);
-      const hasFailed = queryClient.getQueryState(queryKey)?.status === 'error';
-      if (hasFailed || resource === activeFaultsResource) {
-        void queryClient.invalidateQueries({ queryKey }, { cancelRefetch: false });
-      }
-    }
+    for (const resource of allResources) pollResource(connection, resource);
     // The trend of a trip is logged only after its post-run period.
     if (status.hasFault || status.hasAlarm) checkLogs([...faultLogs, trendLogResource]);
   }, pollIntervalMs);
