@@ -16,27 +16,28 @@ import { savedModules } from './savedModules';
 import { sessionSlice } from './session';
 import { storageHealthSlice } from './storageHealth';
 
-const rootReducer = combineSlices(
-  sessionSlice,
-  storageHealthSlice,
-  syncStatusSlice,
-  savedModules,
-  preferences,
-  parameterReviews,
-  phoneSets,
-  inspectionRecords,
-  inspectionDrafts,
-  inspectionCursors,
-  downloadedManuals,
-);
+const createRootReducer = () =>
+  combineSlices(
+    sessionSlice,
+    storageHealthSlice,
+    syncStatusSlice,
+    savedModules,
+    preferences,
+    parameterReviews,
+    phoneSets,
+    inspectionRecords,
+    inspectionDrafts,
+    inspectionCursors,
+    downloadedManuals,
+  );
 
-export type RootState = ReturnType<typeof rootReducer>;
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
 
 export type AppThunk<Result> = ThunkAction<Result, RootState, Services, UnknownAction>;
 
 export function createStore(services: Services) {
   return configureStore({
-    reducer: rootReducer,
+    reducer: createRootReducer(),
     // Both development checks walk every stored parameter set on each action.
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
