@@ -8,12 +8,14 @@ import { Chip } from '../../components/Chip';
 import { DriveStatusBadge } from '../../components/DriveStatusBadge';
 import { Footnote } from '../../components/Footnote';
 import { useFormatter } from '../../components/FormatterContext';
+import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { QueryErrorView } from '../../components/QueryErrorView';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { Stack } from '../../components/Stack';
 import { StateView } from '../../components/StateView';
+import { useIsNarrowWindow } from '../../components/useIsNarrowWindow';
 import { useOpenCrane } from '../../redux/hooks';
 import type { LiveSnapshot } from '../../services/module/liveSignals';
 import { useDriveStatus, useStaleSinceMs } from '../../services/queries/liveSignals';
@@ -30,6 +32,7 @@ export function MonitorScreen() {
   const { data, error, refetch } = useSignals(serial);
   const driveStatus = useDriveStatus();
   const staleSinceMs = useStaleSinceMs();
+  const isNarrow = useIsNarrowWindow();
   const [pausedSnapshot, setPausedSnapshot] = useState<LiveSnapshot | null>(null);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
@@ -52,22 +55,24 @@ export function MonitorScreen() {
   const { signals } = data.value;
   const shownSignals = pinnedSignals.flatMap((id) => signals.filter((signal) => signal.id === id));
   const openPicker = () => setIsPickerVisible(true);
+  const countText = `${shownSignals.length} of ${maxPinnedSignalCount}`;
   const pausedAtMs = pausedSnapshot?.lastReadingAtMs;
 
   const toolbar = (
     <>
       <Stack direction="row" gap="xs" justify="space-between" isWrapping>
         <DriveStatusBadge status={driveStatus} />
-        <Stack direction="row" gap="xs" isWrapping>
-          <Chip
+        <Stack direction="row" gap="xs">
+          <IconButton
             label={pausedSnapshot ? 'Resume' : 'Pause'}
             icon={pausedSnapshot ? Play : Pause}
+            variant="plain"
             disabled={!pausedSnapshot && !driveStatus}
             onPress={() => setPausedSnapshot(pausedSnapshot ? null : liveSignals.getSnapshot())}
           />
           <Chip
-            label={`${shownSignals.length} of ${maxPinnedSignalCount}`}
-            accessibilityLabel={`Signals, ${shownSignals.length} of ${maxPinnedSignalCount}`}
+            label={isNarrow ? countText : `Signals ${countText}`}
+            accessibilityLabel={`Signals, ${countText}`}
             icon={Pin}
             onPress={openPicker}
           />
