@@ -10,7 +10,7 @@ const testFiles = ['**/*.test.{ts,tsx}'];
 // What each directory of src/ may import, besides itself.
 const allowedImports = {
   navigation: ['screens', 'components', 'redux', 'services', 'utils'],
-  screens: ['components', 'redux', 'services', 'utils', 'navigation/routes'],
+  screens: ['components', 'redux', 'services', 'utils', 'navigation/routes.ts'],
   components: ['utils'],
   redux: ['services', 'utils'],
   services: ['utils'],

@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Banner } from '../components/Banner';
 import { useOpenCrane } from '../redux/hooks';
+import { incompleteWriteText } from '../utils/parameterSets/incompleteWriteText';
 
 export function IncompleteWriteBanner() {
   const navigation = useNavigation();
@@ -11,7 +12,7 @@ export function IncompleteWriteBanner() {
     <Banner
       tone="fault"
       icon={TriangleAlert}
-      text="A parameter write has not finished. Do not operate the hoist."
+      text={incompleteWriteText}
       onPress={() => navigation.navigate('IncompleteWrite')}
     />
   );

@@ -6,7 +6,7 @@ import { useState } from 'react';
 
 import { Text } from '../../components/Text';
 import { useTheme } from '../../components/theme/useTheme';
-import type { HistoryTabRoutes } from '../../navigation/routes/history';
+import type { HistoryTabRoutes } from '../../navigation/routes';
 import { FaultLogTab } from './FaultLogTab';
 import type { Period } from './period';
 import { RunLogTab } from './RunLogTab';

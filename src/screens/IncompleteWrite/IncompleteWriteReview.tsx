@@ -20,6 +20,7 @@ import { useParameters } from '../../services/queries/parameters';
 import { hasErrorCode } from '../../utils/appError';
 import { listChanges } from '../../utils/parameters/parameterChange';
 import { AcceptRow } from './AcceptRow';
+import { incompleteWriteText } from '../../utils/parameterSets/incompleteWriteText';
 
 export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
   const navigation = useNavigation();
@@ -69,7 +70,7 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
     <>
       <Notice
         tone="fault"
-        title="A parameter write has not finished. Do not operate the hoist."
+        title={incompleteWriteText}
         text={`Set “${write.setName}” (${formatDateTime(write.startedAt)}). Unless another phone is still writing it, the drive may have a mix of old and new values.`}
       />
       {crane.isConnected && !crane.canWrite && (

@@ -1,5 +1,0 @@
-export type ManualRoutes = {
-  /** Without `driveModel` the user chooses one. */
-  Manuals: { driveModel: string } | undefined;
-  ManualViewer: { manualKey: string; title: string };
-};

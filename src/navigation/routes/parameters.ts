@@ -1,6 +1,0 @@
-export type ParameterRoutes = {
-  QuickSettings: undefined;
-  AllParameters: undefined;
-  ParameterDetail: { code: string };
-  Keypad: undefined;
-};

@@ -1,6 +1,0 @@
-export type ServiceLifeRoutes = {
-  /** `savedChange` confirms the user's last change. */
-  ServiceLife: { savedChange: 'dutyData' | 'baseline' | 'baselineRemoval' } | undefined;
-  DutyData: undefined;
-  AddBaseline: undefined;
-};

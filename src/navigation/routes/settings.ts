@@ -1,8 +1,0 @@
-export type SettingsRoutes = {
-  Setup: undefined;
-  Settings: undefined;
-  CraneDetails: undefined;
-  WifiSettings: undefined;
-  AccessCodeSettings: undefined;
-  Support: undefined;
-};

@@ -1,3 +1,0 @@
-export type TrendRoutes = {
-  Trend: { trendId: number };
-};
