@@ -1,6 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 
-import { createUsedDuty } from '../../test/support/dutyFactory';
+import { createUsedDuty } from '../../test/fixtures/duty';
 import { assessServiceLife } from '../utils/serviceLife/serviceLifeAssessment';
 import { ServiceLifeCard } from './ServiceLifeCard';
 

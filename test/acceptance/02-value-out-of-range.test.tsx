@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { listParameterWrites } from '../support/parameterFixtures';
+import { listParameterWrites } from '../fixtures/parameters';
 import { renderApp } from '../support/renderApp';
 
 describe('acceptance check 2: an acceleration time above its maximum', () => {

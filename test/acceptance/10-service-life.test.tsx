@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createDuty } from '../support/dutyFactory';
+import { createDuty } from '../fixtures/duty';
 import { openServiceLife } from '../support/openServiceLife';
 
 const openNewHoist = (crane) =>

@@ -1,5 +1,5 @@
 import { cranePresets } from '../../dev/simulator';
-import { createUsedDuty } from '../support/dutyFactory';
+import { createUsedDuty } from '../fixtures/duty';
 import { expect, test } from './support/fixtures';
 import { holdRequests } from './support/holdRequests';
 import { openReport, printableWidthPx } from './support/openReport';

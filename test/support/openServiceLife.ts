@@ -1,4 +1,4 @@
-import { createUsedDuty } from './dutyFactory';
+import { createUsedDuty } from '../fixtures/duty';
 import { renderApp } from './renderApp';
 import type { StartOptions } from './startSite';
 

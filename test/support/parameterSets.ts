@@ -4,7 +4,7 @@ import type { SimulatedCrane } from '../../dev/simulator';
 import { writeSet, type WriteSetOptions } from '../../src/redux/parameterSets/writeSet';
 import type { ParameterSet } from '../../src/utils/parameterSets/parameterSet';
 import { planSetWrite } from '../../src/utils/parameterSets/setWritePlan';
-import { listParameterWrites } from './parameterFixtures';
+import { listParameterWrites } from '../fixtures/parameters';
 import type { TestPhone } from './testSite';
 
 export function getDriveValues(crane: SimulatedCrane): ParameterSet['values'] {

@@ -3,7 +3,7 @@ import { init, use as registerParts } from 'echarts/core';
 import { SVGRenderer } from 'echarts/renderers';
 
 import { signalDefinitions } from '../../../dev/simulator/data/signalDefinitions';
-import { createTrend } from '../../../test/support/trendFixtures';
+import { createTrend } from '../../../test/fixtures/trends';
 import { createFormatter } from '../../utils/format/formatter';
 import { createTrendLanes } from '../../utils/trends/trendLanes';
 import { ChartSurface } from '../native/ChartSurface';

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { testLogins } from '../../../dev/testLogins';
-import { listParameterWrites } from '../../../test/support/parameterFixtures';
+import { listParameterWrites } from '../../../test/fixtures/parameters';
 import { renderApp } from '../../../test/support/renderApp';
 import type { Role } from '../../utils/crane/sessionState';
 

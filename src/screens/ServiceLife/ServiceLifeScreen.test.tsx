@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { cranePresets } from '../../../dev/simulator';
-import { createBaseline, createDuty, createUsedDuty } from '../../../test/support/dutyFactory';
+import { createBaseline, createDuty, createUsedDuty } from '../../../test/fixtures/duty';
 import { openServiceLife } from '../../../test/support/openServiceLife';
 import { renderApp } from '../../../test/support/renderApp';
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createUsedDuty } from '../../../test/support/dutyFactory';
+import { createUsedDuty } from '../../../test/fixtures/duty';
 import { openServiceLife } from '../../../test/support/openServiceLife';
 import { saveUnitSystem } from '../../redux/preferences';
 

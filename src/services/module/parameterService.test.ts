@@ -1,4 +1,4 @@
-import { listParameterWrites } from '../../../test/support/parameterFixtures';
+import { listParameterWrites } from '../../../test/fixtures/parameters';
 import { startSite } from '../../../test/support/startSite';
 import type { Role } from '../../utils/crane/sessionState';
 import type { WriteOptions } from './parameterWrite';

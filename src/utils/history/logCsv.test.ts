@@ -1,5 +1,5 @@
 import { createFaultEntry, createRunEntry } from '../../../test/fixtures/logEntries';
-import { createTrendEntry } from '../../../test/support/trendFixtures';
+import { createTrendEntry } from '../../../test/fixtures/trends';
 import { writeFaultLogCsv, writeRunLogCsv, writeTrendLogCsv } from './logCsv';
 
 const splitLines = (text) => text.trim().split('\r\n');

@@ -1,4 +1,4 @@
-import { createParameter } from '../../../test/support/parameterFixtures';
+import { createParameter } from '../../../test/fixtures/parameters';
 import { findValueProblem, formatParameterValue, isSameValue } from './parameter';
 
 const time = createParameter();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createParameter } from '../../../test/support/parameterFixtures';
+import { createParameter } from '../../../test/fixtures/parameters';
 import { formatParameterInput, getFieldState, parseParameterInput } from './parameterInput';
 
 const propertyOptions = { seed: 4, numRuns: 2000 };

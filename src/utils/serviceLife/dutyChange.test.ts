@@ -1,4 +1,4 @@
-import { createBaseline, createDuty } from '../../../test/support/dutyFactory';
+import { createBaseline, createDuty } from '../../../test/fixtures/duty';
 import { removeNewestBaseline } from './dutyChange';
 
 it.each([

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createDuty } from '../../../test/support/dutyFactory';
+import { createDuty } from '../../../test/fixtures/duty';
 import { createMeasurementFormat } from '../format/measurementFormat';
 import {
   changeClassification,

@@ -1,4 +1,4 @@
-import { createBaseline, createDuty, createUsedDuty } from '../../../test/support/dutyFactory';
+import { createBaseline, createDuty, createUsedDuty } from '../../../test/fixtures/duty';
 import { addDays, getStartOfDayMs } from '../calendarDate';
 import { assessServiceLife } from './serviceLifeAssessment';
 import { describeLifeWarning, describeRemainingLife, roundServiceLife } from './serviceLifeText';

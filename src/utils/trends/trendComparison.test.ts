@@ -1,4 +1,4 @@
-import { createTrendEntry } from '../../../test/support/trendFixtures';
+import { createTrendEntry } from '../../../test/fixtures/trends';
 import { findRunOfTrend, listNearbyRuns, listSimilarRuns } from './trendComparison';
 
 function createTrendRun(id, { durationS = 10, tripCode = null, ...runFields } = {}) {

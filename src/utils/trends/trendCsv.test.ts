@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { signalDefinitions } from '../../../dev/simulator/data/signalDefinitions';
-import { createTrend } from '../../../test/support/trendFixtures';
+import { createTrend } from '../../../test/fixtures/trends';
 import { writeTrendCsv } from './trendCsv';
 
 const splitLines = (text) => text.trim().split('\r\n');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createTrendEntry, createTrendFile } from '../../../test/support/trendFixtures';
+import { createTrendEntry, createTrendFile } from '../../../test/fixtures/trends';
 import { AppError } from '../appError';
 import { parseTrendFile } from './trendFile';
 

@@ -1,4 +1,4 @@
-import { createTrendEntry } from '../../../test/support/trendFixtures';
+import { createTrendEntry } from '../../../test/fixtures/trends';
 import { findRunTrend, mergeDownloadedTrends } from './trendListing';
 
 /** Each run lasts 10.3 s. */
