@@ -1,8 +1,8 @@
+const { defineConfig, globalIgnores } = require('eslint/config');
+const expoConfig = require('eslint-config-expo/flat');
+const globals = require('globals');
 const { readdirSync } = require('node:fs');
 const { builtinModules } = require('node:module');
-const expoConfig = require('eslint-config-expo/flat');
-const { defineConfig, globalIgnores } = require('eslint/config');
-const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
 const testFiles = ['**/*.test.{ts,tsx}'];
@@ -92,10 +92,28 @@ module.exports = defineConfig([
       'no-nested-ternary': 'error',
     },
   },
+  {
+    rules: {
+      curly: ['error', 'multi-line'],
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'parent', 'sibling', 'index'],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+    },
+  },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-explicit-any': 'error' },
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/naming-convention': [
+        'error',
+        { selector: 'variable', format: ['camelCase', 'PascalCase'], leadingUnderscore: 'allow' },
+      ],
+    },
   },
   {
     files: ['src/**/*.{ts,tsx}', 'index.ts'],

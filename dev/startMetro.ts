@@ -1,7 +1,7 @@
+import { execa } from 'execa';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
-import { execa } from 'execa';
 
 import { expoEnvironment } from './expoEnvironment';
 

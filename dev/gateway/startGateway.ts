@@ -1,8 +1,8 @@
+import { createProxyServer } from 'http-proxy-3';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type RequestListener } from 'node:http';
 import { Agent } from 'node:https';
 import type { AddressInfo, Socket } from 'node:net';
-import { createProxyServer } from 'http-proxy-3';
 
 import { createControlHandler, type PhoneLink, type SimulatedCrane } from '../simulator';
 

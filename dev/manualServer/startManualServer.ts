@@ -1,7 +1,7 @@
+import { execa, type ExecaChildProcess, type ExecaError } from 'execa';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { execa, type ExecaChildProcess, type ExecaError } from 'execa';
 
 import { createSampleManuals, type Publication } from '../sampleManuals/createSampleManuals';
 import { createDatabaseIfMissing } from './databases';

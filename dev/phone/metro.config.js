@@ -1,5 +1,5 @@
-const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { join } = require('node:path');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [join(__dirname, '../..')];

@@ -15,10 +15,10 @@ import { createInspectionStore } from './records/inspectionStore';
 import { createLogs } from './records/logs';
 import { createSetStore } from './records/setStore';
 import { createRequestLog } from './requestLog';
-import { DAY_MS, formatDate, formatDateTime } from './time';
+import { dayMs, formatDate, formatDateTime } from './time';
 
 /** Before the simulation starts, the crane had power for this long each day. */
-const POWERED_S_PER_DAY = 10 * 3600;
+const poweredSPerDay = 10 * 3600;
 
 function createInitialDuty(
   { duty, baselineFullLoadH }: CraneSettings,
@@ -48,7 +48,7 @@ export type CraneModule = ReturnType<typeof createCraneModule>;
 export function createCraneModule(clock: Clock, settings: CraneSettings) {
   const { serial, driveModel, commissioned, operatorCode, technicianCode } = settings;
   const installDate =
-    settings.installDate ?? formatDate(clock.now() - settings.installedDaysAgo * DAY_MS);
+    settings.installDate ?? formatDate(clock.now() - settings.installedDaysAgo * dayMs);
   const state = {
     craneName: settings.craneName,
     firmware: settings.firmware,
@@ -108,7 +108,7 @@ export function createCraneModule(clock: Clock, settings: CraneSettings) {
     getStatus,
     getUsage(): Schemas['Usage'] {
       const totals = logs.getRunTotals();
-      const poweredS = settings.installedDaysAgo * POWERED_S_PER_DAY + radio.getPoweredMs() / 1000;
+      const poweredS = settings.installedDaysAgo * poweredSPerDay + radio.getPoweredMs() / 1000;
       return { ...totals, powerOnSeconds: Math.ceil(Math.max(poweredS, totals.runSeconds)) };
     },
     updateSettings({ clock: newTime, ...patch }: Schemas['SettingsPatch']): Schemas['Status'] {

@@ -6,9 +6,9 @@ import { createRunProfile } from './drive/runProfile';
 import { roundSignals, sampleRun } from './drive/runSignals';
 import { generateHistory, type RecordedRun } from './records/history';
 import { createPastInspection, createPastSet } from './records/sampleRecords';
-import { formatDateTime, MINUTE_MS } from './time';
+import { formatDateTime, minuteMs } from './time';
 
-const ACTIVE_FAULT_AGE_MS = 6 * MINUTE_MS;
+const activeFaultAgeMs = 6 * minuteMs;
 
 function createRecordId(seed: number, recordType: 1 | 2, index: number): string {
   const formatHex = (value: number, length: number) =>
@@ -42,7 +42,7 @@ function populateLogs(module: CraneModule, settings: CraneSettings): void {
   const { logs, parameters, random, drive } = module;
   const { activeFault } = settings;
   const trippedRunAgeMs = activeFault?.run
-    ? ACTIVE_FAULT_AGE_MS + activeFault.run.durationS * 1000
+    ? activeFaultAgeMs + activeFault.run.durationS * 1000
     : 0;
   const historyEndMs = module.getModuleTimeMs() - trippedRunAgeMs;
   generateHistory({ logs, parameters, random, nowMs: historyEndMs }, settings);
@@ -57,8 +57,9 @@ function populateLogs(module: CraneModule, settings: CraneSettings): void {
 /** Gives a new module the parameter values, logs and records of `settings`. */
 export function populateModule(module: CraneModule, settings: CraneSettings): void {
   const { parameters, inspections, sets } = module;
-  for (const [code, value] of Object.entries(settings.parameterValues))
+  for (const [code, value] of Object.entries(settings.parameterValues)) {
     parameters.setValue(code, value);
+  }
   populateLogs(module, settings);
 
   const pastInspections = settings.pastInspections.map((past, index) =>
@@ -72,7 +73,8 @@ export function populateModule(module: CraneModule, settings: CraneSettings): vo
       parameters.getParameters(),
     ),
   );
-  for (const inspection of [...pastInspections, ...settings.inspections])
+  for (const inspection of [...pastInspections, ...settings.inspections]) {
     inspections.storeInspection(inspection);
+  }
   for (const set of [...pastSets, ...settings.sets]) sets.writeSet(set);
 }

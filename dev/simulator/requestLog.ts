@@ -23,7 +23,7 @@ export interface LoggedRequest {
 }
 
 /** Bounds the memory of a development server that runs for days. */
-const MAX_REQUEST_COUNT = 20_000;
+const maxRequestCount = 20_000;
 
 export function createRequestLog() {
   const listeners = new Set<(request: LoggedRequest) => void>();
@@ -32,7 +32,7 @@ export function createRequestLog() {
   return {
     addRequest(request: LoggedRequest): void {
       requests.push(request);
-      if (requests.length > MAX_REQUEST_COUNT) requests.shift();
+      if (requests.length > maxRequestCount) requests.shift();
       for (const listener of [...listeners]) listener(request);
     },
     getRequests: (): LoggedRequest[] => [...requests],

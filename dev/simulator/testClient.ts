@@ -1,5 +1,5 @@
-import { request as sendHttpsRequest } from 'node:https';
 import type { IncomingHttpHeaders } from 'node:http';
+import { request as sendHttpsRequest } from 'node:https';
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { WebSocket } from 'ws';
 
@@ -8,7 +8,7 @@ import { testLogins } from '../testLogins';
 import type { Schemas } from './contract';
 import { createCrane, startPhoneLink, type CraneOptions, type PhoneLink } from './index';
 
-export const START_TIME_MS = Date.parse('2027-01-13T14:00:00Z');
+export const startTimeMs = Date.parse('2027-01-13T14:00:00Z');
 
 interface TestResponse {
   status: number | undefined;
@@ -104,7 +104,7 @@ export function setUpSimulatorTests() {
     options: CraneOptions = {},
     accessCode = testLogins.technicianCode,
   ) {
-    const clock = createManualClock(START_TIME_MS);
+    const clock = createManualClock(startTimeMs);
     const crane = createCrane({ clock, ...options });
     const link = await startLink({ clock, cranes: [crane] });
     link.joinNetwork(crane.getWifi());

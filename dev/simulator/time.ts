@@ -1,6 +1,6 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+export const minuteMs = 60_000;
+export const hourMs = 60 * minuteMs;
+export const dayMs = 24 * hourMs;
 
 export function formatDateTime(timeMs: number): string {
   return new Date(timeMs).toISOString();
@@ -8,6 +8,6 @@ export function formatDateTime(timeMs: number): string {
 
 /** The calendar date in the local time zone, as `YYYY-MM-DD`. */
 export function formatDate(timeMs: number): string {
-  const offsetMs = new Date(timeMs).getTimezoneOffset() * MINUTE_MS;
+  const offsetMs = new Date(timeMs).getTimezoneOffset() * minuteMs;
   return formatDateTime(timeMs - offsetMs).slice(0, 10);
 }

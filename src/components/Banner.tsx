@@ -19,7 +19,7 @@ interface BannerProps {
 }
 
 // A banner does not scroll, so very large text would leave no room for the screen.
-const MAX_TEXT_SCALE = 1.3;
+const maxTextScale = 1.3;
 
 /** A full-width strip under the header, for a state that must be visible from every screen. */
 export function Banner({ tone, icon, text, actionLabel, onPress }: BannerProps) {
@@ -28,7 +28,7 @@ export function Banner({ tone, icon, text, actionLabel, onPress }: BannerProps) 
   const textProps = {
     variant: 'label',
     color: foreground,
-    maxFontSizeMultiplier: MAX_TEXT_SCALE,
+    maxFontSizeMultiplier: maxTextScale,
   } as const;
 
   const content = (

@@ -15,7 +15,7 @@ interface CodePadProps {
   disabled?: boolean;
 }
 
-const DIGIT_ROWS = [
+const digitRows = [
   ['1', '2', '3'],
   ['4', '5', '6'],
   ['7', '8', '9'],
@@ -58,7 +58,7 @@ export function CodePad({ value, onChange, length = 4, error, disabled }: CodePa
           </Text>
         ) : null}
       </View>
-      {DIGIT_ROWS.map((digits) => (
+      {digitRows.map((digits) => (
         <Stack key={digits[0]} direction="row" gap="sm">
           {digits.map(renderDigitKey)}
         </Stack>

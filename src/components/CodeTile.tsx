@@ -5,7 +5,7 @@ import { radius, spacing } from './theme/metrics';
 import { tones, type Tone } from './theme/tones';
 import { useTheme } from './theme/useTheme';
 
-export const CODE_TILE_WIDTH = 48;
+export const codeTileWidth = 48;
 
 /** A fault or alarm code at the start of a row. */
 export function CodeTile({ code, tone }: { code: string; tone: Tone }) {
@@ -22,7 +22,7 @@ export function CodeTile({ code, tone }: { code: string; tone: Tone }) {
 
 const styles = StyleSheet.create({
   tile: {
-    minWidth: CODE_TILE_WIDTH,
+    minWidth: codeTileWidth,
     minHeight: 40,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.field,

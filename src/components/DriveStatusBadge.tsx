@@ -8,8 +8,9 @@ import { Badge, type BadgeProps } from './Badge';
 
 function getBadgeProps(status: DriveStatus | null): BadgeProps {
   if (!status) return { label: 'No reading', icon: WifiOff, tone: 'alarm' };
-  if (status.hasFault)
+  if (status.hasFault) {
     return { label: 'Fault', icon: CircleAlert, tone: 'fault', variant: 'solid' };
+  }
   // Stop has no icon, so that it cannot be taken for a stop button.
   if (!status.isRunning) return { label: 'Stop' };
   return status.isLowering

@@ -20,21 +20,21 @@ interface HeaderProps {
 }
 
 // The header does not scroll, so very large text would leave no room for the screen.
-const MAX_TEXT_SCALE = 1.3;
+const maxTextScale = 1.3;
 
 // With less room than this for the title, `right` moves below it.
-const MIN_TITLE_WIDTH = 120;
+const unscaledMinTitleWidth = 120;
 
 // A large title needs this much window width for each character, beside a badge.
-const WIDTH_PER_LARGE_CHARACTER = 22;
+const widthPerLargeCharacter = 22;
 
 export function Header({ title, subtitle, size = 'regular', onBack, left, right }: HeaderProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const { width, fontScale } = useWindowDimensions();
-  const textScale = Math.min(fontScale, MAX_TEXT_SCALE);
-  const isLarge = size === 'large' && title.length * WIDTH_PER_LARGE_CHARACTER * textScale <= width;
-  const minTitleWidth = MIN_TITLE_WIDTH * textScale;
+  const textScale = Math.min(fontScale, maxTextScale);
+  const isLarge = size === 'large' && title.length * widthPerLargeCharacter * textScale <= width;
+  const minTitleWidth = unscaledMinTitleWidth * textScale;
 
   return (
     <View style={{ backgroundColor: colors.background, paddingTop: insets.top }}>
@@ -51,7 +51,7 @@ export function Header({ title, subtitle, size = 'regular', onBack, left, right 
               role="heading"
               variant={isLarge ? 'title' : 'heading'}
               numberOfLines={3}
-              maxFontSizeMultiplier={MAX_TEXT_SCALE}
+              maxFontSizeMultiplier={maxTextScale}
             >
               {title}
             </Text>
@@ -60,7 +60,7 @@ export function Header({ title, subtitle, size = 'regular', onBack, left, right 
                 variant="caption"
                 color="textMuted"
                 numberOfLines={3}
-                maxFontSizeMultiplier={MAX_TEXT_SCALE}
+                maxFontSizeMultiplier={maxTextScale}
               >
                 {subtitle}
               </Text>

@@ -16,19 +16,19 @@ interface InlineFieldProps extends Omit<InputProps, 'style'> {
   disabled?: boolean;
 }
 
-const FIELD_WIDTH = 124;
-const NARROW_FIELD_WIDTH = 108;
-const CHARACTER_WIDTH = 11;
-const HORIZONTAL_INSETS = 24;
+const fieldWidth = 124;
+const narrowFieldWidth = 108;
+const characterWidth = 11;
+const horizontalInsets = 24;
 
 /** A compact number field for the end of a `ListRow`. */
 export function InlineField({ label, unit, status, disabled, ...inputProps }: InlineFieldProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const minWidth = useIsNarrowWindow() ? NARROW_FIELD_WIDTH : FIELD_WIDTH;
+  const minWidth = useIsNarrowWindow() ? narrowFieldWidth : fieldWidth;
   // The field grows with its text, because a clipped digit would show a wrong value.
   const characterCount = (inputProps.value?.length ?? 0) + (unit?.length ?? 0);
-  const width = Math.max(minWidth, characterCount * CHARACTER_WIDTH + HORIZONTAL_INSETS);
+  const width = Math.max(minWidth, characterCount * characterWidth + horizontalInsets);
   const { isFocused, focusHandlers } = useInputFocus(inputProps);
   const validBorderColor = isFocused || status === 'changed' ? colors.accent : colors.border;
 

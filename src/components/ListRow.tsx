@@ -29,7 +29,7 @@ export interface ListRowProps extends Omit<RowProps, 'children'> {
   hasChevron?: boolean;
 }
 
-const MIN_TITLE_WIDTH = 100;
+const minTitleWidth = 100;
 
 export function ListRow({
   title,
@@ -53,7 +53,7 @@ export function ListRow({
       {!isLargeText && leadingView}
       <View style={styles.body}>
         {isLargeText && leadingView}
-        <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={[styles.texts, { flexBasis: minTitleWidth * fontScale }]}>
           <Text weight="semibold" color={titleColor}>
             {title}
           </Text>

@@ -22,8 +22,8 @@ interface NoticeProps {
   action?: { label: string; onPress(): void };
 }
 
-const MIN_TEXT_WIDTH = 160;
-const PADDING = 14;
+const minTextWidth = 160;
+const noticePadding = 14;
 
 const defaultIcons: Record<Tone, LucideIcon> = {
   neutral: Info,
@@ -48,7 +48,7 @@ export function Notice({ text, title, tone = 'neutral', icon, action }: NoticePr
           accessible
           role={tone === 'fault' ? 'alert' : 'status'}
           aria-live="polite"
-          style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+          style={[styles.texts, { flexBasis: minTextWidth * fontScale }]}
         >
           {title ? (
             <Text variant="label" weight="bold" color={tones[tone].foreground}>
@@ -76,7 +76,12 @@ export function Notice({ text, title, tone = 'neutral', icon, action }: NoticePr
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, paddingHorizontal: PADDING, borderRadius: radius.field },
+  notice: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: noticePadding,
+    borderRadius: radius.field,
+  },
   icon: { height: sizes.touchTarget, justifyContent: 'center' },
   body: {
     flex: 1,
@@ -84,14 +89,14 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: spacing.md,
     rowGap: spacing.sm,
-    paddingVertical: PADDING,
+    paddingVertical: noticePadding,
   },
   texts: { flexGrow: 1, flexShrink: 1 },
   // The touch target extends into the padding, so that a wrapped action stays close to its text.
   action: {
     maxWidth: '100%',
     justifyContent: 'center',
-    marginVertical: -PADDING,
-    paddingVertical: PADDING,
+    marginVertical: -noticePadding,
+    paddingVertical: noticePadding,
   },
 });

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MISSING_VALUE } from '../utils/format/numberFormat';
+import { missingValue } from '../utils/format/numberFormat';
 import { Text } from './Text';
 import type { ColorName } from './theme/colors';
 import { spacing } from './theme/metrics';
@@ -38,7 +38,7 @@ export function Reading({ label, figure, unit, caption, size, color, isCentered 
       </MemoizedText>
       <View style={[styles.figure, isCentered && styles.centeredFigure]}>
         <MemoizedText variant={isLarge ? 'display' : 'value'} color={color} isTabular>
-          {figure ?? MISSING_VALUE}
+          {figure ?? missingValue}
         </MemoizedText>
         {unit ? (
           <MemoizedText variant={isLarge ? 'heading' : 'label'} weight="medium" color="textMuted">

@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
 import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { opacity, sizes, spacing } from './theme/metrics';
 import { useTheme } from './theme/useTheme';

@@ -17,7 +17,7 @@ interface SearchFieldProps {
 }
 
 // The placeholder cannot wrap, and is cut off above this scale.
-const MAX_TEXT_SCALE = 1.3;
+const maxTextScale = 1.3;
 
 export function SearchField({ label, placeholder = label, value, onChangeText }: SearchFieldProps) {
   const { colors } = useTheme();
@@ -36,7 +36,7 @@ export function SearchField({ label, placeholder = label, value, onChangeText }:
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        maxFontSizeMultiplier={maxTextScale}
         {...focusHandlers}
         style={styles.input}
       />

@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value> {
   disabled?: boolean;
 }
 
-const SEGMENT_INSET = 3;
+const segmentInset = 3;
 
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -72,14 +72,14 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { maxWidth: '100%', flexDirection: 'row', borderRadius: radius.field },
-  target: { flexGrow: 1, flexShrink: 1, minWidth: 54, padding: SEGMENT_INSET },
+  target: { flexGrow: 1, flexShrink: 1, minWidth: 54, padding: segmentInset },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
     padding: spacing.xs,
     borderWidth: 1,
     borderColor: 'transparent',
-    borderRadius: radius.field - SEGMENT_INSET,
+    borderRadius: radius.field - segmentInset,
   },
   disabled: { opacity: opacity.disabled },
 });

@@ -7,17 +7,17 @@ import { spacing } from './theme/metrics';
 
 type Stat = Pick<ReadingProps, 'label' | 'figure' | 'unit' | 'color'>;
 
-const MIN_COLUMN_WIDTH = 72;
-const DIGIT_WIDTH = 17;
+const baseColumnWidth = 72;
+const digitWidth = 17;
 
 /** Two or three figures side by side in one card. */
 export function StatRow({ stats }: { stats: readonly Stat[] }) {
   // The columns wrap before a figure would break across lines.
-  const figureWidths = stats.map((stat) => (stat.figure?.length ?? 0) * DIGIT_WIDTH);
+  const figureWidths = stats.map((stat) => (stat.figure?.length ?? 0) * digitWidth);
 
   return (
     <Card style={styles.card}>
-      <Columns minColumnWidth={Math.max(MIN_COLUMN_WIDTH, ...figureWidths)}>
+      <Columns minColumnWidth={Math.max(baseColumnWidth, ...figureWidths)}>
         {stats.map((stat) => (
           <Reading key={stat.label} {...stat} isCentered />
         ))}

@@ -19,7 +19,7 @@ interface TextFieldProps extends FieldProps, Omit<InputProps, 'style' | 'secureT
 const verbatimInputProps = { autoCapitalize: 'none', autoCorrect: false } as const;
 
 // The input extends this far under its label, so that the whole frame is its touch target.
-const LABEL_OVERLAP = 28;
+const labelOverlap = 28;
 
 export function TextField({
   label,
@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
   body: { flex: 1 },
   label: { paddingHorizontal: spacing.lg, paddingTop: 10 },
   input: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  singleLine: { minHeight: sizes.row, marginTop: -LABEL_OVERLAP, paddingTop: LABEL_OVERLAP - 2 },
+  singleLine: { minHeight: sizes.row, marginTop: -labelOverlap, paddingTop: labelOverlap - 2 },
   multiline: { minHeight: 96, maxHeight: 200, paddingTop: 2, textAlignVertical: 'top' },
   unit: { alignSelf: 'flex-end', paddingRight: spacing.lg, paddingBottom: 10 },
   toggle: { paddingRight: spacing.xs },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MISSING_VALUE } from '../utils/format/numberFormat';
+import { missingValue } from '../utils/format/numberFormat';
 import { Text } from './Text';
 import { TextSlot } from './TextSlot';
 import type { ColorName } from './theme/colors';
@@ -19,7 +19,7 @@ export function ValueRow({ label, value, valueColor }: ValueRowProps) {
     <View style={styles.row}>
       <Text color="textMuted">{label}</Text>
       <TextSlot weight="semibold" color={valueColor}>
-        {value ?? MISSING_VALUE}
+        {value ?? missingValue}
       </TextSlot>
     </View>
   );

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
-const LARGE_TEXT_SCALE = 1.5;
+const largeTextScale = 1.5;
 
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > LARGE_TEXT_SCALE;
+  return useWindowDimensions().fontScale > largeTextScale;
 }

@@ -6,11 +6,11 @@ export type CalendarDate = string;
 /** Milliseconds since the Unix epoch, or an ISO 8601 date and time. */
 export type Timestamp = number | string;
 
-const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
+const calendarDateFormat = 'YYYY-MM-DD';
 
 /** Parses in UTC, where every day has 24 hours and a midnight. */
 export function parseCalendarDate(date: CalendarDate): moment.Moment {
-  return moment.utc(date, CALENDAR_DATE_FORMAT, true);
+  return moment.utc(date, calendarDateFormat, true);
 }
 
 export function isCalendarDate(text: string): boolean {
@@ -19,21 +19,21 @@ export function isCalendarDate(text: string): boolean {
 
 /** The day on which `timestamp` falls in the phone's time zone. */
 export function toCalendarDate(timestamp: Timestamp): CalendarDate {
-  return moment(timestamp).format(CALENDAR_DATE_FORMAT);
+  return moment(timestamp).format(calendarDateFormat);
 }
 
 /** The first instant of `date` in the phone's time zone. */
 export function getStartOfDayMs(date: CalendarDate): number {
-  return moment(date, CALENDAR_DATE_FORMAT, true).valueOf();
+  return moment(date, calendarDateFormat, true).valueOf();
 }
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
-  return parseCalendarDate(date).add(dayCount, 'days').format(CALENDAR_DATE_FORMAT);
+  return parseCalendarDate(date).add(dayCount, 'days').format(calendarDateFormat);
 }
 
 /** A day that the resulting month lacks becomes that month's last day. */
 export function addMonths(date: CalendarDate, monthCount: number): CalendarDate {
-  return parseCalendarDate(date).add(monthCount, 'months').format(CALENDAR_DATE_FORMAT);
+  return parseCalendarDate(date).add(monthCount, 'months').format(calendarDateFormat);
 }
 
 /** Negative when `endDate` is before `startDate`. */

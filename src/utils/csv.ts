@@ -5,21 +5,21 @@ import { formatPlainNumber } from './format/numberFormat';
 /** A string is always text. Pass a number as a number, or with its fixed decimals. */
 export type CsvCell = string | number | { value: number; decimals: number } | null;
 
-const LINE_ENDING = '\r\n';
+const lineEnding = '\r\n';
 
 // Leading apostrophes match too, which makes the escaping reversible for text such as "'=1".
-const FORMULA_PATTERN = /^['\s]*[=+\-@]/;
+const formulaPattern = /^['\s]*[=+\-@]/;
 
 // A spreadsheet in another locale splits an unquoted cell at these characters.
-const OTHER_DELIMITER_PATTERN = /[;\t]/;
+const otherDelimiterPattern = /[;\t]/;
 
 function escapeCsvText(text: string): string {
-  return FORMULA_PATTERN.test(text) ? `'${text}` : text;
+  return formulaPattern.test(text) ? `'${text}` : text;
 }
 
 /** Restores the text of a cell that `writeCsv` escaped. */
 export function unescapeCsvText(text: string): string {
-  return text.startsWith("'") && FORMULA_PATTERN.test(text) ? text.slice(1) : text;
+  return text.startsWith("'") && formulaPattern.test(text) ? text.slice(1) : text;
 }
 
 function serializeCell(cell: CsvCell): string {
@@ -33,7 +33,7 @@ function serializeCell(cell: CsvCell): string {
 export function writeCsv(rows: readonly (readonly CsvCell[])[]): string {
   const body = Papa.unparse(
     rows.map((row) => row.map(serializeCell)),
-    { newline: LINE_ENDING, quotes: (text: string) => OTHER_DELIMITER_PATTERN.test(text) },
+    { newline: lineEnding, quotes: (text: string) => otherDelimiterPattern.test(text) },
   );
-  return `${Papa.BYTE_ORDER_MARK}${body}${LINE_ENDING}`;
+  return `${Papa.BYTE_ORDER_MARK}${body}${lineEnding}`;
 }

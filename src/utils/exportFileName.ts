@@ -1,12 +1,12 @@
-const MAX_PART_LENGTH = 40;
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const maxPartLength = 40;
+const combiningMarks = /[\u0300-\u036f]/g;
 
 function sanitizePart(part: string): string {
   return part
     .normalize('NFKD')
-    .replace(COMBINING_MARKS, '')
+    .replace(combiningMarks, '')
     .replace(/[^A-Za-z0-9]+/g, '-')
-    .slice(0, MAX_PART_LENGTH)
+    .slice(0, maxPartLength)
     .replace(/^-|-$/g, '');
 }
 

@@ -1,5 +1,5 @@
-import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 import { cranePresets } from '../../dev/simulator';
 import { expect, test } from './support/fixtures';

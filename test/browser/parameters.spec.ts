@@ -28,8 +28,9 @@ test('a technician tunes quick settings and uses the keypad', async ({
   await user.press('Back');
 
   await user.press(/^Keypad/);
-  for (const key of ['Down', 'ENTER', 'Down', 'ENTER', 'ENTER', 'Left', 'Up'])
+  for (const key of ['Down', 'ENTER', 'Down', 'ENTER', 'ENTER', 'Left', 'Up']) {
     await user.press(key);
+  }
   await expect(page.getByRole('img', { name: /B01-01 015\.10 Hz/ })).toBeVisible();
   await inspect('keypad-editing');
   crane.startRun({ direction: 'up', loadPct: 40 });

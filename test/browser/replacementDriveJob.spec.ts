@@ -66,8 +66,9 @@ test('a technician restores a replacement drive behind the old module', async ({
   const { crane } = await openApp({ cranes: [{ parameterValues }], role: 'technician' });
   const originalValues = getDriveValues(crane);
   await saveDriveAndDisconnect(user);
-  for (const parameter of crane.getParameters())
+  for (const parameter of crane.getParameters()) {
     crane.setParameter(parameter.code, parameter.default);
+  }
 
   await user.press(/Bay 2 main hoist/);
   await user.enterCode(testLogins.technicianCode);

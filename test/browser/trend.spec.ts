@@ -1,6 +1,6 @@
+import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
 
-import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 
 import { cranePresets } from '../../dev/simulator';

@@ -1,7 +1,7 @@
+import type { DownloadFileOptionsT, DownloadResultT } from '@dr.pogodin/react-native-fs';
 import { createHash } from 'node:crypto';
 import { posix } from 'node:path';
 
-import type { DownloadFileOptionsT, DownloadResultT } from '@dr.pogodin/react-native-fs';
 import type { PlatformOSType } from 'react-native';
 
 import type { FileSystemLibrary } from '../../src/services/native/files';

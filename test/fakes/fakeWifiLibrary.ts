@@ -100,8 +100,9 @@ function createAndroidFake(phone: PhoneState, backend: NetworkBackend): FakeWifi
       // The library binds here too, but phones have still used mobile data until the next binding.
       joinedNetwork = 'wifi';
       phone.currentNetwork = ssid;
-      if (phone.isSsidCheckFailing)
+      if (phone.isSsidCheckFailing) {
         throw createNativeError('android10ImmediatelyDroppedConnection');
+      }
     },
     async forceWifiUsageWithOptions(useWifi) {
       if (!useWifi) {
@@ -109,8 +110,9 @@ function createAndroidFake(phone: PhoneState, backend: NetworkBackend): FakeWifi
       } else if (joinedNetwork !== 'none') {
         phone.binding = joinedNetwork;
       } else {
-        if (!phone.currentNetwork)
+        if (!phone.currentNetwork) {
           await new Promise<void>((resume) => pendingBindings.push(resume));
+        }
         phone.binding = 'wifi';
       }
     },

@@ -100,8 +100,9 @@ function createRunner(site: ModelSite) {
       phones.every(
         (phone) => selectModuleRecords(phone.app.store.getState(), crane.serial).length === 0,
       )
-    )
+    ) {
       return;
+    }
     for (const phone of phones) {
       await runJob(phone, actions.disconnect);
       await ensureConnected(phone, crane, 'technician');

@@ -1,7 +1,6 @@
+import { XMLParser } from 'fast-xml-parser';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-
-import { XMLParser } from 'fast-xml-parser';
 
 import { expo } from '../../app.json';
 import { getModuleHost, readProjectFile, rootDirectory } from './projectFiles';

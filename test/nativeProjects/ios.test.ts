@@ -1,9 +1,8 @@
-import { existsSync, readdirSync } from 'node:fs';
-import { basename, join } from 'node:path';
-
 import { parse as parseXcodeProject } from '@bacons/xcode/json';
 import plist from '@expo/plist';
 import { XMLParser } from 'fast-xml-parser';
+import { existsSync, readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
 
 import { expo } from '../../app.json';
 import { getModuleHost, readProjectFile, rootDirectory } from './projectFiles';

@@ -1,7 +1,7 @@
+import type { AxiosAdapter, AxiosStatic } from 'axios';
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
 import { createSecureContext } from 'node:tls';
-import type { AxiosAdapter, AxiosStatic } from 'axios';
 import { WebSocket } from 'ws';
 
 import type { PhoneLink } from '../../dev/simulator';

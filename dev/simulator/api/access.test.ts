@@ -7,8 +7,9 @@ const { connectToCrane } = setUpSimulatorTests();
 
 async function enterWrongCodes(authenticate, count, serial) {
   const refusals = [];
-  for (let attempt = 0; attempt < count; attempt++)
+  for (let attempt = 0; attempt < count; attempt++) {
     refusals.push((await authenticate('0000', serial)).body.code);
+  }
   return refusals;
 }
 

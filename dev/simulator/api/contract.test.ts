@@ -111,8 +111,9 @@ test.each(Object.keys(operations))('%s answers as the contract states', async (n
   expect(response.headers['content-type']).toBe(Object.keys(definition.content ?? {})[0]);
   expect(response.headers['cache-control']).toBe('no-store');
   if (requestBody) expect(findSchemaErrors(requestBody, body)).toEqual([]);
-  if (definition.content?.['application/json'])
+  if (definition.content?.['application/json']) {
     expect(findSchemaErrors(definition, response.body)).toEqual([]);
+  }
 });
 
 test.each(['/status', '/duty', '/fault', '/usage', '/log/faults', '/trend', '/inspections'])(

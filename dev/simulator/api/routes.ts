@@ -44,8 +44,9 @@ function deleteSet({ sets, state }: CraneModule, { pathValue: id }: RouteRequest
 
 function commissionModule(module: CraneModule, { body }: RouteRequest): void {
   const { wifi, accessCodes, duty, ...settings } = parseInput(schemas.commissionRequest, body);
-  if (module.state.commissioned)
+  if (module.state.commissioned) {
     throw new RefusalError('REVISION_CONFLICT', 'The module is already commissioned');
+  }
   const codes = module.access.validateChange(accessCodes);
   // The duty write is the last step that can refuse, so a refusal changes nothing.
   module.duty.writeDuty({ revision: module.duty.getRecord().revision, duty });

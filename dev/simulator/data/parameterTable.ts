@@ -34,7 +34,7 @@ const quickSettingCodes = {
   'Limit functions': ['C03-01', 'C03-04', 'C03-07', 'C03-08', 'C05-01'],
 };
 
-const PADDING_GROUP_SIZE = 99;
+const paddingGroupSize = 99;
 
 function createDefinition([
   code,
@@ -61,7 +61,7 @@ function createDefinition([
 }
 
 function createPaddingRow(index: number): ParameterRow {
-  const codeParts = [Math.floor(index / PADDING_GROUP_SIZE), index % PADDING_GROUP_SIZE];
+  const codeParts = [Math.floor(index / paddingGroupSize), index % paddingGroupSize];
   const code = `P${codeParts.map((part) => String(part + 1).padStart(2, '0')).join('-')}`;
   return [code, `Application value ${index + 1}`, defineRange(0, 100, 0.1, '%'), 50];
 }

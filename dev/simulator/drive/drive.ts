@@ -22,7 +22,7 @@ export interface RunOptions extends Partial<Lift> {
 
 export const defaultLift: Lift = { direction: 'up', loadPct: 60, speedStep: 3 };
 
-const FAULT_RETURN_DELAY_MS = 1500;
+const faultReturnDelayMs = 1500;
 
 interface DriveDependencies {
   clock: Clock;
@@ -114,7 +114,7 @@ export function createDrive({ clock, getModuleTimeMs, parameters, logs }: DriveD
     if (isFaultPersistent) {
       cancelFaultReturn = clock.setTimeout(
         () => raiseFault(code, { isPersistent: true }),
-        FAULT_RETURN_DELAY_MS,
+        faultReturnDelayMs,
       );
     }
   }

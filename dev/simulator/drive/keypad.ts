@@ -130,8 +130,9 @@ export function createKeypad(parameters: ParameterStore, drive: Drive) {
   function storePendingWrite(role: Schemas['Role']): void {
     const write = getPendingWrite();
     if (!write) return;
-    if (role !== 'technician')
+    if (role !== 'technician') {
       throw new RefusalError('FORBIDDEN', `Storing ${write.code} needs the technician role`);
+    }
     parameters.writeValue(
       write.code,
       { value: write.newValue, expectedValue: write.oldValue },
@@ -143,8 +144,9 @@ export function createKeypad(parameters: ParameterStore, drive: Drive) {
     const parameter = parameters.getParameter(activeEdit.code);
     if (key === 'up') activeEdit.value = stepValue(parameter, activeEdit, 1);
     if (key === 'down') activeEdit.value = stepValue(parameter, activeEdit, -1);
-    if (key === 'left')
+    if (key === 'left') {
       activeEdit.digitIndex = Math.min(activeEdit.digitIndex + 1, countDigits(parameter) - 1);
+    }
     if (key === 'right') activeEdit.digitIndex = Math.max(activeEdit.digitIndex - 1, 0);
     if (key === 'enter') storePendingWrite(role);
     if (key === 'enter' || key === 'escape') edit = null;

@@ -3,13 +3,13 @@ import type { Schemas } from '../contract';
 type Parameter = Schemas['Parameter'];
 export type Display = Pick<Schemas['KeypadState'], 'lines' | 'cursor'>;
 
-const LINE_LENGTH = 16;
+const lineLength = 16;
 /** A code and one space precede the digits. */
-const VALUE_COLUMN = 7;
+const valueColumn = 7;
 
 export function createDisplay(top: string, bottom: string, cursorColumn?: number): Display {
   return {
-    lines: [top, bottom].map((line) => line.padEnd(LINE_LENGTH).slice(0, LINE_LENGTH)),
+    lines: [top, bottom].map((line) => line.padEnd(lineLength).slice(0, lineLength)),
     cursor: cursorColumn === undefined ? null : { row: 1, column: cursorColumn },
   };
 }
@@ -17,7 +17,7 @@ export function createDisplay(top: string, bottom: string, cursorColumn?: number
 /** A unit that does not fit is left out, never cut to another unit. */
 function appendUnit(text: string, unit: string): string {
   const candidates = [`${text} ${unit}`, `${text}${unit}`];
-  return candidates.find((candidate) => candidate.length <= LINE_LENGTH) ?? text;
+  return candidates.find((candidate) => candidate.length <= lineLength) ?? text;
 }
 
 export function renderSignal(signal: Schemas['SignalDefinition'], value: number): Display {
@@ -42,7 +42,7 @@ export function renderEditor(parameter: Parameter, value: number, digitIndex: nu
   const sign = value < 0 ? '-' : '+';
   const text = min < 0 ? sign + digits : digits;
   const pointWidth = decimals > 0 && digitIndex >= decimals ? 1 : 0;
-  const cursorColumn = VALUE_COLUMN + text.length - 1 - digitIndex - pointWidth;
+  const cursorColumn = valueColumn + text.length - 1 - digitIndex - pointWidth;
   const title = options?.find((option) => option.value === value)?.label ?? name;
   return createDisplay(title, appendUnit(`${code} ${text}`, unit), cursorColumn);
 }

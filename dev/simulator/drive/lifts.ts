@@ -23,7 +23,7 @@ export function pickLift(random: Random, direction: Lift['direction']): Lift {
   return { direction, loadPct, speedStep: random.pickWeighted(speedSteps).step };
 }
 
-const PAUSE_MS = 3000;
+const pauseMs = 3000;
 
 /** Returns a switch for lifts that raise and lower a load whenever the drive is ready. */
 export function createAutomaticLifts(
@@ -44,7 +44,7 @@ export function createAutomaticLifts(
       drive.startRun({ ...lift, commandS: random.getBetween(10, 22) });
     }
     wasReady = isReady && !drive.isRunning();
-    cancelTimer = clock.setTimeout(startLiftWhenReady, PAUSE_MS);
+    cancelTimer = clock.setTimeout(startLiftWhenReady, pauseMs);
   }
 
   return function setAutomaticLifts(isEnabled: boolean): void {

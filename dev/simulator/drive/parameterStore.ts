@@ -3,7 +3,7 @@ import type { ParameterDefinition } from '../data/parameterTable';
 import { roundTo } from '../numbers';
 
 /** In steps. Absorbs floating-point error only. */
-const STEP_TOLERANCE = 1e-6;
+const stepTolerance = 1e-6;
 
 const orderRules = [
   { lowerCode: 'E02-03', upperCode: 'E02-01', allowsEqual: false },
@@ -14,7 +14,7 @@ const orderRules = [
 function isValidValue({ min, max, step, decimals, options }: ParameterDefinition, value: number) {
   const stepCount = (value - min) / step;
   const rounded = roundTo(value, decimals);
-  if (Math.abs(stepCount - Math.round(stepCount)) > STEP_TOLERANCE) return false;
+  if (Math.abs(stepCount - Math.round(stepCount)) > stepTolerance) return false;
   if (options) return options.some((option) => option.value === rounded);
   return rounded >= min && rounded <= max;
 }

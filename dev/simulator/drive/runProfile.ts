@@ -24,8 +24,8 @@ export interface RunProfile extends Lift {
   noiseSeed: number;
 }
 
-const TORQUE_PROVING_S = 1;
-const MIN_RAMP_S = 0.05;
+const torqueProvingS = 1;
+const minRampS = 0.05;
 
 /** A run whose command is held, with the drive's current speeds and ramps. */
 export function createRunProfile(
@@ -46,9 +46,9 @@ export function createRunProfile(
     ratedCurrentA: getValue('E02-01'),
     noLoadCurrentA: getValue('E02-03'),
     targetHz: Math.max(limitedHz, (maximumHz * getValue('B02-02')) / 100),
-    accelerationHzPerS: maximumHz / Math.max(MIN_RAMP_S, getValue('B05-01')),
-    decelerationHzPerS: maximumHz / Math.max(MIN_RAMP_S, getValue('B05-02')),
-    brakeOpenAtS: TORQUE_PROVING_S,
+    accelerationHzPerS: maximumHz / Math.max(minRampS, getValue('B05-01')),
+    decelerationHzPerS: maximumHz / Math.max(minRampS, getValue('B05-02')),
+    brakeOpenAtS: torqueProvingS,
     releaseAtS: Infinity,
     durationS: Infinity,
     tripCode: null,
@@ -77,7 +77,7 @@ export function releaseProfile(
 /** A run of exactly `durationS`. A short one has less load float and does not reach its speed. */
 export function fitProfile(profile: RunProfile, durationS: number, floatS: number): RunProfile {
   const { accelerationHzPerS, decelerationHzPerS, targetHz } = profile;
-  const brakeOpenAtS = Math.min(TORQUE_PROVING_S, durationS / 3);
+  const brakeOpenAtS = Math.min(torqueProvingS, durationS / 3);
   const movingS = durationS - brakeOpenAtS - Math.min(floatS, durationS / 3);
   const peakHz = Math.min(targetHz, movingS / (1 / accelerationHzPerS + 1 / decelerationHzPerS));
   const releaseAtS = brakeOpenAtS + movingS - peakHz / decelerationHzPerS;

@@ -9,25 +9,25 @@ import {
 import { clampValue, hashToFraction, roundTo } from '../numbers';
 import { calculateFrequency, type RunProfile } from './runProfile';
 
-const IDLE_BUS_V = 650;
-const SUPPLY_V = 460;
-const BASE_HZ = 60;
-const RPM_PER_HZ = 29.5;
-const KW_PER_RATED_A = 0.6;
-const NOISE_HZ = 50;
+const idleBusV = 650;
+const supplyV = 460;
+const baseHz = 60;
+const rpmPerHz = 29.5;
+const kwPerRatedA = 0.6;
+const noiseHz = 50;
 /** Torques are fractions of the rated torque. */
-const FRICTION_TORQUE = 0.08;
-const INERTIA_TORQUE = 0.2;
-const MIN_PROVING_TORQUE = 0.7;
+const frictionTorque = 0.08;
+const baseInertiaTorque = 0.2;
+const minProvingTorque = 0.7;
 /** How long before a trip its cause shows in the signals. */
-const TRIP_ONSET_S = 0.4;
+const tripOnsetS = 0.4;
 
 export const idleSignals: SignalValues = {
   outputFrequency: 0,
   speedReference: 0,
   outputCurrent: 0,
   outputVoltage: 0,
-  dcBusVoltage: IDLE_BUS_V,
+  dcBusVoltage: idleBusV,
   motorSpeed: 0,
   load: 0,
   torque: 0,
@@ -47,8 +47,8 @@ const tripExcursions: Record<string, (profile: RunProfile) => [SignalId, number]
   oL1: (profile) => ['outputCurrent', profile.ratedCurrentA * 1.5],
   oH1: () => ['heatsinkTemperature', 106],
   OT1: () => ['torque', 158],
-  oS: (profile) => ['motorSpeed', profile.targetHz * RPM_PER_HZ * 1.12],
-  dEv: (profile) => ['motorSpeed', profile.targetHz * RPM_PER_HZ * 0.7],
+  oS: (profile) => ['motorSpeed', profile.targetHz * rpmPerHz * 1.12],
+  dEv: (profile) => ['motorSpeed', profile.targetHz * rpmPerHz * 0.7],
   PGo: () => ['motorSpeed', 0],
 };
 
@@ -56,7 +56,7 @@ function calculateTorque(profile: RunProfile, timeS: number): number {
   const load = profile.loadPct / 100;
   if (timeS < profile.brakeOpenAtS) {
     // The torque rises to the proving level, stays there, then settles at the load.
-    const provingTorque = MIN_PROVING_TORQUE + (1 - MIN_PROVING_TORQUE) * load;
+    const provingTorque = minProvingTorque + (1 - minProvingTorque) * load;
     const progress = timeS / profile.brakeOpenAtS;
     if (progress < 0.6) return provingTorque * Math.min(1, progress / 0.4);
     return provingTorque + ((load - provingTorque) * (progress - 0.6)) / 0.4;
@@ -64,8 +64,8 @@ function calculateTorque(profile: RunProfile, timeS: number): number {
   const frequencyHz = calculateFrequency(profile, timeS);
   if (frequencyHz === 0) return load;
   const isUp = profile.direction === 'up';
-  const steadyTorque = isUp ? load + FRICTION_TORQUE : 0.8 * load - FRICTION_TORQUE;
-  const inertiaTorque = isUp ? INERTIA_TORQUE : -INERTIA_TORQUE;
+  const steadyTorque = isUp ? load + frictionTorque : 0.8 * load - frictionTorque;
+  const inertiaTorque = isUp ? baseInertiaTorque : -baseInertiaTorque;
   if (timeS > profile.releaseAtS) return steadyTorque - inertiaTorque;
   return frequencyHz < profile.targetHz ? steadyTorque + inertiaTorque : steadyTorque;
 }
@@ -75,10 +75,10 @@ function calculateCurrent({ ratedCurrentA, noLoadCurrentA }: RunProfile, torque:
 }
 
 function calculateBusVoltage(powerFraction: number): number {
-  if (powerFraction >= 0) return IDLE_BUS_V - 26 * Math.min(1, powerFraction);
+  if (powerFraction >= 0) return idleBusV - 26 * Math.min(1, powerFraction);
   // Regenerated power lifts the bus until the braking resistor switches in at 750 V.
   const regenerated = -powerFraction;
-  return IDLE_BUS_V + 100 * Math.min(1, regenerated / 0.03) + 40 * Math.min(1, regenerated);
+  return idleBusV + 100 * Math.min(1, regenerated / 0.03) + 40 * Math.min(1, regenerated);
 }
 
 function getInputBits({ direction, speedStep }: RunProfile): number {
@@ -96,19 +96,19 @@ export function sampleRun(profile: RunProfile, timeS: number): SignalValues {
   const torque = calculateTorque(profile, timeS);
   const isLowering = profile.direction === 'down';
   const isCommanded = timeS < profile.releaseAtS;
-  const powerFraction = ((isLowering ? -torque : torque) * frequencyHz) / BASE_HZ;
-  const noise = hashToFraction(profile.noiseSeed, Math.round(timeS * NOISE_HZ));
+  const powerFraction = ((isLowering ? -torque : torque) * frequencyHz) / baseHz;
+  const noise = hashToFraction(profile.noiseSeed, Math.round(timeS * noiseHz));
   const signals: SignalValues = {
     outputFrequency: frequencyHz,
     speedReference: isCommanded ? profile.targetHz : 0,
     // Noise only lowers the current, so that no sample exceeds the logged peak.
     outputCurrent: calculateCurrent(profile, torque) * (1 - 0.015 * noise),
-    outputVoltage: SUPPLY_V * clampValue(frequencyHz / BASE_HZ, 0.03, 1),
+    outputVoltage: supplyV * clampValue(frequencyHz / baseHz, 0.03, 1),
     dcBusVoltage: calculateBusVoltage(powerFraction) + 4 * (noise - 0.5),
-    motorSpeed: frequencyHz * RPM_PER_HZ,
+    motorSpeed: frequencyHz * rpmPerHz,
     load: profile.loadPct * (timeS < profile.brakeOpenAtS ? timeS / profile.brakeOpenAtS : 1),
     torque: 100 * torque,
-    power: powerFraction * profile.ratedCurrentA * KW_PER_RATED_A,
+    power: powerFraction * profile.ratedCurrentA * kwPerRatedA,
     heatsinkTemperature: idleSignals.heatsinkTemperature + Math.min(12, timeS / 5),
     inputs: isCommanded ? getInputBits(profile) : 0,
     outputs: timeS >= profile.brakeOpenAtS ? outputBits.brakeOpen : 0,
@@ -120,7 +120,7 @@ export function sampleRun(profile: RunProfile, timeS: number): SignalValues {
   const excursion = profile.tripCode && tripExcursions[profile.tripCode]?.(profile);
   if (excursion) {
     const [signalId, tripValue] = excursion;
-    const onset = Math.max(0, 1 - (profile.durationS - timeS) / TRIP_ONSET_S);
+    const onset = Math.max(0, 1 - (profile.durationS - timeS) / tripOnsetS);
     signals[signalId] += (tripValue - signals[signalId]) * onset ** 2;
   }
   return signals;

@@ -5,8 +5,8 @@ import { join } from 'node:path';
 
 import { createManualClock } from '../../standIns/manualClock';
 import { createCertificateAuthority, createCrane, issueCertificate } from '../index';
-import { createTestClient, setUpSimulatorTests, START_TIME_MS } from '../testClient';
-import { DAY_MS } from '../time';
+import { createTestClient, setUpSimulatorTests, startTimeMs } from '../testClient';
+import { dayMs } from '../time';
 import { loadDevelopmentAuthority, loadDevelopmentCertificate } from './certificates';
 
 const { startLink } = setUpSimulatorTests();
@@ -30,7 +30,7 @@ describe('the development certificate', () => {
 
   test('is valid for at most 825 days', () => {
     const { validFrom, validTo } = new X509Certificate(issued.certificate);
-    expect(Date.parse(validTo) - Date.parse(validFrom)).toBeLessThanOrEqual(825 * DAY_MS);
+    expect(Date.parse(validTo) - Date.parse(validFrom)).toBeLessThanOrEqual(825 * dayMs);
   });
 
   test('is reused', () => {
@@ -48,7 +48,7 @@ test.each([
 ])(
   'a client refuses a certificate %s before it sends a request',
   async (_, createOptions, expectedCode) => {
-    const clock = createManualClock(START_TIME_MS);
+    const clock = createManualClock(startTimeMs);
     const crane = createCrane({ clock });
     const link = await startLink({
       clock,

@@ -1,3 +1,4 @@
+import forge from 'node-forge';
 import { generateKeyPairSync, randomBytes, randomUUID, X509Certificate } from 'node:crypto';
 import {
   existsSync,
@@ -9,9 +10,8 @@ import {
   writeFileSync,
 } from 'node:fs';
 import { dirname, join } from 'node:path';
-import forge from 'node-forge';
 
-import { DAY_MS } from '../time';
+import { dayMs } from '../time';
 
 /** Both as PEM. */
 export interface CertificateWithKey {
@@ -21,10 +21,10 @@ export interface CertificateWithKey {
 
 /** 10.0.2.2 is the Android emulator's alias for the host's loopback address. */
 const developmentAddresses = ['127.0.0.1', '10.0.2.2'];
-const CA_VALIDITY_DAYS = 3650;
+const caValidityDays = 3650;
 /** iOS refuses a leaf that is valid for more than 825 days. */
-const LEAF_VALIDITY_DAYS = 820;
-const SAN_TYPE_IP_ADDRESS = 7;
+const leafValidityDays = 820;
+const sanTypeIpAddress = 7;
 
 const certificateDirectory = join(__dirname, '../../../.local/certificates');
 
@@ -45,8 +45,8 @@ function createCertificate(
   certificate.publicKey = forge.pki.publicKeyFromPem(publicKey);
   // The leading byte keeps the DER integer positive.
   certificate.serialNumber = `01${randomBytes(15).toString('hex')}`;
-  certificate.validity.notBefore = new Date(Date.now() - DAY_MS);
-  certificate.validity.notAfter = new Date(Date.now() + validityDays * DAY_MS);
+  certificate.validity.notBefore = new Date(Date.now() - dayMs);
+  certificate.validity.notAfter = new Date(Date.now() + validityDays * dayMs);
   certificate.setSubject(subject);
   certificate.setIssuer(
     issuer ? forge.pki.certificateFromPem(issuer.certificate).subject.attributes : subject,
@@ -60,7 +60,7 @@ function createCertificate(
 }
 
 export function createCertificateAuthority(commonName = 'Unrelated test CA'): CertificateWithKey {
-  return createCertificate(commonName, CA_VALIDITY_DAYS, [
+  return createCertificate(commonName, caValidityDays, [
     { name: 'basicConstraints', critical: true, cA: true },
     { name: 'keyUsage', critical: true, keyCertSign: true, cRLSign: true },
     { name: 'subjectKeyIdentifier' },
@@ -103,14 +103,14 @@ export function issueCertificate({
     { name: 'extKeyUsage', serverAuth: true },
     {
       name: 'subjectAltName',
-      altNames: ipAddresses.map((ip) => ({ type: SAN_TYPE_IP_ADDRESS, ip })),
+      altNames: ipAddresses.map((ip) => ({ type: sanTypeIpAddress, ip })),
     },
   ];
-  return createCertificate('Simulated drive module', LEAF_VALIDITY_DAYS, extensions, authority);
+  return createCertificate('Simulated drive module', leafValidityDays, extensions, authority);
 }
 
 function isCurrent(pem: string): boolean {
-  return Date.parse(new X509Certificate(pem).validTo) > Date.now() + DAY_MS;
+  return Date.parse(new X509Certificate(pem).validTo) > Date.now() + dayMs;
 }
 
 /** Issues the simulator's certificate on first use, and again when it expires. */

@@ -1,5 +1,5 @@
 import { signalDefinitions } from '../index';
-import { setUpSimulatorTests, START_TIME_MS, waitUntil } from '../testClient';
+import { setUpSimulatorTests, startTimeMs, waitUntil } from '../testClient';
 
 const { connectToCrane } = setUpSimulatorTests();
 
@@ -24,7 +24,7 @@ describe('the first tick', () => {
 
   test('has one timestamp', async () => {
     const samples = await readFirstTick();
-    expect(new Set(samples.map((sample) => sample.ts))).toEqual(new Set([START_TIME_MS]));
+    expect(new Set(samples.map((sample) => sample.ts))).toEqual(new Set([startTimeMs]));
   });
 
   test('ends with status', async () => {

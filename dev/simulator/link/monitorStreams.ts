@@ -10,8 +10,8 @@ import { signalDefinitions } from '../data/signalDefinitions';
 import type { LoggedRequest } from '../requestLog';
 import { readToken, type Exchange, type LinkContext } from './linkContext';
 
-const TICK_INTERVAL_MS = 250;
-const CLOSE_CODE_POLICY_VIOLATION = 1008;
+const tickIntervalMs = 250;
+const closeCodePolicyViolation = 1008;
 
 interface Stream {
   webSocket: WebSocket;
@@ -68,7 +68,7 @@ export function createMonitorStreams(context: LinkContext) {
 
   function closeIfExpired(stream: Stream): void {
     if (!canDeliver(stream) || stream.crane.module.access.findRole(stream.token)) return;
-    stream.webSocket.close(CLOSE_CODE_POLICY_VIOLATION, 'INVALID_TOKEN');
+    stream.webSocket.close(closeCodePolicyViolation, 'INVALID_TOKEN');
   }
 
   function startStream(stream: Stream): void {
@@ -76,12 +76,13 @@ export function createMonitorStreams(context: LinkContext) {
     function sendTick(): void {
       closeIfExpired(stream);
       if (!isOpen(stream)) return;
-      if (!isPaused)
+      if (!isPaused) {
         sendMessages(
           stream,
           createTick(stream.crane).map((sample) => JSON.stringify(sample)),
         );
-      cancelTimer = context.clock.setTimeout(sendTick, TICK_INTERVAL_MS);
+      }
+      cancelTimer = context.clock.setTimeout(sendTick, tickIntervalMs);
     }
     streams.add(stream);
     stream.webSocket.on('error', () => stream.socket.destroy());

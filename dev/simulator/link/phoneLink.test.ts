@@ -1,7 +1,7 @@
 import { createManualClock } from '../../standIns/manualClock';
 import { testLogins } from '../../testLogins';
 import { createCrane, cranePresets } from '../index';
-import { createTestClient, setUpSimulatorTests, START_TIME_MS, waitUntil } from '../testClient';
+import { createTestClient, setUpSimulatorTests, startTimeMs, waitUntil } from '../testClient';
 
 const { connectToCrane, startLink } = setUpSimulatorTests();
 
@@ -17,7 +17,7 @@ async function sendHeldRequest({ link, sendRequest }, method, path, body) {
 
 describe('Wi-Fi', () => {
   async function startTwoCranes() {
-    const clock = createManualClock(START_TIME_MS);
+    const clock = createManualClock(startTimeMs);
     const cranes = [createCrane({ clock, ...cranePresets.uncommissioned }), createCrane({ clock })];
     const link = await startLink({ clock, cranes });
     return { cranes, link, ...createTestClient(link) };

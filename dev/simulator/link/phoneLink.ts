@@ -25,7 +25,7 @@ export interface PhoneLinkOptions {
 
 export type PhoneLink = Awaited<ReturnType<typeof startPhoneLink>>;
 
-const HOST = '127.0.0.1';
+const host = '127.0.0.1';
 
 const waitForClose = (socket: Duplex) => new Promise((resolve) => socket.once('close', resolve));
 
@@ -66,12 +66,12 @@ export async function startPhoneLink({
     readJsonBody(message, (body) => serveRequest(context, message, body, response)),
   );
   await new Promise<void>((resolve, reject) =>
-    server.once('error', reject).listen(port, HOST, resolve),
+    server.once('error', reject).listen(port, host, resolve),
   );
   cranes.forEach(observeCrane);
 
   return {
-    origin: `https://${HOST}:${(server.address() as AddressInfo).port}`,
+    origin: `https://${host}:${(server.address() as AddressInfo).port}`,
     /** The development CA as PEM, also when `certificate` comes from another. */
     caCertificate: loadDevelopmentAuthority().certificate,
     ...wifi,

@@ -56,8 +56,9 @@ export function createPhoneWifi(cranes: readonly SimulatedCrane[], onJoinEnded: 
     leaveNetwork,
     getJoinedCrane: () => joined?.crane ?? null,
     roamTo(crane: SimulatedCrane): void {
-      if (!lastJoined)
+      if (!lastJoined) {
         throw new Error(`roamTo(${crane.serial}) needs an earlier join, whose SSID it takes`);
+      }
       roamingTarget = { ...lastJoined, crane };
       if (joined) joined = roamingTarget;
     },

@@ -5,7 +5,7 @@ import type { SimulatedCrane } from '../crane';
 import type { Exchange, LinkContext } from './linkContext';
 import type { ConnectionLoss, RequestFault } from './linkFaults';
 
-const CHUNK_INTERVAL_MS = 100;
+const chunkIntervalMs = 100;
 
 interface Payload {
   status: number;
@@ -18,10 +18,12 @@ function encodeResponse(
   fault: RequestFault | undefined,
 ): Payload {
   const contentType = 'application/json';
-  if (fault?.type === 'corruptResponse')
+  if (fault?.type === 'corruptResponse') {
     return { status: 200, contentType, bytes: Buffer.from(fault.bodyText) };
-  if (!Buffer.isBuffer(body))
+  }
+  if (!Buffer.isBuffer(body)) {
     return { status, contentType, bytes: Buffer.from(JSON.stringify(body) ?? '') };
+  }
   const bytes = fault?.type === 'truncatedResponse' ? body.subarray(0, body.length / 2) : body;
   return { status, contentType: 'application/octet-stream', bytes };
 }
@@ -40,13 +42,13 @@ function sendPayload(
 
   function sendChunk(): void {
     const chunkSize = Math.ceil(
-      (context.faults.conditions.bytesPerSecond * CHUNK_INTERVAL_MS) / 1000,
+      (context.faults.conditions.bytesPerSecond * chunkIntervalMs) / 1000,
     );
     const chunk = bytes.subarray(request.bytesSent, request.bytesSent + chunkSize);
     request.bytesSent += chunk.length;
     if (request.bytesSent < bytes.length) {
       response.write(chunk);
-      exchange.continueAfter(CHUNK_INTERVAL_MS, sendChunk);
+      exchange.continueAfter(chunkIntervalMs, sendChunk);
       return;
     }
     response.end(chunk);

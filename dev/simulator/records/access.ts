@@ -4,8 +4,8 @@ import type { Clock } from '../../../src/utils/clock';
 import { testLogins } from '../../testLogins';
 import { RefusalError, type Schemas } from '../contract';
 
-const MAX_WRONG_CODE_COUNT = 5;
-const LOCKOUT_MS = 60_000;
+const maxWrongCodeCount = 5;
+const lockoutMs = 60_000;
 
 export const factoryAccessCodes: Schemas['AccessCodes'] = {
   operatorCode: testLogins.operatorCode,
@@ -24,13 +24,14 @@ export function createAccessControl(
 
   function checkLockout(): void {
     const retryAfterS = Math.ceil((lockedUntilMs - clock.now()) / 1000);
-    if (retryAfterS > 0)
+    if (retryAfterS > 0) {
       throw new RefusalError('LOCKED_OUT', `Locked for ${retryAfterS} s`, retryAfterS);
+    }
   }
 
   function refuseWrongCode(): never {
-    wrongCodeCount = (wrongCodeCount + 1) % MAX_WRONG_CODE_COUNT;
-    if (wrongCodeCount === 0) lockedUntilMs = clock.now() + LOCKOUT_MS;
+    wrongCodeCount = (wrongCodeCount + 1) % maxWrongCodeCount;
+    if (wrongCodeCount === 0) lockedUntilMs = clock.now() + lockoutMs;
     checkLockout();
     throw new RefusalError('INVALID_ACCESS_CODE', 'accessCode matches no role');
   }
@@ -44,8 +45,9 @@ export function createAccessControl(
         );
       }
       checkLockout();
-      if (accessCode !== codes.operatorCode && accessCode !== codes.technicianCode)
+      if (accessCode !== codes.operatorCode && accessCode !== codes.technicianCode) {
         refuseWrongCode();
+      }
       wrongCodeCount = 0;
       const role = accessCode === codes.technicianCode ? 'technician' : 'operator';
       const token = randomUUID();

@@ -4,7 +4,7 @@ import { pickLift } from '../drive/lifts';
 import type { ParameterStore } from '../drive/parameterStore';
 import { createRunProfile, fitProfile, type Lift, type RunProfile } from '../drive/runProfile';
 import { roundTo, type Random } from '../numbers';
-import { HOUR_MS, MINUTE_MS } from '../time';
+import { hourMs, minuteMs } from '../time';
 import { createEvent, planEvents, type PlannedEvent } from './historyEvents';
 import type { Logs } from './logs';
 import { calculateRunDuration } from './trendLog';
@@ -41,10 +41,10 @@ interface TimedRun {
   startAtMs: number;
 }
 
-const INCHING_SHARE = 0.2;
+const inchingShare = 0.2;
 /** Calendar time per run, nights and weekends included. */
-const MEAN_RUN_INTERVAL_MS = 21 * MINUTE_MS;
-const STANDSTILL_EVENT_INTERVAL_MS = 5 * HOUR_MS;
+const meanRunIntervalMs = 21 * minuteMs;
+const standstillEventIntervalMs = 5 * hourMs;
 
 export function createRecordedProfile(
   parameters: ParameterStore,
@@ -64,7 +64,7 @@ function generateProfile(
   if (fault) {
     return { ...profile, durationS: roundTo(random.getBetween(7, 24), 1), tripCode: fault.code };
   }
-  const isInching = random.getBetween(0, 1) < INCHING_SHARE;
+  const isInching = random.getBetween(0, 1) < inchingShare;
   const durationS = isInching ? random.getBetween(0.3, 0.9) : random.getBetween(14, 52);
   return fitProfile(profile, roundTo(durationS, 1), parameters.getValue('C08-10'));
 }
@@ -86,7 +86,7 @@ function generateRuns(
     const profile = generateProfile(context, runIndex, fault);
     // Lifts come in bursts: most pauses are short and a few are long.
     const pauseMs =
-      10_000 + random.getBetween(0, 1) ** 4 * 34 * MINUTE_MS + (fault?.downtimeMs ?? 0);
+      10_000 + random.getBetween(0, 1) ** 4 * 34 * minuteMs + (fault?.downtimeMs ?? 0);
     timeMs = findWorkingTime(
       Math.round(timeMs - pauseMs - profile.durationS * 1000),
       nowMs,
@@ -109,7 +109,7 @@ function scheduleRecordedRuns(
   return [...runs, ...longRuns]
     .reverse()
     .map((run) => {
-      timeMs = run.startAtMs ?? timeMs - MINUTE_MS - run.durationS * 1000;
+      timeMs = run.startAtMs ?? timeMs - minuteMs - run.durationS * 1000;
       return { profile: createRecordedProfile(parameters, run), startAtMs: timeMs };
     })
     .reverse();
@@ -125,13 +125,13 @@ function recordEvents(
   events.forEach((event, index) => {
     const { runIndex } = event;
     if (runIndex === null || !oldestIndex || !oldestRun) {
-      const ageMs = (events.length - index) * STANDSTILL_EVENT_INTERVAL_MS;
+      const ageMs = (events.length - index) * standstillEventIntervalMs;
       log.appendEvent(createEvent(event, null, context.nowMs - ageMs, context.nowMs));
       return;
     }
     const { profile, startAtMs } = runs.get(runIndex) ?? {
       profile: generateProfile(context, runIndex, event),
-      startAtMs: oldestRun.startAtMs - (oldestIndex - runIndex) * MEAN_RUN_INTERVAL_MS,
+      startAtMs: oldestRun.startAtMs - (oldestIndex - runIndex) * meanRunIntervalMs,
     };
     log.appendEvent(createEvent(event, profile, startAtMs, context.nowMs));
   });

@@ -2,7 +2,7 @@ import type { Schemas } from '../contract';
 import type { Lift, RunProfile } from '../drive/runProfile';
 import { idleSignals, roundSignals, sampleRun } from '../drive/runSignals';
 import type { Random } from '../numbers';
-import { formatDateTime, MINUTE_MS } from '../time';
+import { formatDateTime, minuteMs } from '../time';
 import type { LogEvent } from './cappedLog';
 
 interface EventType {
@@ -54,7 +54,7 @@ const eventTypes: Record<Schemas['FaultKind'], EventType[]> = {
 };
 
 /** The newest event lies within this many runs of the end of the log. */
-const RECENT_RUN_COUNT = 8;
+const recentRunCount = 8;
 
 /** Spreads the events over the runs, oldest first. With too few runs, they occur at standstill. */
 export function planEvents(
@@ -66,14 +66,14 @@ export function planEvents(
   return Array.from({ length: eventCount }, (_, index) => {
     const lastRun = Math.floor(((index + 1) * runCount) / eventCount);
     const span = lastRun - Math.floor((index * runCount) / eventCount);
-    const maxOffset = index === eventCount - 1 ? Math.min(span, RECENT_RUN_COUNT) : span;
+    const maxOffset = index === eventCount - 1 ? Math.min(span, recentRunCount) : span;
     const type = random.pickWeighted(eventTypes[kind]);
     return {
       ...type,
       kind,
       runIndex:
         eventCount <= runCount ? lastRun - Math.floor(random.getBetween(0, maxOffset)) : null,
-      downtimeMs: Math.round(type.meanDowntimeMin * random.getBetween(0.4, 1.6) * MINUTE_MS),
+      downtimeMs: Math.round(type.meanDowntimeMin * random.getBetween(0.4, 1.6) * minuteMs),
     };
   });
 }

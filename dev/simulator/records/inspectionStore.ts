@@ -5,7 +5,7 @@ type Tombstone = Schemas['InspectionTombstone'];
 
 export type InspectionInput = Omit<Inspection, 'revision'>;
 
-const PAGE_SIZE = 50;
+const pageSize = 50;
 
 const isInspection = (record: Inspection | Tombstone): record is Inspection => 'editId' in record;
 
@@ -41,7 +41,7 @@ export function createInspectionStore(serial: string, checkFreeSpace: () => void
     getInspections: () => listRecords().filter(isInspection),
     getPage(afterRevision = 0): Schemas['InspectionPage'] {
       const changes = listRecords().filter((record) => record.revision > afterRevision);
-      const page = changes.slice(0, PAGE_SIZE);
+      const page = changes.slice(0, pageSize);
       return {
         storeId: getStoreId(),
         lastRevision: page.at(-1)?.revision ?? lastRevision,

@@ -1,10 +1,10 @@
 import { createManualClock } from '../../standIns/manualClock';
 import { createCrane, cranePresets } from '../index';
-import { setUpSimulatorTests, START_TIME_MS } from '../testClient';
+import { setUpSimulatorTests, startTimeMs } from '../testClient';
 
 const { connectToCrane } = setUpSimulatorTests();
 const createTestCrane = (options) =>
-  createCrane({ clock: createManualClock(START_TIME_MS), ...options });
+  createCrane({ clock: createManualClock(startTimeMs), ...options });
 
 test('an empty log has firstIndex 1 and lastIndex 0', () => {
   expect(createTestCrane().getRunLog()).toMatchObject({ firstIndex: 1, lastIndex: 0, entries: [] });
@@ -113,7 +113,7 @@ describe('the history of the working crane', () => {
     const { entries } = crane.getRunLog();
     const nextStartsMs = [
       ...entries.slice(1).map(({ startAt }) => Date.parse(startAt)),
-      START_TIME_MS,
+      startTimeMs,
     ];
     expect(
       entries.filter(

@@ -1,6 +1,6 @@
 import { standardChecklists } from '../../../src/utils/inspections/inspectionChecklists';
 import type { Schemas } from '../contract';
-import { DAY_MS, formatDate, formatDateTime } from '../time';
+import { dayMs, formatDate, formatDateTime } from '../time';
 import type { InspectionInput } from './inspectionStore';
 
 const intervalDaysByType = { daily: 1, frequent: 30, periodic: 365 };
@@ -19,7 +19,7 @@ export function createPastInspection(
   nowMs: number,
 ): InspectionInput {
   const labels = standardChecklists[past.type];
-  const timeMs = nowMs - past.daysAgo * DAY_MS;
+  const timeMs = nowMs - past.daysAgo * dayMs;
   return {
     id,
     editId: id,
@@ -29,7 +29,7 @@ export function createPastInspection(
     inspector: past.inspector,
     items: labels.map((label) => ({ label, result: label === past.failedLabel ? 'fail' : 'pass' })),
     notes: past.notes ?? '',
-    nextDue: formatDate(timeMs + intervalDaysByType[past.type] * DAY_MS),
+    nextDue: formatDate(timeMs + intervalDaysByType[past.type] * dayMs),
   };
 }
 
@@ -53,7 +53,7 @@ export function createPastSet(
     kind: past.kind,
     driveModel: status.driveModel,
     firmware: status.firmware,
-    createdAt: formatDateTime(Date.parse(status.clock) - past.daysAgo * DAY_MS),
+    createdAt: formatDateTime(Date.parse(status.clock) - past.daysAgo * dayMs),
     source: 'drive',
     sourceSerial: status.serial,
     values: parameters.map(({ code, value }) => ({ code, value: past.differences[code] ?? value })),

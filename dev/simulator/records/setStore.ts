@@ -2,7 +2,7 @@ import { RefusalError, type Schemas } from '../contract';
 
 type ParameterSet = Schemas['ParameterSet'];
 
-const CAPACITY = 100;
+const maxSetCount = 100;
 
 const normalizeName = (name: string) => name.trim().toLowerCase();
 
@@ -18,7 +18,7 @@ export function createSetStore(checkFreeSpace: () => void) {
     getSets,
     listSets: (): Schemas['ParameterSetList'] => ({
       sets: getSets().map(summarizeSet),
-      capacity: CAPACITY,
+      capacity: maxSetCount,
     }),
     getSet(id: string): ParameterSet {
       const set = sets.get(id);
@@ -35,8 +35,9 @@ export function createSetStore(checkFreeSpace: () => void) {
       }
       if (!sets.has(set.id)) {
         checkFreeSpace();
-        if (sets.size >= CAPACITY)
-          throw new RefusalError('STORAGE_FULL', `The module holds ${CAPACITY} sets`);
+        if (sets.size >= maxSetCount) {
+          throw new RefusalError('STORAGE_FULL', `The module holds ${maxSetCount} sets`);
+        }
       }
       sets.set(set.id, set);
       return summarizeSet(set);

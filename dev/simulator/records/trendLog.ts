@@ -13,19 +13,19 @@ const channels: SignalId[] = [
   'load',
   'torque',
 ];
-const SAMPLE_HZ = 50;
-const PRE_RUN_S = 2;
-const POST_RUN_S = 2;
-const BYTES_PER_VALUE = 4;
+const trendSampleHz = 50;
+const trendPreRunS = 2;
+const trendPostRunS = 2;
+const bytesPerValue = 4;
 
 export function calculateRunDuration(trendSampleCount: number): number {
-  return trendSampleCount / SAMPLE_HZ - PRE_RUN_S - POST_RUN_S;
+  return trendSampleCount / trendSampleHz - trendPreRunS - trendPostRunS;
 }
 
 /** Rounded down to 0.01 s, so that the sample at this offset is never after the trip. */
 function calculateTripOffsetS({ durationS }: RunProfile): number {
   // The inner rounding removes the floating-point error of an exact multiple of 0.01 s.
-  return Math.floor(roundTo((PRE_RUN_S + durationS) * 100, 6)) / 100;
+  return Math.floor(roundTo((trendPreRunS + durationS) * 100, 6)) / 100;
 }
 
 /** Keeps the profile of each run and calculates its samples on request. */
@@ -46,7 +46,7 @@ export function createTrendLog(name: string, capacity: number, capacityBytes: nu
     const trend = trends.get(id);
     if (!trend) throw new RefusalError('NOT_FOUND', `No trend has id ${id}`);
     const samples = Array.from({ length: trend.sampleCount }, (_, index) =>
-      sampleRun(trend.profile, (index - PRE_RUN_S * SAMPLE_HZ) / SAMPLE_HZ),
+      sampleRun(trend.profile, (index - trendPreRunS * trendSampleHz) / trendSampleHz),
     );
     return channels.map((channel) =>
       Float32Array.from(samples, (sample) => roundTo(sample[channel], 2)),
@@ -62,13 +62,15 @@ export function createTrendLog(name: string, capacity: number, capacityBytes: nu
     getSamples,
     encodeFile(id: number): Buffer {
       const values = getSamples(id).flatMap((channel) => Array.from(channel));
-      const file = Buffer.alloc(values.length * BYTES_PER_VALUE);
-      values.forEach((value, index) => file.writeFloatLE(value, index * BYTES_PER_VALUE));
+      const file = Buffer.alloc(values.length * bytesPerValue);
+      values.forEach((value, index) => file.writeFloatLE(value, index * bytesPerValue));
       return file;
     },
     appendTrend(profile: RunProfile, runIndex: number, startAt: string): void {
-      const sampleCount = Math.round((PRE_RUN_S + profile.durationS + POST_RUN_S) * SAMPLE_HZ);
-      const sizeBytes = sampleCount * channels.length * BYTES_PER_VALUE;
+      const sampleCount = Math.round(
+        (trendPreRunS + profile.durationS + trendPostRunS) * trendSampleHz,
+      );
+      const sizeBytes = sampleCount * channels.length * bytesPerValue;
       const id = ++lastId;
       trends.set(id, { profile, sampleCount });
       usedBytes += sizeBytes;
@@ -78,11 +80,11 @@ export function createTrendLog(name: string, capacity: number, capacityBytes: nu
         runIndex,
         startAt,
         channels,
-        sampleHz: SAMPLE_HZ,
+        sampleHz: trendSampleHz,
         sampleCount,
         sizeBytes,
-        preRunS: PRE_RUN_S,
-        postRunS: POST_RUN_S,
+        preRunS: trendPreRunS,
+        postRunS: trendPostRunS,
         tripOffsetS: profile.tripCode ? calculateTripOffsetS(profile) : null,
         tripCode: profile.tripCode,
       }));

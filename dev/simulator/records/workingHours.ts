@@ -1,13 +1,13 @@
 import type { Random } from '../numbers';
-import { DAY_MS, HOUR_MS } from '../time';
+import { dayMs, hourMs } from '../time';
 
-const SUNDAY = 0;
-const SATURDAY = 6;
-const SHIFT_START_HOUR = 6;
+const sunday = 0;
+const saturday = 6;
+const shiftStartHour = 6;
 
 function getShiftEndHour(weekday: number): number {
-  if (weekday === SUNDAY) return SHIFT_START_HOUR;
-  return weekday === SATURDAY ? 12 : 18;
+  if (weekday === sunday) return shiftStartHour;
+  return weekday === saturday ? 12 : 18;
 }
 
 /**
@@ -15,12 +15,12 @@ function getShiftEndHour(weekday: number): number {
  * The hours just before `nowMs` always count, so that a crane has recent runs on any day.
  */
 export function findWorkingTime(timeMs: number, nowMs: number, random: Random): number {
-  if (nowMs - timeMs < 3 * HOUR_MS) return timeMs;
+  if (nowMs - timeMs < 3 * hourMs) return timeMs;
   const date = new Date(timeMs);
   const hour = date.getHours();
-  if (hour >= SHIFT_START_HOUR && hour < getShiftEndHour(date.getDay())) return timeMs;
-  if (hour < SHIFT_START_HOUR) date.setTime(timeMs - DAY_MS / 2);
-  if (date.getDay() === SUNDAY) date.setDate(date.getDate() - 1);
+  if (hour >= shiftStartHour && hour < getShiftEndHour(date.getDay())) return timeMs;
+  if (hour < shiftStartHour) date.setTime(timeMs - dayMs / 2);
+  if (date.getDay() === sunday) date.setDate(date.getDate() - 1);
   const shiftEndMs = date.setHours(getShiftEndHour(date.getDay()), 0, 0, 0);
-  return shiftEndMs - Math.round(random.getBetween(0.1, 4) * HOUR_MS);
+  return shiftEndMs - Math.round(random.getBetween(0.1, 4) * hourMs);
 }

@@ -6,7 +6,7 @@ import { Stack } from '../Stack';
 import { Text } from '../Text';
 import { useTheme } from '../theme/useTheme';
 import { createBarChartOption, type Bar } from './barChartOption';
-import { MAX_CHART_FONT_SCALE } from './trendChartLayout';
+import { maxChartFontScale } from './trendChartLayout';
 import { useChartWidth } from './useChartWidth';
 
 interface BarChartProps {
@@ -23,14 +23,14 @@ interface BarChartProps {
 const labelProps = {
   variant: 'caption',
   color: 'textMuted',
-  maxFontSizeMultiplier: MAX_CHART_FONT_SCALE,
+  maxFontSizeMultiplier: maxChartFontScale,
 } as const;
 
 export function BarChart({ bars, unit, summary, categoryTitle, height = 200 }: BarChartProps) {
   const { colors } = useTheme();
   const { ChartSurface } = useNativeViews();
   const { width, onLayout } = useChartWidth();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_CHART_FONT_SCALE);
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxChartFontScale);
   const scaledHeight = height * fontScale;
   const option = useMemo(
     () => createBarChartOption({ bars, unit, colors, fontScale }),

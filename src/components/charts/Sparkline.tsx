@@ -5,14 +5,10 @@ import Svg, { G, Path } from 'react-native-svg';
 import type { SignalHistory } from '../../utils/drive/signalHistory';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
-import {
-  createSparklinePaths,
-  PATH_UNITS_PER_POINT,
-  type SparklineGeometry,
-} from './sparklinePaths';
+import { createSparklinePaths, pathUnitsPerPoint, type SparklineGeometry } from './sparklinePaths';
 import { useChartWidth } from './useChartWidth';
 
-const HEIGHT = 56;
+const chartHeight = 56;
 
 interface PathsProps extends Omit<SparklineGeometry, 'values'> {
   /** The values are an external store, so that a new sample renders only the two paths. */
@@ -39,20 +35,20 @@ function SparklinePaths({ subscribe, getValues, ...geometry }: PathsProps) {
 export function Sparkline({ color, ...pathsProps }: SparklineProps) {
   const { colors } = useTheme();
   const { width, onLayout } = useChartWidth();
-  const viewBox = `0 0 ${width * PATH_UNITS_PER_POINT} ${HEIGHT * PATH_UNITS_PER_POINT}`;
+  const viewBox = `0 0 ${width * pathUnitsPerPoint} ${chartHeight * pathUnitsPerPoint}`;
 
   return (
     <View aria-hidden onLayout={onLayout} style={styles.container}>
-      <Svg width={width} height={HEIGHT} viewBox={viewBox} style={styles.drawing}>
+      <Svg width={width} height={chartHeight} viewBox={viewBox} style={styles.drawing}>
         <G
           fill={colors[color]}
           fillOpacity={0.12}
           stroke={colors[color]}
-          strokeWidth={2 * PATH_UNITS_PER_POINT}
+          strokeWidth={2 * pathUnitsPerPoint}
           strokeLinecap="round"
           strokeLinejoin="round"
         >
-          <SparklinePaths {...pathsProps} width={width} height={HEIGHT} />
+          <SparklinePaths {...pathsProps} width={width} height={chartHeight} />
         </G>
       </Svg>
     </View>
@@ -60,6 +56,6 @@ export function Sparkline({ color, ...pathsProps }: SparklineProps) {
 }
 
 const styles = StyleSheet.create({
-  container: { height: HEIGHT, alignSelf: 'stretch', overflow: 'hidden' },
+  container: { height: chartHeight, alignSelf: 'stretch', overflow: 'hidden' },
   drawing: { position: 'absolute' },
 });

@@ -26,7 +26,7 @@ interface TrendChartProps {
 }
 
 /** The share of the window that the header, the summary and the controls leave. */
-const WINDOW_HEIGHT_FRACTION = 0.58;
+const windowHeightFraction = 0.58;
 
 /** Stacked lanes on one time axis. Memoise `lanes`, `range` and `gestureHandlers`. */
 export function TrendChart({ entry, lanes, range, cursorS, gestureHandlers }: TrendChartProps) {
@@ -35,7 +35,7 @@ export function TrendChart({ entry, lanes, range, cursorS, gestureHandlers }: Tr
   const { width, onLayout } = useChartWidth();
   const { height: windowHeight, fontScale } = useWindowDimensions();
 
-  const preferredHeight = windowHeight * WINDOW_HEIGHT_FRACTION;
+  const preferredHeight = windowHeight * windowHeightFraction;
   const laneCount = lanes.length;
   const layout = useMemo(
     () => createTrendChartLayout({ width, preferredHeight, laneCount, fontScale }),

@@ -5,7 +5,7 @@ import { Text } from '../Text';
 import { getChartColorName } from '../theme/colors';
 import { spacing } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
-import { MAX_CHART_FONT_SCALE } from './trendChartLayout';
+import { maxChartFontScale } from './trendChartLayout';
 
 interface TrendLaneHeaderProps {
   lane: TrendLane;
@@ -17,7 +17,7 @@ interface TrendLaneHeaderProps {
 const textProps = {
   variant: 'caption',
   numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_CHART_FONT_SCALE,
+  maxFontSizeMultiplier: maxChartFontScale,
 } as const;
 
 /** The lane's name and unit, and its value at the cursor. */
@@ -43,7 +43,7 @@ export function TrendLaneHeader({ lane, cursorS, top, height }: TrendLaneHeaderP
       <Text {...textProps} isTabular style={labelStyle}>
         <Text
           variant="label"
-          maxFontSizeMultiplier={MAX_CHART_FONT_SCALE}
+          maxFontSizeMultiplier={maxChartFontScale}
           weight="semibold"
           color={getChartColorName(lane.channelIndex)}
         >

@@ -6,7 +6,7 @@ import { findTripTimeS, getRunDurationS, getTrendRange } from '../../utils/trend
 import { Text } from '../Text';
 import { radius } from '../theme/metrics';
 import { useTheme } from '../theme/useTheme';
-import { MAX_CHART_FONT_SCALE, type TrendChartLayout } from './trendChartLayout';
+import { maxChartFontScale, type TrendChartLayout } from './trendChartLayout';
 
 interface TrendMarksProps {
   entry: TrendLogEntry;
@@ -14,13 +14,13 @@ interface TrendMarksProps {
   layout: TrendChartLayout;
 }
 
-const PERIOD_LABEL_WIDTH = 48;
-const TRIP_LABEL_WIDTH = 72;
+const unscaledPeriodLabelWidth = 48;
+const unscaledTripLabelWidth = 72;
 
 const labelProps = {
   variant: 'caption',
   numberOfLines: 1,
-  maxFontSizeMultiplier: MAX_CHART_FONT_SCALE,
+  maxFontSizeMultiplier: maxChartFontScale,
 } as const;
 
 /** Behind the lines: the shaded periods before and after the run, and the trip. */
@@ -35,8 +35,8 @@ export function TrendMarks({ entry, range, layout }: TrendMarksProps) {
   const tripTimeS = findTripTimeS(entry);
   const tripX = tripTimeS === null ? -1 : getX(tripTimeS);
   const isTripVisible = tripX >= 0 && tripX <= plotWidth;
-  const tripLabelWidth = TRIP_LABEL_WIDTH * fontScale;
-  const periodLabelWidth = PERIOD_LABEL_WIDTH * fontScale;
+  const tripLabelWidth = unscaledTripLabelWidth * fontScale;
+  const periodLabelWidth = unscaledPeriodLabelWidth * fontScale;
   const getLabelLeft = (centerX: number, width: number) =>
     Math.max(0, Math.min(plotWidth - width, centerX - width / 2));
   const tripLabelLeft = getLabelLeft(tripX, tripLabelWidth);

@@ -13,7 +13,7 @@ interface TrendValueAxesProps {
   layout: TrendChartLayout;
 }
 
-const LABEL_GAP = 6;
+const labelGap = 6;
 
 /** Each lane's labels and grid lines, which neither a zoom nor a pan changes. */
 export const TrendValueAxes = memo(function TrendValueAxes({ lanes, layout }: TrendValueAxesProps) {
@@ -27,7 +27,7 @@ export const TrendValueAxes = memo(function TrendValueAxes({ lanes, layout }: Tr
         <Fragment key={`${laneIndex}-${tickIndex}`}>
           <Line x1={plotLeft} x2={width} y1={y} y2={y} stroke={colors.border} />
           <SvgText
-            x={plotLeft - LABEL_GAP}
+            x={plotLeft - labelGap}
             y={y + axisFontSize / 3}
             textAnchor="end"
             fill={colors.textMuted}

@@ -12,26 +12,26 @@ export interface SparklineGeometry {
 }
 
 /** Paths use whole tenths of a point, because integers are much faster to format and parse. */
-export const PATH_UNITS_PER_POINT = 10;
+export const pathUnitsPerPoint = 10;
 
 // Keeps the stroke inside the view.
-const INSET = 2 * PATH_UNITS_PER_POINT;
+const inset = 2 * pathUnitsPerPoint;
 
 /** SVG paths for the line and the area below it. Each null starts a new subpath. */
 export function createSparklinePaths(geometry: SparklineGeometry) {
   const { values, capacity = 0 } = geometry;
-  const width = geometry.width * PATH_UNITS_PER_POINT;
-  const height = geometry.height * PATH_UNITS_PER_POINT;
+  const width = geometry.width * pathUnitsPerPoint;
+  const height = geometry.height * pathUnitsPerPoint;
   const range = findRange(values);
   if (!range) return { line: '', area: '' };
   const min = Math.min(range.min, geometry.min ?? Infinity);
   const max = Math.max(range.max, geometry.max ?? -Infinity);
 
-  const stepX = (width - 2 * INSET) / Math.max(1, capacity - 1, values.length - 1);
-  const firstX = width - INSET - (values.length - 1) * stepX;
-  const scaleY = max > min ? (height - 2 * INSET) / (max - min) : 0;
+  const stepX = (width - 2 * inset) / Math.max(1, capacity - 1, values.length - 1);
+  const firstX = width - inset - (values.length - 1) * stepX;
+  const scaleY = max > min ? (height - 2 * inset) / (max - min) : 0;
   // A constant signal lies on the baseline when it is zero, and in the middle otherwise.
-  const minY = max > min || min === 0 ? height - INSET : height / 2;
+  const minY = max > min || min === 0 ? height - inset : height / 2;
 
   let line = '';
   let area = '';

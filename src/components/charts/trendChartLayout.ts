@@ -2,18 +2,18 @@ import type { ValueAxis } from '../../utils/trends/valueAxis';
 
 export type TrendChartLayout = ReturnType<typeof createTrendChartLayout>;
 
-const AXIS_FONT_SIZE = 11;
-const VALUE_AXIS_WIDTH = 40;
-const TIME_AXIS_HEIGHT = 24;
-const MARKER_ROW_HEIGHT = 20;
-const LANE_HEADER_HEIGHT = 34;
+const unscaledAxisFontSize = 11;
+const valueAxisWidth = 40;
+const unscaledTimeAxisHeight = 24;
+const unscaledMarkerRowHeight = 20;
+const unscaledLaneHeaderHeight = 34;
 /** Keeps a line at the bottom of the last lane from being clipped. */
-const LINE_OVERHANG = 2;
-const MIN_PLOT_HEIGHT = 44;
-const MAX_PLOT_HEIGHT = 200;
+const lineOverhang = 2;
+const minPlotHeight = 44;
+const maxPlotHeight = 200;
 
 /** The labels stop growing here, because beyond it they would leave no width for the lines. */
-export const MAX_CHART_FONT_SCALE = 1.4;
+export const maxChartFontScale = 1.4;
 
 interface LayoutOptions {
   width: number;
@@ -26,16 +26,16 @@ interface LayoutOptions {
 /** The geometry that ECharts and the views above and below it share. */
 export function createTrendChartLayout(options: LayoutOptions) {
   const { width, preferredHeight, laneCount } = options;
-  const fontScale = Math.min(options.fontScale, MAX_CHART_FONT_SCALE);
-  const plotLeft = VALUE_AXIS_WIDTH * fontScale;
-  const markerRowHeight = MARKER_ROW_HEIGHT * fontScale;
-  const laneHeaderHeight = LANE_HEADER_HEIGHT * fontScale;
-  const timeAxisHeight = TIME_AXIS_HEIGHT * fontScale;
+  const fontScale = Math.min(options.fontScale, maxChartFontScale);
+  const plotLeft = valueAxisWidth * fontScale;
+  const markerRowHeight = unscaledMarkerRowHeight * fontScale;
+  const laneHeaderHeight = unscaledLaneHeaderHeight * fontScale;
+  const timeAxisHeight = unscaledTimeAxisHeight * fontScale;
 
   const freeLaneHeight = (preferredHeight - markerRowHeight - timeAxisHeight) / laneCount;
   const plotHeight = Math.max(
-    MIN_PLOT_HEIGHT * fontScale,
-    Math.min(MAX_PLOT_HEIGHT, Math.floor(freeLaneHeight - laneHeaderHeight)),
+    minPlotHeight * fontScale,
+    Math.min(maxPlotHeight, Math.floor(freeLaneHeight - laneHeaderHeight)),
   );
   const getLaneTop = (laneIndex: number) =>
     markerRowHeight + laneIndex * (laneHeaderHeight + plotHeight);
@@ -45,14 +45,14 @@ export function createTrendChartLayout(options: LayoutOptions) {
     width,
     height: getLaneTop(laneCount) + timeAxisHeight,
     fontScale,
-    axisFontSize: AXIS_FONT_SIZE * fontScale,
+    axisFontSize: unscaledAxisFontSize * fontScale,
     laneCount,
     plotLeft,
     plotWidth: width - plotLeft,
     plotHeight,
     markerRowHeight,
     laneHeaderHeight,
-    lanesBottom: getLaneTop(laneCount) + LINE_OVERHANG,
+    lanesBottom: getLaneTop(laneCount) + lineOverhang,
     getLaneTop,
     getPlotTop,
     /** `value` is in the unit of `axis`. */

@@ -10,8 +10,8 @@ import { getChartColorName, type Colors } from '../theme/colors';
 import { fontFamilies } from '../theme/typography';
 import type { TrendChartLayout } from './trendChartLayout';
 
-const BUCKET_WIDTH = 2;
-const TIME_LABEL_WIDTH = 70;
+const bucketWidth = 2;
+const timeLabelWidth = 70;
 
 export interface TrendChartInput {
   lanes: readonly TrendLane[];
@@ -25,7 +25,7 @@ function createTimeAxis({ range, layout, colors }: TrendChartInput) {
     type: 'value',
     min: range.startS,
     max: range.endS,
-    splitNumber: Math.max(2, Math.floor(layout.plotWidth / (TIME_LABEL_WIDTH * layout.fontScale))),
+    splitNumber: Math.max(2, Math.floor(layout.plotWidth / (timeLabelWidth * layout.fontScale))),
     axisLine: { show: false, onZero: false },
     axisTick: { show: false },
     splitLine: { show: false },
@@ -48,7 +48,7 @@ function createLaneSeries(input: TrendChartInput, lane: TrendLane, laneIndex: nu
     const sampleIndexes = decimateMinMax(values, {
       startIndex: getSampleIndex(entry, range.startS),
       endIndex: getSampleIndex(entry, range.endS),
-      bucketCount: Math.ceil(layout.plotWidth / BUCKET_WIDTH),
+      bucketCount: Math.ceil(layout.plotWidth / bucketWidth),
     });
     // ECharts reads a flat typed array much faster than an array of points.
     const data = new Float64Array(2 * sampleIndexes.length);

@@ -8,8 +8,8 @@ export interface TrendGestureHandlers {
   onCursorMove(fraction: number): void;
 }
 
-const DRAG_THRESHOLD = 10;
-const LONG_PRESS_MS = 400;
+const dragThreshold = 10;
+const longPressMs = 400;
 
 /** Pinch zooms and a drag pans. A tap, or a drag after a long press, moves the cursor. */
 export function createTrendGesture(plotWidth: number, handlers: TrendGestureHandlers) {
@@ -34,22 +34,22 @@ export function createTrendGesture(plotWidth: number, handlers: TrendGestureHand
     .withTestId('trend-pan')
     .runOnJS(true)
     .averageTouches(true)
-    .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-    .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+    .activeOffsetX([-dragThreshold, dragThreshold])
+    .failOffsetY([-dragThreshold, dragThreshold])
     .onChange(({ changeX }) => handlers.onPan(changeX / plotWidth));
 
   const cursorDrag = Gesture.Pan()
     .withTestId('trend-cursor-drag')
     .runOnJS(true)
     .maxPointers(1)
-    .activateAfterLongPress(LONG_PRESS_MS)
+    .activateAfterLongPress(longPressMs)
     .onStart(moveCursor)
     .onUpdate(moveCursor);
 
   const tap = Gesture.Tap()
     .withTestId('trend-tap')
     .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
+    .maxDistance(dragThreshold)
     .onStart(moveCursor);
 
   return Gesture.Race(Gesture.Simultaneous(pinch, pan, scrollBlocker), cursorDrag, tap);

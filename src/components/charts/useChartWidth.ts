@@ -4,7 +4,7 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native';
 import { spacing } from '../theme/metrics';
 
 // The screen margin, and a card's border and padding, on both sides.
-const CARD_INSETS = 2 * (spacing.lg + 1 + spacing.lg);
+const cardInsets = 2 * (spacing.lg + 1 + spacing.lg);
 
 /** The measured width of a chart's container. Until it is measured, that of a full-width card. */
 export function useChartWidth() {
@@ -16,5 +16,5 @@ export function useChartWidth() {
     if (nativeEvent.layout.width > 0) setMeasuredWidth(nativeEvent.layout.width);
   }
 
-  return { width: measuredWidth ?? windowWidth - CARD_INSETS, onLayout };
+  return { width: measuredWidth ?? windowWidth - cardInsets, onLayout };
 }

@@ -96,8 +96,9 @@ describe('a set write that stops', () => {
     const { crane, phone, writeSet } = await startWrite();
     phone.link.setLatencyMs(200);
     crane.subscribeToRequests(({ method, path }) => {
-      if (method === 'PUT' && path === '/params/B01-01')
+      if (method === 'PUT' && path === '/params/B01-01') {
         crane.startRun({ direction: 'up', loadPct: 50 });
+      }
     });
 
     const report = await writeSet(createSet(crane, { 'B01-01': 12, 'B01-02': 35 }));

@@ -11,8 +11,8 @@ import {
   parseParameterSetFile,
   writeParameterSetFile,
 } from '../../utils/parameterSets/parameterSetFile';
-import { createFileSizeError, maxSetFileSizeBytes } from '../../utils/parameterSets/setFileTable';
 import { createUniqueName } from '../../utils/parameterSets/parameterSetName';
+import { createFileSizeError, maxSetFileSizeBytes } from '../../utils/parameterSets/setFileTable';
 import type { AppThunk } from '../store';
 import { addPhoneSet, phoneSets, renamePhoneSet, selectPhoneSets } from './phoneSets';
 

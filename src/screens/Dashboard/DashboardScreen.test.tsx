@@ -92,8 +92,9 @@ describe('a worn hoist with a failed and overdue inspection', () => {
   it('shows both on the Dashboard, with the service life warning', async () => {
     await renderApp({ role: 'operator', crane: cranePresets.faulted });
 
-    for (const phrase of [...expectedPhrases, 'Below 10%'])
+    for (const phrase of [...expectedPhrases, 'Below 10%']) {
       expect(screen.getByText(phrase)).toBeOnTheScreen();
+    }
   });
 
   it('shows both on its row in Connect, with its remaining life', async () => {
@@ -101,8 +102,9 @@ describe('a worn hoist with a failed and overdue inspection', () => {
 
     await restartApp();
 
-    for (const phrase of [...expectedPhrases, /^\d% life left$/])
+    for (const phrase of [...expectedPhrases, /^\d% life left$/]) {
       expect(screen.getByText(phrase)).toBeOnTheScreen();
+    }
   });
 });
 

@@ -3,8 +3,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
 import { CardHeader } from '../../components/CardHeader';
+import { Icon } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useCurrentFaults } from '../../services/queries/activeFaults';

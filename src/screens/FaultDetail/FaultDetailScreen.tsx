@@ -16,8 +16,9 @@ export function FaultDetailScreen({ navigation, route }: ScreenProps<'FaultDetai
 
   function renderContent() {
     if (!data && !error) return <Skeleton layout="card" />;
-    if (!data)
+    if (!data) {
       return <QueryErrorView subject="the fault reference" error={error} onRetry={refetch} />;
+    }
     const definition = findFaultDefinition(data.value.entries, route.params);
     if (!definition) {
       const message = `The module does not describe ${route.params.code}. Look it up in the drive’s manual.`;

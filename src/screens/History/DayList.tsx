@@ -21,7 +21,7 @@ interface DayListProps<Entry> {
 }
 
 // FlashList calculates a layout for every item that it is given, so it gets the log in pages.
-const PAGE_SIZE = 50;
+const pageSize = 50;
 
 /**
  * Newest first by log order, never by time. A heading starts wherever the local day changes, so a
@@ -31,7 +31,7 @@ export function DayList<Entry>(props: DayListProps<Entry>) {
   const { entries, getKey, getTimestamp, renderRow, header, emptyView, onRefresh } = props;
   const { formatDayHeading } = useFormatter();
   const contentStyle = useListContentStyle();
-  const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
+  const [rowLimit, setRowLimit] = useState(pageSize);
   const [isRefreshing, setIsRefreshing] = useState(false);
   const rows = useMemo(() => entries.slice(-rowLimit).reverse(), [entries, rowLimit]);
 
@@ -70,7 +70,7 @@ export function DayList<Entry>(props: DayListProps<Entry>) {
       contentContainerStyle={{ ...contentStyle, paddingTop: 0 }}
       // By default FlashList scrolls past a new first row, which would hide it and the notices.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={() => setRowLimit(rows.length + PAGE_SIZE)}
+      onEndReached={() => setRowLimit(rows.length + pageSize)}
       onEndReachedThreshold={2}
       refreshing={isRefreshing}
       onRefresh={refreshList}

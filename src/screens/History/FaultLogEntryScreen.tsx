@@ -11,12 +11,12 @@ import { useOpenCrane } from '../../redux/hooks';
 import { useFaultCatalog } from '../../services/queries/faultCatalog';
 import { useFaultLog } from '../../services/queries/logs';
 import { useSignals } from '../../services/queries/signals';
-import { getFaultDurationS } from '../../utils/history/faultRanking';
 import {
   findFaultDefinition,
   type FaultDefinition,
   type FaultLogEntry,
 } from '../../utils/drive/faults';
+import { getFaultDurationS } from '../../utils/history/faultRanking';
 import { FaultRunSection } from './FaultRunSection';
 import { LogEntryLoader } from './LogEntryLoader';
 import { TrendButton } from './TrendButton';

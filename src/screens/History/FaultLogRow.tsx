@@ -7,10 +7,10 @@ import { CodeTile } from '../../components/CodeTile';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { spacing } from '../../components/theme/metrics';
-import { formatTime } from '../../utils/format/dateFormat';
-import { getFaultDurationS } from '../../utils/history/faultRanking';
 import type { FaultLogEntry } from '../../utils/drive/faults';
+import { formatTime } from '../../utils/format/dateFormat';
 import { formatDuration } from '../../utils/format/numberFormat';
+import { getFaultDurationS } from '../../utils/history/faultRanking';
 import { formatRunTitle } from '../../utils/history/runText';
 import type { TrendLogEntry } from '../../utils/trends/trendEntry';
 

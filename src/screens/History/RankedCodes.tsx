@@ -8,14 +8,14 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
+import type { FaultLogEntry } from '../../utils/drive/faults';
+import { formatCount, formatDuration, formatNumber } from '../../utils/format/numberFormat';
 import {
   rankFaults,
   summarizeFaults,
   type FaultSummary,
   type RankingOrder,
 } from '../../utils/history/faultRanking';
-import type { FaultLogEntry } from '../../utils/drive/faults';
-import { formatCount, formatDuration, formatNumber } from '../../utils/format/numberFormat';
 
 interface RankedCodesProps {
   entries: readonly FaultLogEntry[];

@@ -4,8 +4,8 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 
 import { ListRow } from '../../components/ListRow';
 import { formatTime } from '../../utils/format/dateFormat';
-import type { RunLogEntry } from '../../utils/history/eventLog';
 import { formatDuration, formatPercent } from '../../utils/format/numberFormat';
+import type { RunLogEntry } from '../../utils/history/eventLog';
 import { directionLabels } from '../../utils/history/runText';
 import { isOverload } from '../../utils/history/usageFigures';
 

@@ -6,10 +6,10 @@ import type { RunLogEntry } from '../../utils/history/eventLog';
 import { writeRunLogCsv } from '../../utils/history/logCsv';
 import { directionLabels } from '../../utils/history/runText';
 import {
-  INCHING_LIMIT_S,
+  inchingLimitS,
   isInching,
   isOverload,
-  RATED_LOAD_PCT,
+  ratedLoadPct,
 } from '../../utils/history/usageFigures';
 import { LogTab } from './LogTab';
 import { RunLogRow } from './RunLogRow';
@@ -28,13 +28,13 @@ const types: EntryType<RunLogEntry>[] = [
   {
     value: 'overloads',
     label: 'Overloads',
-    description: `Above ${RATED_LOAD_PCT}% of the rated load`,
+    description: `Above ${ratedLoadPct}% of the rated load`,
     matchesEntry: isOverload,
   },
   {
     value: 'inching',
     label: 'Inching',
-    description: `Shorter than ${INCHING_LIMIT_S} s`,
+    description: `Shorter than ${inchingLimitS} s`,
     matchesEntry: isInching,
   },
 ];

@@ -4,15 +4,15 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CODE_TILE_WIDTH, CodeTile } from '../../components/CodeTile';
+import { codeTileWidth, CodeTile } from '../../components/CodeTile';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { useOpenCrane } from '../../redux/hooks';
 import { useDownloadedTrends } from '../../services/queries/trendFiles';
 import { useTrendLog } from '../../services/queries/trendLog';
 import { formatTime } from '../../utils/format/dateFormat';
-import { writeTrendLogCsv } from '../../utils/history/logCsv';
 import { formatDuration, formatFileSize } from '../../utils/format/numberFormat';
+import { writeTrendLogCsv } from '../../utils/history/logCsv';
 import { formatRunTitle } from '../../utils/history/runText';
 import type { TrendLogEntry } from '../../utils/trends/trendEntry';
 import { mergeDownloadedTrends } from '../../utils/trends/trendListing';
@@ -102,4 +102,4 @@ export function TrendLogTab(filterProps: FilterProps) {
 }
 
 // Both kinds of tile take the same width, so that the titles align.
-const styles = StyleSheet.create({ tile: { minWidth: CODE_TILE_WIDTH, alignItems: 'center' } });
+const styles = StyleSheet.create({ tile: { minWidth: codeTileWidth, alignItems: 'center' } });

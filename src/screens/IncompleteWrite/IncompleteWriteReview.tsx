@@ -19,8 +19,8 @@ import type { IncompleteWrite } from '../../services/module/incompleteWrite';
 import { useParameters } from '../../services/queries/parameters';
 import { hasErrorCode } from '../../utils/appError';
 import { listChanges } from '../../utils/parameters/parameterChange';
-import { AcceptRow } from './AcceptRow';
 import { incompleteWriteText } from '../../utils/parameterSets/incompleteWriteText';
+import { AcceptRow } from './AcceptRow';
 
 export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
   const navigation = useNavigation();
@@ -44,8 +44,9 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
   }, [parameters, backupValues]);
 
   function renderReadState() {
-    if (!crane.isConnected)
+    if (!crane.isConnected) {
       return <Notice text="Connect to the crane to see what was written, and to resolve it." />;
+    }
     if (hasErrorCode(backup.error, 'NOT_FOUND')) {
       return (
         <Notice
@@ -54,10 +55,11 @@ export function IncompleteWriteReview({ write }: { write: IncompleteWrite }) {
         />
       );
     }
-    if (differences)
+    if (differences) {
       return (
         differences.length === 0 && <Notice text="The drive has the same values as the backup." />
       );
+    }
     const { error, refetch } = backup.error ? backup : query;
     if (error) {
       const subject = backup.error ? 'the backup' : 'the drive';

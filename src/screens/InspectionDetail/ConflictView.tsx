@@ -23,8 +23,9 @@ const sides = [
 
 function describeConflict({ local, remote }: InspectionConflict): string {
   if (!local) return 'This inspection was deleted, but another phone holds a changed version.';
-  if (!remote)
+  if (!remote) {
     return 'This phone holds a changed version, but another phone deleted the inspection.';
+  }
   return 'This phone and another phone hold different versions of this inspection.';
 }
 

@@ -12,6 +12,7 @@ import { SyncStateBadge } from '../../components/SyncStateBadge';
 import { Text } from '../../components/Text';
 import { ValueRow } from '../../components/ValueRow';
 import { formatCalendarDate } from '../../utils/format/dateFormat';
+import { formatCount } from '../../utils/format/numberFormat';
 import {
   formatInspectionTitle,
   itemResultLabels,
@@ -20,7 +21,6 @@ import {
   type ItemResult,
 } from '../../utils/inspections/inspection';
 import { describeFailedItems, formatNextDue } from '../../utils/inspections/inspectionText';
-import { formatCount } from '../../utils/format/numberFormat';
 
 const resultBadges: Record<ItemResult, Omit<BadgeProps, 'label'>> = {
   pass: { icon: Check, tone: 'run' },

@@ -14,8 +14,8 @@ import { useOpenCrane } from '../../redux/hooks';
 import { useKeypad } from '../../services/queries/keypad';
 import { useDriveStatus } from '../../services/queries/liveSignals';
 import { useServices } from '../../services/ServicesContext';
-import { describeError, errorTexts } from '../../utils/errorText';
 import type { KeypadKey, PendingWrite } from '../../utils/drive/keypad';
+import { describeError, errorTexts } from '../../utils/errorText';
 import { DisplayPanel } from './DisplayPanel';
 import { KeyGrid } from './KeyGrid';
 

@@ -7,9 +7,9 @@ import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { useAppDispatch, useOpenCrane } from '../../redux/hooks';
 import { togglePinnedSignal } from '../../redux/savedModules';
-import { describeError } from '../../utils/errorText';
 import { maxPinnedSignalCount } from '../../utils/crane/savedModule';
 import type { SignalDefinition } from '../../utils/drive/signals';
+import { describeError } from '../../utils/errorText';
 
 interface SignalPickerProps {
   isVisible: boolean;

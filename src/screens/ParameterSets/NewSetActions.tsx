@@ -26,8 +26,9 @@ interface NewSetActionsProps extends Pick<ReturnType<typeof useSetLists>, 'crane
 
 function describeSavedSet({ set, phoneError, moduleError }: SavedDriveSet): ActionResult {
   const saved = `“${set.name}” is saved on`;
-  if (phoneError)
+  if (phoneError) {
     return { tone: 'alarm', title: `${saved} the module only`, text: describeError(phoneError) };
+  }
   if (!moduleError) return { tone: 'run', text: `${saved} this phone and on the module.` };
   if (hasErrorCode(moduleError, 'FORBIDDEN')) return { tone: 'run', text: `${saved} this phone.` };
   return { tone: 'alarm', title: `${saved} this phone only`, text: describeSetError(moduleError) };

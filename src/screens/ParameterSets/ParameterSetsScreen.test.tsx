@@ -7,8 +7,9 @@ import { renderApp } from '../../../test/support/renderApp';
 
 async function renderWithoutCrane(...setArguments) {
   const app = await renderApp();
-  for (const [values, overrides] of setArguments)
+  for (const [values, overrides] of setArguments) {
     await storePhoneSet(app, createSet(app.crane, values, overrides));
+  }
   await app.press(/Parameter sets/);
   return app;
 }
@@ -108,13 +109,15 @@ describe('sets without an open crane', () => {
 it('lists each set under the module that it was read from', async () => {
   const app = await renderApp({ role: 'technician' });
   const sourceSerials = { Own: app.serial, Replaced: '5A17-18442', Typed: null };
-  for (const [name, sourceSerial] of Object.entries(sourceSerials))
+  for (const [name, sourceSerial] of Object.entries(sourceSerials)) {
     await storePhoneSet(app, createSet(app.crane, {}, { name, sourceSerial }));
+  }
 
   await openSetList(app);
 
-  for (const name of ['Bay 2 main hoist · This module', 'Module 5A17-18442', 'Unknown crane'])
+  for (const name of ['Bay 2 main hoist · This module', 'Module 5A17-18442', 'Unknown crane']) {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  }
 });
 
 describe('sets on the module', () => {

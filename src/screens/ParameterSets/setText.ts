@@ -26,9 +26,11 @@ export interface ActionResult {
 }
 
 export function describeSetError(error: unknown): string {
-  if (hasErrorCode(error, 'READ_ONLY'))
+  if (hasErrorCode(error, 'READ_ONLY')) {
     return 'This is the backup of an unfinished write. Finish that write first.';
-  if (isUnconfirmed(error))
+  }
+  if (isUnconfirmed(error)) {
     return `${describeError(error)} Check the module’s sets once it answers again.`;
+  }
   return describeError(error);
 }

@@ -1,13 +1,13 @@
 import { useFormatter } from '../../components/FormatterContext';
 import { Notice } from '../../components/Notice';
 import { hasErrorCode, isUnconfirmed } from '../../utils/appError';
+import { describeError } from '../../utils/errorText';
 import { getNewestBaseline, type Duty } from '../../utils/serviceLife/duty';
 import {
   baselineKindLabels,
   formatClassAndSpectrum,
   formatHours,
 } from '../../utils/serviceLife/dutyText';
-import { describeError } from '../../utils/errorText';
 
 /** Why a write of the duty data failed. `duty` is what the module holds now. */
 export function DutyWriteNotice({ error, duty }: { error: unknown; duty: Duty }) {

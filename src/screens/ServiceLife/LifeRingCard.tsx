@@ -12,10 +12,10 @@ import { formatNumber, formatPercent } from '../../utils/format/numberFormat';
 import type { ServiceLifeAssessment } from '../../utils/serviceLife/serviceLifeAssessment';
 import { formatRemainingPercent, roundServiceLife } from '../../utils/serviceLife/serviceLifeText';
 
-const RING_WIDTH = 14;
+const ringWidth = 14;
 
 // The ring has a fixed size, and the readings beside it repeat its figure at full scale.
-const RING_TEXT_MAX_SCALE = 1.15;
+const ringTextMaxScale = 1.15;
 
 export function LifeRingCard({ assessment }: { assessment: ServiceLifeAssessment }) {
   const { colors } = useTheme();
@@ -38,7 +38,7 @@ export function LifeRingCard({ assessment }: { assessment: ServiceLifeAssessment
         >
           <CircularProgress
             size={isNarrow ? 120 : 140}
-            width={RING_WIDTH}
+            width={ringWidth}
             fill={assessment.remainingPct}
             rotation={0}
             lineCap="round"
@@ -50,16 +50,12 @@ export function LifeRingCard({ assessment }: { assessment: ServiceLifeAssessment
                 <Text
                   variant="title"
                   color={figureColor}
-                  maxFontSizeMultiplier={RING_TEXT_MAX_SCALE}
+                  maxFontSizeMultiplier={ringTextMaxScale}
                   isTabular
                 >
                   {percentText}
                 </Text>
-                <Text
-                  variant="caption"
-                  color="textMuted"
-                  maxFontSizeMultiplier={RING_TEXT_MAX_SCALE}
-                >
+                <Text variant="caption" color="textMuted" maxFontSizeMultiplier={ringTextMaxScale}>
                   remaining
                 </Text>
               </>

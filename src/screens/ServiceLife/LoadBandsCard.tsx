@@ -5,8 +5,8 @@ import { CardHeader } from '../../components/CardHeader';
 import { BarChart } from '../../components/charts/BarChart';
 import type { Bar } from '../../components/charts/barChartOption';
 import { Text } from '../../components/Text';
-import { groupLoadBins, type LoadBand } from '../../utils/serviceLife/loadBands';
 import { formatDuration } from '../../utils/format/numberFormat';
+import { groupLoadBins, type LoadBand } from '../../utils/serviceLife/loadBands';
 import type { LoadBin } from '../../utils/serviceLife/serviceLife';
 
 function describeBand({ rangeText, runHours }: LoadBand): string {

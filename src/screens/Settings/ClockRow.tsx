@@ -11,9 +11,9 @@ import { useAppSelector, useOpenCrane } from '../../redux/hooks';
 import { useSettingsUpdate } from '../../services/queries/moduleSettings';
 import { useInterval } from '../../services/queries/useInterval';
 import { useServices } from '../../services/ServicesContext';
+import { maxClockOffsetS } from '../../utils/crane/sessionState';
 import { describeError } from '../../utils/errorText';
 import { formatDuration } from '../../utils/format/numberFormat';
-import { maxClockOffsetS } from '../../utils/crane/sessionState';
 
 const clockRefreshIntervalMs = 1000;
 

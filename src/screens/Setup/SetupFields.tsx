@@ -9,8 +9,8 @@ import { SectionTitle } from '../../components/SectionTitle';
 import { UnitsRow } from '../../components/UnitsRow';
 import { WifiFields } from '../../components/WifiFields';
 import { useUnitSystemSave } from '../../redux/useUnitSystemSave';
-import type { FormErrors } from '../../utils/formErrors';
 import type { SetupFormValues, SetupStep } from '../../utils/crane/setupForm';
+import type { FormErrors } from '../../utils/formErrors';
 import { SetupSummary } from './SetupSummary';
 
 interface SetupFieldsProps {

@@ -3,8 +3,9 @@ import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { ValueRow } from '../../components/ValueRow';
 import { useOpenCrane } from '../../redux/hooks';
-import { calculateBaselineHours } from '../../utils/serviceLife/baselineForm';
 import { parseWifiForm } from '../../utils/crane/credentialForm';
+import type { SetupFormValues } from '../../utils/crane/setupForm';
+import { calculateBaselineHours } from '../../utils/serviceLife/baselineForm';
 import { parseDutyForm } from '../../utils/serviceLife/dutyForm';
 import {
   baselineKindLabels,
@@ -20,7 +21,6 @@ import {
   levelTones,
   roundServiceLife,
 } from '../../utils/serviceLife/serviceLifeText';
-import type { SetupFormValues } from '../../utils/crane/setupForm';
 import { CredentialsNotice } from './CredentialsNotice';
 
 /** Every step of `values` must be valid. */

@@ -10,9 +10,9 @@ import { UnsavedChangesGuard } from '../../components/UnsavedChangesGuard';
 import { WriteAccessNotice } from '../../components/WriteAccessNotice';
 import { useOpenCrane } from '../../redux/hooks';
 import { outcomeFailureTexts } from '../../utils/crane/credentialChange';
+import { setupSteps, type SetupStep } from '../../utils/crane/setupForm';
 import { describeError } from '../../utils/errorText';
 import { formatCount } from '../../utils/format/numberFormat';
-import { setupSteps, type SetupStep } from '../../utils/crane/setupForm';
 import { SetupFields } from './SetupFields';
 import type { Setup } from './useSetup';
 

@@ -111,8 +111,9 @@ describe('the trend chart', () => {
     const { press } = await renderTrend();
 
     await press(/Channels/);
-    for (const name of [/frequency/, /current/, /speed/, /Load/, /Torque/])
+    for (const name of [/frequency/, /current/, /speed/, /Load/, /Torque/]) {
       await press(name, 'checkbox');
+    }
 
     expect(getSurface().option.series).toHaveLength(1);
     expect(screen.getByRole('checkbox', { name: /DC bus/ })).toBeDisabled();

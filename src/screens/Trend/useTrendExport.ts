@@ -2,8 +2,8 @@ import { useCallback } from 'react';
 
 import { useCsvExport } from '../../services/queries/csvExport';
 import { toCalendarDate } from '../../utils/calendarDate';
-import { createExportFileName } from '../../utils/exportFileName';
 import type { SignalDefinition } from '../../utils/drive/signals';
+import { createExportFileName } from '../../utils/exportFileName';
 import { writeTrendCsv } from '../../utils/trends/trendCsv';
 import type { Trend } from '../../utils/trends/trendFile';
 

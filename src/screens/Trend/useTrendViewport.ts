@@ -6,7 +6,7 @@ import {
   getDurationS,
   getFractionAtTime,
   getTimeAtFraction,
-  MIN_RANGE_DURATION_S,
+  minRangeDurationS,
   revealTime,
   shiftRange,
   zoomRange,
@@ -20,8 +20,8 @@ import {
   snapToSample,
 } from '../../utils/trends/trendTime';
 
-const BUTTON_ZOOM_SCALE = 2;
-const CURSOR_STEPS_PER_RANGE = 40;
+const buttonZoomScale = 2;
+const cursorStepsPerRange = 40;
 
 interface ViewportState {
   /** Null shows everything, also after a longer run is overlaid. */
@@ -83,16 +83,16 @@ export function useTrendViewport(entry: TrendLogEntry, comparedEntry: TrendLogEn
 
   const zoomAtCursor = (scale: number) =>
     gestureHandlers.onZoom(scale, getFractionAtTime(range, cursorS));
-  const cursorStepS = Math.max(1 / entry.sampleHz, getDurationS(range) / CURSOR_STEPS_PER_RANGE);
+  const cursorStepS = Math.max(1 / entry.sampleHz, getDurationS(range) / cursorStepsPerRange);
 
   return {
     range,
     cursorS,
     gestureHandlers,
-    canZoomIn: getDurationS(range) > MIN_RANGE_DURATION_S * 1.01,
+    canZoomIn: getDurationS(range) > minRangeDurationS * 1.01,
     canZoomOut: range !== bounds,
-    zoomIn: () => zoomAtCursor(BUTTON_ZOOM_SCALE),
-    zoomOut: () => zoomAtCursor(1 / BUTTON_ZOOM_SCALE),
+    zoomIn: () => zoomAtCursor(buttonZoomScale),
+    zoomOut: () => zoomAtCursor(1 / buttonZoomScale),
     resetZoom: () => setState({ zoomedRange: null, requestedCursorS: cursorS }),
     moveCursorTo,
     stepCursor: (direction: -1 | 1) => moveCursorTo(cursorS + direction * cursorStepS),

@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { BarChart } from '../../components/charts/BarChart';
 import type { Bar } from '../../components/charts/barChartOption';
 import { StatCard } from '../../components/StatCard';
-import { calculateMeanDailyRunSeconds, type DayUsage } from '../../utils/history/dailyUsage';
 import { formatCalendarDate } from '../../utils/format/dateFormat';
-import { formatDateRange, type DateRange } from '../../utils/history/dateRange';
 import { formatDuration, formatNumber } from '../../utils/format/numberFormat';
+import { calculateMeanDailyRunSeconds, type DayUsage } from '../../utils/history/dailyUsage';
+import { formatDateRange, type DateRange } from '../../utils/history/dateRange';
 
 function createBar({ date, runSeconds, isComplete }: DayUsage): Bar {
   return {

@@ -6,19 +6,19 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { StatCard } from '../../components/StatCard';
 import type { CalendarDate } from '../../utils/calendarDate';
+import { formatCalendarDate } from '../../utils/format/dateFormat';
+import { formatCount, formatNumber } from '../../utils/format/numberFormat';
 import {
   calculateDailyUsage,
   countUndatedRuns,
   getRunLogCoverage,
 } from '../../utils/history/dailyUsage';
-import { formatCalendarDate } from '../../utils/format/dateFormat';
 import { getTrailingRange } from '../../utils/history/dateRange';
 import type { RunLogEntry } from '../../utils/history/eventLog';
-import { formatCount, formatNumber } from '../../utils/format/numberFormat';
 import {
   calculateUsageFigures,
-  INCHING_LIMIT_S,
-  RATED_LOAD_PCT,
+  inchingLimitS,
+  ratedLoadPct,
   type UsageFigures,
 } from '../../utils/history/usageFigures';
 import { DailyRunTimeCard } from './DailyRunTimeCard';
@@ -57,12 +57,12 @@ function FigureCards({ figures }: { figures: UsageFigures | null }) {
           label="Overloads"
           figure={formatFigure(figures?.overloadCount)}
           color={figures?.overloadCount ? 'alarm' : undefined}
-          caption={`Above ${RATED_LOAD_PCT}% load`}
+          caption={`Above ${ratedLoadPct}% load`}
         />
         <StatCard
           label="Inching runs"
           figure={formatFigure(figures?.inchingCount)}
-          caption={`Shorter than ${INCHING_LIMIT_S} s`}
+          caption={`Shorter than ${inchingLimitS} s`}
         />
       </Columns>
     </Stack>

@@ -19,12 +19,15 @@ export function getReportOutcome({
 /** Why a write ended before its first parameter. */
 export function describeRejection(error: unknown): string {
   if (hasErrorCode(error, 'DRIVE_RUNNING')) return stopHoistText;
-  if (hasErrorCode(error, 'VALUE_CHANGED'))
+  if (hasErrorCode(error, 'VALUE_CHANGED')) {
     return 'The drive’s values changed in the meantime. Check the new list of changes.';
-  if (hasErrorCode(error, 'REVISION_CONFLICT'))
+  }
+  if (hasErrorCode(error, 'REVISION_CONFLICT')) {
     return 'Another phone started or finished a write in the meantime.';
-  if (hasErrorCode(error, 'PHONE_STORAGE_FAILED', 'STORAGE_FULL'))
+  }
+  if (hasErrorCode(error, 'PHONE_STORAGE_FAILED', 'STORAGE_FULL')) {
     return `The backup could not be saved. ${describeError(error)}`;
+  }
   return describeError(error);
 }
 

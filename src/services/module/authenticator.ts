@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
 import { AppError, hasErrorCode } from '../../utils/appError';
-import type { Schema } from '../../utils/schemas';
 import type { Role } from '../../utils/crane/sessionState';
+import type { Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import type { HttpClient } from './httpClient';
 import { fetchStatusOfSerial } from './moduleStatus';

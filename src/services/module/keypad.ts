@@ -1,6 +1,6 @@
 import { AppError } from '../../utils/appError';
-import { createEmitter } from '../../utils/emitter';
 import type { KeypadDisplay, KeypadKey, PendingWrite } from '../../utils/drive/keypad';
+import { createEmitter } from '../../utils/emitter';
 import type { Parameter } from '../../utils/parameters/parameter';
 import type { WriteResult } from '../../utils/parameters/parameterChange';
 import type { ModuleConnection } from './connection';

@@ -22,8 +22,9 @@ export function createParameterSetService(core: CoreServices, parameters: Parame
     reviewedParameters: readonly Parameter[],
   ): Promise<void> {
     const { length } = listChanges(reviewedParameters, await parameters.readAll(connection));
-    if (length > 0)
+    if (length > 0) {
       throw new AppError('VALUE_CHANGED', `${length} values changed since the review`);
+    }
     await updateIncompleteWrite(core.session, connection, { expected: write, next: null });
   }
 

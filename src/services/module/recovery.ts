@@ -19,8 +19,9 @@ interface RecoveryOptions {
 
 /** The reason to give up at once, for an error that another attempt cannot cure. */
 export function findFinalLossReason(error: unknown): LossReason | null {
-  if (hasErrorCode(error, 'INVALID_ACCESS_CODE', 'LOCKED_OUT'))
+  if (hasErrorCode(error, 'INVALID_ACCESS_CODE', 'LOCKED_OUT')) {
     return { kind: 'accessCodeRefused' };
+  }
   if (hasErrorCode(error, 'SERIAL_MISMATCH') && error.details.otherCrane) {
     return { kind: 'otherCrane', ...error.details.otherCrane };
   }

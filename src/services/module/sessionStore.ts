@@ -1,7 +1,7 @@
 import type { Clock } from '../../utils/clock';
-import { createEmitter } from '../../utils/emitter';
 import type { ModuleStatus } from '../../utils/crane/savedModule';
 import { idleSessionState, type SessionState } from '../../utils/crane/sessionState';
+import { createEmitter } from '../../utils/emitter';
 
 export interface SessionSnapshot extends SessionState {
   /** The last status of the module that was reached. */

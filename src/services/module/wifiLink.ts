@@ -1,9 +1,9 @@
 import { rejectOnAbort, throwIfAborted } from '../../utils/abort';
 import { AppError, hasErrorCode } from '../../utils/appError';
 import { waitForDelay } from '../../utils/clock';
-import { createMutex } from '../../utils/mutex';
 import type { ModuleStatus } from '../../utils/crane/savedModule';
 import { factorySsidPrefix } from '../../utils/crane/wifiRules';
+import { createMutex } from '../../utils/mutex';
 import type { DeviceAdapters, JoinOutcome, WifiCredentials } from '../deviceAdapters';
 import type { CredentialStore } from '../storage/credentialStore';
 import type { HttpClient } from './httpClient';

@@ -33,8 +33,9 @@ export function createPermissionsAdapter(
   return {
     async requestWifiPermission() {
       const permissions: Permissions.Permission[] = [fineLocation, coarseLocation];
-      if (Number(platform.Version) >= nearbyWifiDevicesApiLevel)
+      if (Number(platform.Version) >= nearbyWifiDevicesApiLevel) {
         permissions.push(nearbyWifiDevices);
+      }
       // Precise location is the only one that the Wi-Fi library checks.
       const status = (await library.requestMultiple(permissions))[fineLocation];
       return status === 'granted' || status === 'blocked' ? status : 'denied';

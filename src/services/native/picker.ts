@@ -36,8 +36,9 @@ export function createPickerAdapter(
     const path = await copyDocument(picked.uri);
     try {
       // A cloud provider may report no size before the copy.
-      if ((await fileSystem.stat(path)).size > maxSizeBytes)
+      if ((await fileSystem.stat(path)).size > maxSizeBytes) {
         return { status: 'tooLarge', fileName };
+      }
       const bytes = fromBase64(await fileSystem.readFile(path, 'base64'));
       return { status: 'picked', fileName, bytes };
     } finally {

@@ -1,8 +1,8 @@
 import type { PlatformOSType } from 'react-native';
 
 import type { Clock } from '../../utils/clock';
-import { createMutex } from '../../utils/mutex';
 import { validateSsid, validateWifiPassword } from '../../utils/crane/wifiRules';
+import { createMutex } from '../../utils/mutex';
 import type { JoinOutcome, WifiAdapter } from '../deviceAdapters';
 import { createAndroidWifi, type AndroidWifiLibrary } from './androidWifi';
 import { createIosWifi, type IosWifiLibrary } from './iosWifi';

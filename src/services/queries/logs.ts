@@ -1,5 +1,5 @@
-import { createLogSchema, runLogEntrySchema } from '../../utils/history/eventLog';
 import { faultLogEntrySchema, type FaultKind } from '../../utils/drive/faults';
+import { createLogSchema, runLogEntrySchema } from '../../utils/history/eventLog';
 import type { Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import { useCopiedQuery } from './copiedResource';

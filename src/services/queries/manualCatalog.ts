@@ -2,8 +2,8 @@ import { toHex } from '@exodus/bytes/hex.js';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 
-import type { RecordKind } from '../../utils/recordKind';
 import type { ConnectionState } from '../../utils/crane/sessionState';
+import type { RecordKind } from '../../utils/recordKind';
 import {
   driveModelListSchema,
   manualListSchema,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
-import type { Schema } from '../../utils/schemas';
 import { signalDefinitionSchema } from '../../utils/drive/signals';
+import type { Schema } from '../../utils/schemas';
 import type { components } from '../generated/moduleApi';
 import { useCopiedQuery, type CopiedResource } from './copiedResource';
 

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { startSite } from '../../../test/support/startSite';
 import { createTrendFile } from '../../../test/fixtures/trends';
+import { startSite } from '../../../test/support/startSite';
 import { parseTrendFile } from '../../utils/trends/trendFile';
 import { createTrendStore } from './trendStore';
 

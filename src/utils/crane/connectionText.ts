@@ -1,5 +1,5 @@
-import { powerCycleSteps } from './credentialChange';
 import type { Formatter } from '../format/formatter';
+import { powerCycleSteps } from './credentialChange';
 import { reconnectDelaysMs, type LossReason, type SessionState } from './sessionState';
 
 export const noModuleAdvice = 'Move closer or check module power';

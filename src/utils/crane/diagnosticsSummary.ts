@@ -7,10 +7,10 @@ import {
   type FaultLogEntry,
 } from '../drive/faults';
 import type { Formatter } from '../format/formatter';
-import type { SavedModule } from './savedModule';
+import type { UsageCounters } from '../history/usageCounters';
 import type { ServiceLifeAssessment } from '../serviceLife/serviceLifeAssessment';
 import { describeRemainingLife } from '../serviceLife/serviceLifeText';
-import type { UsageCounters } from '../history/usageCounters';
+import type { SavedModule } from './savedModule';
 
 const recentFaultCount = 5;
 

@@ -1,10 +1,18 @@
+import type { CalendarDate } from '../calendarDate';
+import type { Formatter } from '../format/formatter';
+import { omitValidFields, type FormErrors } from '../formErrors';
 import {
   emptyBaselineFormValues,
   parseBaselineForm,
   validateBaselineForm,
   type BaselineFormValues,
 } from '../serviceLife/baselineForm';
-import type { CalendarDate } from '../calendarDate';
+import {
+  emptyDutyFormValues,
+  parseDutyForm,
+  validateDutyForm,
+  type DutyFormValues,
+} from '../serviceLife/dutyForm';
 import { validateCraneName, validateInstallDate } from './craneDetailsRules';
 import {
   createWifiFormValues,
@@ -15,14 +23,6 @@ import {
   type AccessCodeFormValues,
   type WifiFormValues,
 } from './credentialForm';
-import {
-  emptyDutyFormValues,
-  parseDutyForm,
-  validateDutyForm,
-  type DutyFormValues,
-} from '../serviceLife/dutyForm';
-import type { Formatter } from '../format/formatter';
-import { omitValidFields, type FormErrors } from '../formErrors';
 
 export const setupSteps = ['access', 'installation', 'duty', 'confirmation'] as const;
 

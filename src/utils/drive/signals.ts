@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import { decodeDriveStatus, isBitSet, type DriveStatus } from './driveStatus';
 import { formatNumber, formatPercent } from '../format/numberFormat';
 import { countSchema } from '../schemas';
+import { decodeDriveStatus, isBitSet, type DriveStatus } from './driveStatus';
 
 export const signalDefinitionSchema = v.object({
   id: v.string(),

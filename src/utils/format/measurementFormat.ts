@@ -9,13 +9,13 @@ export interface FormattedMeasurement {
   text: string;
 }
 
-const KILOGRAMS_PER_POUND = 0.45359237;
-const KILOWATTS_PER_HORSEPOWER = 0.745699872;
+const kilogramsPerPound = 0.45359237;
+const kilowattsPerHorsepower = 0.745699872;
 
 const imperialConversions = new Map([
-  ['kg', { unit: 'lb', convert: (massKg: number) => massKg / KILOGRAMS_PER_POUND }],
+  ['kg', { unit: 'lb', convert: (massKg: number) => massKg / kilogramsPerPound }],
   ['°C', { unit: '°F', convert: (temperatureC: number) => temperatureC * 1.8 + 32 }],
-  ['kW', { unit: 'hp', convert: (powerKw: number) => powerKw / KILOWATTS_PER_HORSEPOWER }],
+  ['kW', { unit: 'hp', convert: (powerKw: number) => powerKw / kilowattsPerHorsepower }],
 ]);
 
 /** Formats without conversion. A drive parameter is always shown in the drive's own unit. */
@@ -45,7 +45,7 @@ export function createMeasurementFormat(unitSystem: UnitSystem) {
 
   /** Takes a mass in the unit of `unitSystem`. Two decimals return every whole pound unchanged. */
   function convertToKilograms(mass: number): number {
-    return unitSystem === 'imperial' ? Number((mass * KILOGRAMS_PER_POUND).toFixed(2)) : mass;
+    return unitSystem === 'imperial' ? Number((mass * kilogramsPerPound).toFixed(2)) : mass;
   }
 
   return {

@@ -1,10 +1,10 @@
 import moment from 'moment';
 
 /** Stands for a value that is unknown or stale. */
-export const MISSING_VALUE = '–';
+export const missingValue = '–';
 
-const THOUSANDS_BOUNDARY = /\B(?=(\d{3})+$)/g;
-const FILE_SIZE_UNITS = ['B', 'kB', 'MB', 'GB'];
+const thousandsBoundary = /\B(?=(\d{3})+$)/g;
+const fileSizeUnits = ['B', 'kB', 'MB', 'GB'];
 
 /** Fixed decimals without grouping, for input fields and files. Never "-0". */
 export function formatPlainNumber(value: number, decimals = 0): string {
@@ -13,15 +13,15 @@ export function formatPlainNumber(value: number, decimals = 0): string {
 }
 
 export function formatNumber(value: number, decimals = 0): string {
-  if (!Number.isFinite(value)) return MISSING_VALUE;
+  if (!Number.isFinite(value)) return missingValue;
   const [integer = '', fraction] = formatPlainNumber(value, decimals).split('.');
-  const groupedInteger = integer.replace(THOUSANDS_BOUNDARY, ',');
+  const groupedInteger = integer.replace(thousandsBoundary, ',');
   return fraction ? `${groupedInteger}.${fraction}` : groupedInteger;
 }
 
 /** `percent` is on the scale of 0 to 100. */
 export function formatPercent(percent: number, decimals = 0): string {
-  return Number.isFinite(percent) ? `${formatNumber(percent, decimals)}%` : MISSING_VALUE;
+  return Number.isFinite(percent) ? `${formatNumber(percent, decimals)}%` : missingValue;
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
@@ -36,12 +36,12 @@ export function formatOrdinal(position: number): string {
 export function formatFileSize(sizeBytes: number): string {
   let size = sizeBytes;
   let unitIndex = 0;
-  while (Math.round(size) >= 1000 && unitIndex < FILE_SIZE_UNITS.length - 1) {
+  while (Math.round(size) >= 1000 && unitIndex < fileSizeUnits.length - 1) {
     size /= 1000;
     unitIndex += 1;
   }
   const decimals = unitIndex > 0 && size < 9.95 ? 1 : 0;
-  return `${formatNumber(size, decimals)} ${FILE_SIZE_UNITS[unitIndex]}`;
+  return `${formatNumber(size, decimals)} ${fileSizeUnits[unitIndex]}`;
 }
 
 /** `minorCount` minor units as "2 h 5 min", or as "2 h" without a remainder. */
@@ -53,7 +53,7 @@ function formatUnitPair(minorCount: number, ratio: number, majorUnit: string, mi
 
 /** Precision falls with length: "0.4 s", "24 s", "4 min 12 s", "41 min", "2 h 5 min", "3 d 4 h". */
 export function formatDuration(durationS: number): string {
-  if (!Number.isFinite(durationS) || durationS < 0) return MISSING_VALUE;
+  if (!Number.isFinite(durationS) || durationS < 0) return missingValue;
   if (durationS < 10) return `${Number(durationS.toFixed(1))} s`;
 
   const seconds = Math.round(durationS);

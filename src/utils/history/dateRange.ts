@@ -42,9 +42,9 @@ export function filterByDateRange<Entry>(
   });
 }
 
-const EARLIEST_SET_CLOCK_MS = Date.UTC(2000, 0, 1);
+const earliestSetClockMs = Date.UTC(2000, 0, 1);
 
 /** False for a time from a module whose clock restarted at 1970. */
 export function isClockSet(timestamp: string): boolean {
-  return Date.parse(timestamp) >= EARLIEST_SET_CLOCK_MS;
+  return Date.parse(timestamp) >= earliestSetClockMs;
 }

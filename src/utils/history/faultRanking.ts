@@ -1,5 +1,5 @@
-import { isClockSet } from './dateRange';
 import type { FaultLogEntry } from '../drive/faults';
+import { isClockSet } from './dateRange';
 
 export interface FaultSummary {
   count: number;

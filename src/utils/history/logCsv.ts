@@ -1,10 +1,10 @@
 import { writeCsv, type CsvCell } from '../csv';
-import type { RunLogEntry } from './eventLog';
-import { getFaultDurationS } from './faultRanking';
 import { findFaultDefinition, type FaultDefinition, type FaultLogEntry } from '../drive/faults';
 import type { SignalDefinition } from '../drive/signals';
 import type { TrendLogEntry } from '../trends/trendEntry';
 import { getRunDurationS } from '../trends/trendTime';
+import type { RunLogEntry } from './eventLog';
+import { getFaultDurationS } from './faultRanking';
 
 type Column<Entry> = [heading: string, getCell: (entry: Entry) => CsvCell];
 

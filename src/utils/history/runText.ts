@@ -1,5 +1,5 @@
-import type { RunLogEntry } from './eventLog';
 import { formatNumber } from '../format/numberFormat';
+import type { RunLogEntry } from './eventLog';
 
 export const directionLabels: Record<RunLogEntry['direction'], string> = {
   up: 'Hoisting',

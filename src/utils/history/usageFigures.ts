@@ -2,9 +2,9 @@ import { getStartOfDayMs } from '../calendarDate';
 import { filterByDateRange, type DateRange } from './dateRange';
 import type { RunLogEntry } from './eventLog';
 
-export const RATED_LOAD_PCT = 100;
-export const INCHING_LIMIT_S = 1;
-const HOUR_MS = 3_600_000;
+export const ratedLoadPct = 100;
+export const inchingLimitS = 1;
+const hourMs = 3_600_000;
 
 export interface UsageFigures {
   runCount: number;
@@ -17,9 +17,9 @@ export interface UsageFigures {
   inchingCount: number;
 }
 
-export const isOverload = (run: RunLogEntry) => run.maxLoadPct > RATED_LOAD_PCT;
+export const isOverload = (run: RunLogEntry) => run.maxLoadPct > ratedLoadPct;
 
-export const isInching = (run: RunLogEntry) => run.durationS < INCHING_LIMIT_S;
+export const isInching = (run: RunLogEntry) => run.durationS < inchingLimitS;
 
 /** The figures of the runs that started within `range`. A run counts in full on its start day. */
 export function calculateUsageFigures(
@@ -30,7 +30,7 @@ export function calculateUsageFigures(
   // Hours count from local midnight, because some time zones are offset by part of an hour.
   const startMs = getStartOfDayMs(range.startDate);
   const workingHours = new Set(
-    runs.map((run) => Math.floor((Date.parse(run.startAt) - startMs) / HOUR_MS)),
+    runs.map((run) => Math.floor((Date.parse(run.startAt) - startMs) / hourMs)),
   );
   const runSeconds = runs.reduce((sum, run) => sum + run.durationS, 0);
   const weightedLoad = runs.reduce((sum, run) => sum + run.maxLoadPct * run.durationS, 0);

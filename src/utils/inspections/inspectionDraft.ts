@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { CalendarDate } from '../calendarDate';
+import { calendarDateSchema, serialSchema } from '../schemas';
 import {
   inspectionIdSchema,
   inspectionTypeSchema,
@@ -9,7 +10,6 @@ import {
   type InspectionType,
 } from './inspection';
 import { standardChecklists, suggestNextDue, type Checklists } from './inspectionChecklists';
-import { calendarDateSchema, serialSchema } from '../schemas';
 
 const inspectionValuesSchema = v.object({
   date: calendarDateSchema,

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { refusalCodes } from '../appError';
+import { countSchema, serialSchema } from '../schemas';
 import {
   inspectionContentSchema,
   inspectionIdSchema,
@@ -8,7 +9,6 @@ import {
   type InspectionContent,
   type SyncState,
 } from './inspection';
-import { countSchema, serialSchema } from '../schemas';
 
 /** What the phone stores for one inspection. In every field, a null version is a deletion. */
 export const inspectionRecordSchema = v.object({

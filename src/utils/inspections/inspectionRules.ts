@@ -1,8 +1,8 @@
 import { isCalendarDate, type CalendarDate } from '../calendarDate';
+import { formatCount, formatNumber } from '../format/numberFormat';
 import { omitValidFields, type FormErrors } from '../formErrors';
 import type { InspectionContent, InspectionItem } from './inspection';
 import { countUncheckedItems, type DraftItem, type InspectionValues } from './inspectionDraft';
-import { formatCount, formatNumber } from '../format/numberFormat';
 
 export const maxNotesLength = 2000;
 const maxItemCount = 100;

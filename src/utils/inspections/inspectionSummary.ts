@@ -1,5 +1,6 @@
 import { countDaysBetween, type CalendarDate } from '../calendarDate';
 import { formatCalendarDate } from '../format/dateFormat';
+import { formatCount } from '../format/numberFormat';
 import {
   formatInspectionTitle,
   inspectionTypes,
@@ -7,7 +8,6 @@ import {
   type Inspection,
   type InspectionType,
 } from './inspection';
-import { formatCount } from '../format/numberFormat';
 
 export type DueState = 'none' | 'scheduled' | 'due' | 'overdue';
 

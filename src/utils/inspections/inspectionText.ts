@@ -1,4 +1,5 @@
 import { formatCalendarDate } from '../format/dateFormat';
+import { formatCount } from '../format/numberFormat';
 import {
   inspectionTypeLabels,
   itemResultLabels,
@@ -6,7 +7,6 @@ import {
   type InspectionContent,
 } from './inspection';
 import type { DraftItem } from './inspectionDraft';
-import { formatCount } from '../format/numberFormat';
 
 export interface InspectionDifference {
   label: string;

@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import expected from '../../../test/fixtures/parameterSets/expected.json';
-import { describeError } from '../errorText';
 import { hasErrorCode } from '../appError';
+import { describeError } from '../errorText';
 import { parseParameterSetFile, writeParameterSetFile } from './parameterSetFile';
 
 const fixtureDirectory = path.join(__dirname, '../../../test/fixtures/parameterSets');
@@ -165,8 +165,9 @@ describe('reading a set file', () => {
     const readablePrefixes = [...clean.keys()]
       .map((length) => clean.slice(0, length))
       .filter((bytes) => getFileProblem(bytes) === null);
-    for (const bytes of readablePrefixes)
+    for (const bytes of readablePrefixes) {
       expect(parseParameterSetFile(bytes).values).toEqual(expected.values);
+    }
     expect(readablePrefixes.length).toBeGreaterThan(0);
   });
 });

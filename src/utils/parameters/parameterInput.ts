@@ -54,8 +54,9 @@ export function getFieldState(
   const { text, seenValue } = draft;
   const { value, error } = parseParameterInput(parameter, text);
   if (error !== undefined) return { parameter, text, status: 'invalid', error };
-  if (isSameValue(parameter, value, parameter.value))
+  if (isSameValue(parameter, value, parameter.value)) {
     return { parameter, text, status: 'unchanged' };
+  }
   // An edit that was typed back must not undo a change that someone else has made since.
   if (isSameValue(parameter, value, seenValue)) return getFieldState(parameter, undefined, false);
   if (isRunning && !parameter.writableWhileRunning) {

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
+import { finiteNumberSchema } from '../schemas';
 import { indexByCode, parameterSchema, type Parameter } from './parameter';
 import { listChanges, type ParameterChange } from './parameterChange';
-import { finiteNumberSchema } from '../schemas';
 
 /** A value that differs between two reads, and that no write of this phone has reported. */
 const visitChangeSchema = v.object({

@@ -1,25 +1,25 @@
 import { addDays, toCalendarDate, type CalendarDate } from '../calendarDate';
-import { countUndatedRuns, getRunLogCoverage, type RunLogCoverage } from '../history/dailyUsage';
-import { formatCalendarDate, formatFullDateTime } from '../format/dateFormat';
-import { getTrailingRange, isClockSet, type DateRange } from '../history/dateRange';
-import { formatHours } from '../serviceLife/dutyText';
-import { isLogFull, type EventLog, type RunLogEntry } from '../history/eventLog';
-import { rankFaults } from '../history/faultRanking';
 import {
   findFaultDefinition,
   formatFaultTitle,
   type FaultDefinition,
   type FaultLogEntry,
 } from '../drive/faults';
+import { formatCalendarDate, formatFullDateTime } from '../format/dateFormat';
 import {
   formatCount,
   formatDuration,
   formatNumber,
   formatPercent,
-  MISSING_VALUE,
+  missingValue,
 } from '../format/numberFormat';
+import { countUndatedRuns, getRunLogCoverage, type RunLogCoverage } from '../history/dailyUsage';
+import { getTrailingRange, isClockSet, type DateRange } from '../history/dateRange';
+import { isLogFull, type EventLog, type RunLogEntry } from '../history/eventLog';
+import { rankFaults } from '../history/faultRanking';
 import type { UsageCounters } from '../history/usageCounters';
 import { calculateUsageFigures } from '../history/usageFigures';
+import { formatHours } from '../serviceLife/dutyText';
 import type { Html } from './html';
 import {
   describeReadTime,
@@ -33,12 +33,12 @@ import {
   type ReportSource,
 } from './reportParts';
 
-const RECENT_DAY_COUNT = 30;
-const MAX_RANKED_FAULT_COUNT = 5;
+const recentDayCount = 30;
+const maxRankedFaultCount = 5;
 
-/** The last `RECENT_DAY_COUNT` days, or as many of them as the run log covers completely. */
+/** The last `recentDayCount` days, or as many of them as the run log covers completely. */
 function getRecentRange({ firstDate, isTruncated }: RunLogCoverage, copiedAtMs: number): DateRange {
-  const range = getTrailingRange(toCalendarDate(copiedAtMs), RECENT_DAY_COUNT);
+  const range = getTrailingRange(toCalendarDate(copiedAtMs), recentDayCount);
   const startDate = firstDate && addDays(firstDate, isTruncated ? 1 : 0);
   if (startDate === null || startDate <= range.startDate) return range;
   return { ...range, startDate: startDate < range.endDate ? startDate : range.endDate };
@@ -66,8 +66,8 @@ function renderRecentUsage({ usage, runLog }: UsageSources, installDate: Calenda
         periodText,
         formatNumber(runCount),
         formatHours(runSeconds / 3600, 1),
-        startsPerHour === null ? MISSING_VALUE : formatNumber(startsPerHour, 1),
-        averageLoadPct === null ? MISSING_VALUE : formatPercent(averageLoadPct),
+        startsPerHour === null ? missingValue : formatNumber(startsPerHour, 1),
+        averageLoadPct === null ? missingValue : formatPercent(averageLoadPct),
         formatNumber(overloadCount),
       ],
     ],
@@ -99,12 +99,12 @@ function renderFaultRanking(log: EventLog<FaultLogEntry>, catalog: readonly Faul
   const { entries } = log;
   if (entries.length === 0) return renderParagraph('No faults logged.');
   const rows = rankFaults(entries, 'count')
-    .slice(0, MAX_RANKED_FAULT_COUNT)
+    .slice(0, maxRankedFaultCount)
     .map(({ code, count, downtimeS, meanTimeToRecoverS }) => [
       code,
-      findFaultDefinition(catalog, { code, kind: 'fault' })?.name ?? MISSING_VALUE,
+      findFaultDefinition(catalog, { code, kind: 'fault' })?.name ?? missingValue,
       formatNumber(count),
-      meanTimeToRecoverS === null ? MISSING_VALUE : formatDuration(downtimeS),
+      meanTimeToRecoverS === null ? missingValue : formatDuration(downtimeS),
       formatOccurrenceDate(entries.filter((entry) => entry.code === code).at(-1)),
     ]);
   const rolloverText = isLogFull(log) ? ' The log is full, so older entries are overwritten.' : '';

@@ -1,4 +1,5 @@
 import { formatCalendarDate } from '../format/dateFormat';
+import { formatCount } from '../format/numberFormat';
 import {
   formatInspectionTitle,
   itemResultLabels,
@@ -7,13 +8,12 @@ import {
   type InspectionContent,
   type InspectionItem,
 } from '../inspections/inspection';
-import { formatCount } from '../format/numberFormat';
 import { html, type HtmlValue } from './html';
 import { createReportDocument, type ReportContext, type ReportDocument } from './reportDocument';
 import { renderCallout, renderFacts, renderSection } from './reportParts';
 
 // Moving a longer checklist to the next page as a whole would leave most of a page empty.
-const MAX_UNBROKEN_ITEM_COUNT = 30;
+const maxUnbrokenItemCount = 30;
 
 function renderItem({ label, result }: InspectionItem) {
   return html`<li class="${result === 'fail' && 'fault'}">
@@ -35,7 +35,7 @@ function renderVersion(content: InspectionContent): HtmlValue {
     ['Result', renderOutcome(content)],
     ['Next due', nextDue ? formatCalendarDate(nextDue) : 'No due date'],
   ]);
-  const isShortList = items.length <= MAX_UNBROKEN_ITEM_COUNT;
+  const isShortList = items.length <= maxUnbrokenItemCount;
   return [
     facts,
     html`<ul class="items ${isShortList && 'unbroken'}">

@@ -1,8 +1,8 @@
 import { toCalendarDate } from '../calendarDate';
-import { formatCalendarDate, formatFullDateTime } from '../format/dateFormat';
-import { createExportFileName } from '../exportFileName';
-import type { UnitSystem } from '../format/measurementFormat';
 import type { SavedModule } from '../crane/savedModule';
+import { createExportFileName } from '../exportFileName';
+import { formatCalendarDate, formatFullDateTime } from '../format/dateFormat';
+import type { UnitSystem } from '../format/measurementFormat';
 import { html, type HtmlValue } from './html';
 import { renderFacts } from './reportParts';
 import { reportStyles } from './reportStyles';

@@ -1,5 +1,7 @@
-import { estimateFactor } from '../serviceLife/baselineForm';
 import { formatCalendarDate } from '../format/dateFormat';
+import { createMeasurementFormat, type UnitSystem } from '../format/measurementFormat';
+import { formatNumber, formatPercent, missingValue } from '../format/numberFormat';
+import { estimateFactor } from '../serviceLife/baselineForm';
 import { getNewestBaseline, nominalSpectrumFactors, type Baseline } from '../serviceLife/duty';
 import {
   baselineKindLabels,
@@ -9,8 +11,6 @@ import {
   formatLoadSpectrum,
 } from '../serviceLife/dutyText';
 import { groupLoadBins } from '../serviceLife/loadBands';
-import { createMeasurementFormat, type UnitSystem } from '../format/measurementFormat';
-import { formatNumber, formatPercent, MISSING_VALUE } from '../format/numberFormat';
 import type { ServiceLifeAssessment } from '../serviceLife/serviceLifeAssessment';
 import {
   describeForecast,
@@ -53,7 +53,7 @@ function renderInputs(assessment: ServiceLifeAssessment, unitSystem: UnitSystem)
     ['Design spectrum (factor)', `${formatLoadSpectrum(duty.designSpectrum)} (${nominalFactor})`],
     [
       'Recorded spectrum factor',
-      usage.loadBins.length > 0 ? formatNumber(spectrumFactorKm, 3) : MISSING_VALUE,
+      usage.loadBins.length > 0 ? formatNumber(spectrumFactorKm, 3) : missingValue,
     ],
     ['Baseline', baselineKindLabels[kind]],
     ['Baseline date', formatCalendarDate(date)],

@@ -1,10 +1,10 @@
 import { toCalendarDate } from '../calendarDate';
-import { formatFullDateTime } from '../format/dateFormat';
-import type { DutyRecord } from '../serviceLife/duty';
-import type { EventLog } from '../history/eventLog';
 import type { FaultDefinition, FaultLogEntry } from '../drive/faults';
+import { formatFullDateTime } from '../format/dateFormat';
+import type { EventLog } from '../history/eventLog';
 import type { Inspection } from '../inspections/inspection';
 import { summarizeInspections, type InspectionSummary } from '../inspections/inspectionSummary';
+import type { DutyRecord } from '../serviceLife/duty';
 import {
   assessServiceLife,
   type ServiceLifeAssessment,

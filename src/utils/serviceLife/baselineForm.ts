@@ -1,13 +1,13 @@
 import BigNumber from 'bignumber.js';
 
+import { omitValidFields, type FormErrors } from '../formErrors';
+import { validateWholeNumber } from '../wholeNumberInput';
 import {
   nominalSpectrumFactors,
   type BaselineInput,
   type BaselineKind,
   type LoadSpectrum,
 } from './duty';
-import { omitValidFields, type FormErrors } from '../formErrors';
-import { validateWholeNumber } from '../wholeNumberInput';
 
 export interface BaselineFormValues {
   kind: BaselineKind | null;
@@ -24,7 +24,7 @@ export type BaselineFormErrors = FormErrors<BaselineFormValues>;
 /** FEM 9.755's factor for use that was estimated instead of recorded. */
 export const estimateFactor = 1.2;
 
-const MAX_HOURS = 999_999;
+const maxHours = 999_999;
 
 export const emptyBaselineFormValues: BaselineFormValues = {
   kind: null,
@@ -40,11 +40,11 @@ export function validateBaselineForm(values: BaselineFormValues): BaselineFormEr
       return { kind: 'Choose what is known about the hoist’s use so far' };
     case 'logbook':
       return omitValidFields<BaselineFormValues>({
-        logbookFullLoadH: validateWholeNumber(values.logbookFullLoadH, 0, MAX_HOURS),
+        logbookFullLoadH: validateWholeNumber(values.logbookFullLoadH, 0, maxHours),
       });
     case 'estimate':
       return omitValidFields<BaselineFormValues>({
-        pastRunH: validateWholeNumber(values.pastRunH, 1, MAX_HOURS),
+        pastRunH: validateWholeNumber(values.pastRunH, 1, maxHours),
         actualSpectrum: values.actualSpectrum ? undefined : 'Choose how hard the hoist has worked',
       });
     case 'new':

@@ -1,9 +1,9 @@
+import type { Formatter } from '../format/formatter';
+import { formatPlainNumber } from '../format/numberFormat';
+import { omitValidFields, type FormErrors } from '../formErrors';
+import { validateWholeNumber } from '../wholeNumberInput';
 import { getTableDesignLifeH, type DutyRating, type HoistClass, type LoadSpectrum } from './duty';
 import { formatHoistClass, formatHours, formatLoadSpectrum } from './dutyText';
-import type { Formatter } from '../format/formatter';
-import { omitValidFields, type FormErrors } from '../formErrors';
-import { formatPlainNumber } from '../format/numberFormat';
-import { validateWholeNumber } from '../wholeNumberInput';
 
 export interface DutyFormValues {
   hoistClass: HoistClass | null;
@@ -20,7 +20,7 @@ export type DutyClassification = Pick<DutyFormValues, 'hoistClass' | 'designSpec
 
 type MassFormat = Pick<Formatter, 'convertValue' | 'convertToKilograms'>;
 
-const MAX_RATED_LOAD = 9_999_999;
+const maxRatedLoad = 9_999_999;
 
 export const emptyDutyFormValues: DutyFormValues = {
   hoistClass: null,
@@ -69,7 +69,7 @@ export function validateDesignLife(text: string, classification: DutyClassificat
 export function validateDutyForm(values: DutyFormValues): DutyFormErrors {
   return omitValidFields<DutyFormValues>({
     hoistClass: values.hoistClass ? undefined : 'Choose the class on the hoist’s nameplate',
-    ratedLoad: validateWholeNumber(values.ratedLoad, 1, MAX_RATED_LOAD),
+    ratedLoad: validateWholeNumber(values.ratedLoad, 1, maxRatedLoad),
     designLifeH: validateDesignLife(values.designLifeH, values),
   });
 }

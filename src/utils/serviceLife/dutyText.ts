@@ -1,6 +1,6 @@
-import type { BaselineKind, DutyRating, HoistClass, LoadSpectrum } from './duty';
 import { formatQuantity } from '../format/measurementFormat';
 import { formatNumber } from '../format/numberFormat';
+import type { BaselineKind, DutyRating, HoistClass, LoadSpectrum } from './duty';
 
 const femGroupNames: Record<HoistClass, string> = {
   M3: '1Bm',

@@ -9,22 +9,22 @@ export interface LoadBand {
   isOverload: boolean;
 }
 
-const BAND_WIDTH_PCT = 10;
-const OVERLOAD_BAND_INDEX = 100 / BAND_WIDTH_PCT;
+const bandWidthPct = 10;
+const overloadBandIndex = 100 / bandWidthPct;
 
 function getBandIndex(loadPct: number): number {
-  return Math.min(OVERLOAD_BAND_INDEX, Math.max(0, Math.ceil(loadPct / BAND_WIDTH_PCT) - 1));
+  return Math.min(overloadBandIndex, Math.max(0, Math.ceil(loadPct / bandWidthPct) - 1));
 }
 
 /** Ten bands up to the rated load, and one for overloads if there were any. */
 export function groupLoadBins(loadBins: readonly LoadBin[]): LoadBand[] {
-  const bands = Array.from({ length: OVERLOAD_BAND_INDEX + 1 }, (_, index) => {
+  const bands = Array.from({ length: overloadBandIndex + 1 }, (_, index) => {
     const runSeconds = loadBins
       .filter((bin) => getBandIndex(bin.loadPct) === index)
       .reduce((sum, bin) => sum + bin.runSeconds, 0);
-    const isOverload = index === OVERLOAD_BAND_INDEX;
-    const minPct = index === 0 ? 0 : index * BAND_WIDTH_PCT + 1;
-    const label = isOverload ? '>100' : String((index + 1) * BAND_WIDTH_PCT);
+    const isOverload = index === overloadBandIndex;
+    const minPct = index === 0 ? 0 : index * bandWidthPct + 1;
+    const label = isOverload ? '>100' : String((index + 1) * bandWidthPct);
     const rangeText = isOverload ? `${label}%` : `${minPct}–${label}%`;
     return { label, rangeText, runHours: runSeconds / 3600, isOverload };
   });

@@ -21,10 +21,10 @@ export interface ServiceLife {
   remainingPct: number;
 }
 
-const SECONDS_PER_HOUR = 3600;
+const secondsPerHour = 3600;
 
 // The module sends `recordedAtBaselineH` as a binary float, whose rounding error is not hoist use.
-const FULL_LOAD_HOUR_DECIMALS = 9;
+const fullLoadHourDecimals = 9;
 
 function sumFullLoadSeconds(loadBins: readonly LoadBin[]): BigNumber {
   return loadBins.reduce(
@@ -35,7 +35,7 @@ function sumFullLoadSeconds(loadBins: readonly LoadBin[]): BigNumber {
 
 /** The run time weighted by the cube of the load. Overloads count in full. */
 export function calculateFullLoadHours(loadBins: readonly LoadBin[]): number {
-  return sumFullLoadSeconds(loadBins).div(SECONDS_PER_HOUR).toNumber();
+  return sumFullLoadSeconds(loadBins).div(secondsPerHour).toNumber();
 }
 
 /** Never negative, so a copy of `loadBins` that predates the baseline cannot lower the used life. */
@@ -44,7 +44,7 @@ export function calculateFullLoadHoursSince(
   loadBins: readonly LoadBin[],
 ): number {
   const differenceH = new BigNumber(calculateFullLoadHours(loadBins)).minus(recordedAtBaselineH);
-  return BigNumber.max(0, differenceH).decimalPlaces(FULL_LOAD_HOUR_DECIMALS).toNumber();
+  return BigNumber.max(0, differenceH).decimalPlaces(fullLoadHourDecimals).toNumber();
 }
 
 /** FEM 9.511, from the module's lifetime load bins. Hours are hours at `duty.designSpectrum`. */

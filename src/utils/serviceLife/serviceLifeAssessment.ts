@@ -1,4 +1,5 @@
 import { addDays, countDaysBetween, toCalendarDate, type CalendarDate } from '../calendarDate';
+import type { UsageCounters } from '../history/usageCounters';
 import { getNewestBaseline, nominalSpectrumFactors, type Duty } from './duty';
 import {
   calculateFullLoadHoursSince,
@@ -6,13 +7,12 @@ import {
   type LoadBin,
   type ServiceLife,
 } from './serviceLife';
-import type { UsageCounters } from '../history/usageCounters';
 
 export const warningThresholdPct = 10;
 export const minForecastHistoryDays = 7;
 export const forecastHorizonYears = 10;
 
-const DAYS_PER_YEAR = 365.25;
+const daysPerYear = 365.25;
 
 export type ServiceLifeLevel = 'normal' | 'low' | 'overhaulDue';
 
@@ -61,7 +61,7 @@ function calculateForecast(
   const marginH = life.remainingH - (duty.designLifeH * warningThresholdPct) / 100;
   const marginFullLoadH = marginH * nominalSpectrumFactors[duty.designSpectrum];
   const remainingDays = Math.floor((marginFullLoadH * historyDays) / fullLoadSinceBaselineH);
-  if (remainingDays > forecastHorizonYears * DAYS_PER_YEAR) return { kind: 'beyondHorizon' };
+  if (remainingDays > forecastHorizonYears * daysPerYear) return { kind: 'beyondHorizon' };
   return { kind: 'date', date: addDays(calculationDate, remainingDays) };
 }
 

@@ -1,6 +1,6 @@
 import { formatCalendarDate } from '../format/dateFormat';
-import { formatHours } from './dutyText';
 import { formatPercent } from '../format/numberFormat';
+import { formatHours } from './dutyText';
 import type { ServiceLife } from './serviceLife';
 import {
   forecastHorizonYears,

@@ -2,14 +2,14 @@ import fc from 'fast-check';
 
 import { decimateMinMax } from './decimation';
 
-const SAMPLE_COUNT = 5000;
+const sampleCount = 5000;
 const runOptions = { seed: 5, numRuns: 300 };
-const noise = Float32Array.from({ length: SAMPLE_COUNT }, (_, index) => Math.sin(index * 1.7));
+const noise = Float32Array.from({ length: sampleCount }, (_, index) => Math.sin(index * 1.7));
 
 const visibleRanges = fc
   .record({
-    startIndex: fc.double({ min: -50, max: SAMPLE_COUNT - 20, noNaN: true }),
-    length: fc.double({ min: 60, max: SAMPLE_COUNT, noNaN: true }),
+    startIndex: fc.double({ min: -50, max: sampleCount - 20, noNaN: true }),
+    length: fc.double({ min: 60, max: sampleCount, noNaN: true }),
     bucketCount: fc.integer({ min: 1, max: 200 }),
   })
   .map(({ startIndex, length, bucketCount }) => ({
@@ -23,7 +23,7 @@ describe('decimateMinMax', () => {
     fc.assert(
       fc.property(visibleRanges, fc.nat(), fc.constantFrom(-9, 9), (range, offset, spike) => {
         const firstIndex = Math.max(0, Math.ceil(range.startIndex));
-        const lastIndex = Math.min(SAMPLE_COUNT - 1, Math.floor(range.endIndex));
+        const lastIndex = Math.min(sampleCount - 1, Math.floor(range.endIndex));
         const spikeIndex = firstIndex + (offset % (lastIndex - firstIndex + 1));
         const values = noise.slice();
         values[spikeIndex] = spike;

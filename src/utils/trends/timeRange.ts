@@ -4,7 +4,7 @@ export interface TimeRange {
 }
 
 /** Ten samples at 50 Hz. */
-export const MIN_RANGE_DURATION_S = 0.2;
+export const minRangeDurationS = 0.2;
 
 export function getDurationS({ startS, endS }: TimeRange): number {
   return endS - startS;
@@ -37,7 +37,7 @@ export function zoomRange(
   { scale, anchorFraction }: { scale: number; anchorFraction: number },
   bounds: TimeRange,
 ): TimeRange {
-  const durationS = Math.max(MIN_RANGE_DURATION_S, getDurationS(range) / scale);
+  const durationS = Math.max(minRangeDurationS, getDurationS(range) / scale);
   if (durationS >= getDurationS(bounds)) return bounds;
   const startS = getTimeAtFraction(range, anchorFraction) - anchorFraction * durationS;
   return clampRange({ startS, endS: startS + durationS }, bounds);

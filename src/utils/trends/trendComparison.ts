@@ -1,5 +1,5 @@
-import type { RunLogEntry } from '../history/eventLog';
 import { formatDuration, formatPercent } from '../format/numberFormat';
+import type { RunLogEntry } from '../history/eventLog';
 import { directionLabels } from '../history/runText';
 import type { TrendLogEntry } from './trendEntry';
 import { getRunDurationS } from './trendTime';
@@ -10,9 +10,9 @@ export interface TrendRun {
   run: RunLogEntry | undefined;
 }
 
-const SIMILAR_RUN_COUNT = 3;
-const NEARBY_RUN_COUNT = 20;
-const SIMILAR_LOAD_TOLERANCE_PCT = 10;
+const similarRunCount = 3;
+const nearbyRunCount = 20;
+const similarLoadTolerancePct = 10;
 
 /** `runs` is a complete log. A log reset reuses indexes, so `startAt` must match too. */
 export function findRunOfTrend(runs: readonly RunLogEntry[], entry: TrendLogEntry) {
@@ -41,10 +41,10 @@ export function listSimilarRuns(candidates: readonly TrendRun[], { run: referenc
       ({ entry, run }) =>
         entry.tripCode === null &&
         run?.direction === reference.direction &&
-        Math.abs(run.maxLoadPct - reference.maxLoadPct) <= SIMILAR_LOAD_TOLERANCE_PCT,
+        Math.abs(run.maxLoadPct - reference.maxLoadPct) <= similarLoadTolerancePct,
     )
     .sort((left, right) => getDurationGapS(left) - getDurationGapS(right))
-    .slice(0, SIMILAR_RUN_COUNT);
+    .slice(0, similarRunCount);
 }
 
 /** The runs that were recorded closest to `reference`, newest first. */
@@ -52,6 +52,6 @@ export function listNearbyRuns(candidates: readonly TrendRun[], reference: Trend
   const getIdGap = ({ entry }: TrendRun) => Math.abs(entry.id - reference.entry.id);
   return [...candidates]
     .sort((left, right) => getIdGap(left) - getIdGap(right))
-    .slice(0, NEARBY_RUN_COUNT)
+    .slice(0, nearbyRunCount)
     .sort((left, right) => right.entry.id - left.entry.id);
 }

@@ -1,6 +1,6 @@
-import type { Formatter } from '../format/formatter';
-import { MISSING_VALUE } from '../format/numberFormat';
 import type { SignalDefinition } from '../drive/signals';
+import type { Formatter } from '../format/formatter';
+import { missingValue } from '../format/numberFormat';
 import type { TrendLogEntry } from './trendEntry';
 import { findChannel, type Trend, type TrendChannel } from './trendFile';
 import { getSampleIndex } from './trendTime';
@@ -65,7 +65,7 @@ export function createTrendLanes(sources: LaneSources): TrendLane[] {
       convertValue,
       formatValue: (value) =>
         value === undefined
-          ? MISSING_VALUE
+          ? missingValue
           : formatter.formatMeasurement(value, signal.unit, signal.decimals).text,
     };
   });

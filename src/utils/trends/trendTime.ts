@@ -5,7 +5,7 @@ import type { TrendLogEntry } from './trendEntry';
 // A trend's times are seconds from the start of its run, which aligns two overlaid runs.
 
 /** Absorbs the rounding error of a time that lies exactly on a sample. */
-const INDEX_TOLERANCE = 1e-6;
+const indexTolerance = 1e-6;
 
 export function getSampleTimeS(entry: TrendLogEntry, sampleIndex: number): number {
   return sampleIndex / entry.sampleHz - entry.preRunS;
@@ -26,7 +26,7 @@ export function getRunDurationS(entry: TrendLogEntry): number {
 
 /** The last sample at or before the trip. The next one shows a drive that has switched off. */
 export function findTripSampleIndex({ tripOffsetS, sampleHz }: TrendLogEntry): number | null {
-  return tripOffsetS === null ? null : Math.floor(tripOffsetS * sampleHz + INDEX_TOLERANCE);
+  return tripOffsetS === null ? null : Math.floor(tripOffsetS * sampleHz + indexTolerance);
 }
 
 export function findTripTimeS(entry: TrendLogEntry): number | null {
@@ -36,8 +36,8 @@ export function findTripTimeS(entry: TrendLogEntry): number | null {
 
 /** The time of the sample that is nearest to `timeS` among those inside `range`. */
 export function snapToSample(entry: TrendLogEntry, timeS: number, range: TimeRange): number {
-  const firstIndex = Math.ceil(getSampleIndex(entry, range.startS) - INDEX_TOLERANCE);
-  const lastIndex = Math.ceil(getSampleIndex(entry, range.endS) - INDEX_TOLERANCE) - 1;
+  const firstIndex = Math.ceil(getSampleIndex(entry, range.startS) - indexTolerance);
+  const lastIndex = Math.ceil(getSampleIndex(entry, range.endS) - indexTolerance) - 1;
   const nearestIndex = Math.round(getSampleIndex(entry, timeS));
   return getSampleTimeS(entry, Math.max(firstIndex, Math.min(lastIndex, nearestIndex)));
 }

@@ -5,7 +5,7 @@ export interface ValueAxis {
   decimals: number;
 }
 
-const MAX_STEP_COUNT = 10;
+const maxStepCount = 10;
 
 /** The smallest of 1, 2 or 5 times a power of ten that is at least `minStep`. */
 function calculateRoundStep(minStep: number): number {
@@ -17,7 +17,7 @@ function calculateRoundStep(minStep: number): number {
 export function calculateValueAxis(lowestValue: number, highestValue: number): ValueAxis {
   // A constant signal has no span of its own.
   const span = highestValue - lowestValue || Math.abs(highestValue) || 1;
-  const step = calculateRoundStep(span / MAX_STEP_COUNT);
+  const step = calculateRoundStep(span / maxStepCount);
   const firstStep = Math.floor(lowestValue / step);
   const stepCount = Math.max(1, Math.ceil(highestValue / step) - firstStep);
   const evenStepCount = stepCount + (stepCount % 2);

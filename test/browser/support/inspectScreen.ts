@@ -66,8 +66,9 @@ async function waitForStableLayout() {
     .filter((animation) => animation.effect?.getTiming().iterations !== Infinity);
   await Promise.allSettled(finiteAnimations.map((animation) => animation.finished));
   // A resize reaches the views through a layout event, a render and another layout event.
-  for (let frameIndex = 0; frameIndex < 6; frameIndex += 1)
+  for (let frameIndex = 0; frameIndex < 6; frameIndex += 1) {
     await new Promise(requestAnimationFrame);
+  }
 }
 
 /** Runs in the page. */

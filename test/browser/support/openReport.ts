@@ -1,6 +1,5 @@
-import { readFile } from 'node:fs/promises';
-
 import { test, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 
 /** The printable width of A4, which is narrower than that of Letter. */
 export const printableWidthPx = 686;

@@ -34,8 +34,9 @@ export function createPreviewUser(page: Page) {
     },
 
     async passAllItems() {
-      for (const radio of await page.getByRole('radio', { name: 'Pass' }).all())
+      for (const radio of await page.getByRole('radio', { name: 'Pass' }).all()) {
         await radio.click();
+      }
     },
 
     /** From Connect to the open crane, for a crane that is not saved yet. */

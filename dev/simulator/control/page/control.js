@@ -1,4 +1,4 @@
-const REFRESH_INTERVAL_MS = 500;
+const refreshIntervalMs = 500;
 
 async function fetchJson(path, options) {
   const response = await fetch(path, options);
@@ -93,7 +93,7 @@ async function refreshState(sections) {
     document.querySelector('#link [data-field="summary"]').textContent =
       'The simulator does not answer.';
   }
-  setTimeout(() => refreshState(sections), REFRESH_INTERVAL_MS);
+  setTimeout(() => refreshState(sections), refreshIntervalMs);
 }
 
 async function startPage() {
