@@ -27,10 +27,12 @@ const secondsPerHour = 3600;
 const fullLoadHourDecimals = 9;
 
 function sumFullLoadSeconds(loadBins: readonly LoadBin[]): BigNumber {
-  return loadBins.reduce(
-    (sum, bin) => sum.plus(new BigNumber(bin.loadPct).div(100).pow(3).times(bin.runSeconds)),
+  const weightedSum = loadBins.reduce(
+    (sum, bin) => sum.plus(new BigNumber(bin.loadPct).pow(3).times(bin.runSeconds)),
     new BigNumber(0),
   );
+  // Once for the sum, because a division per bin takes most of the calculation's time.
+  return weightedSum.div(100 ** 3);
 }
 
 /** The run time weighted by the cube of the load. Overloads count in full. */
