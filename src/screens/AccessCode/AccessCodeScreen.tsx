@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { Header } from '../../components/Header';
 import type { ScreenProps } from '../../navigation/routes';
+import { useLogPreload } from '../../services/queries/useCraneSync';
 import { useServices } from '../../services/ServicesContext';
 import { CodeEntry } from './CodeEntry';
 
@@ -9,6 +10,8 @@ export function AccessCodeScreen({ navigation }: ScreenProps<'AccessCode'>) {
   const { session } = useServices();
   // The name and the serial let the user confirm which crane the phone has reached.
   const [{ status, moduleSerial: openSerial }] = useState(session.getSnapshot);
+  // The phone is idle while the user types.
+  useLogPreload(status?.serial);
 
   useEffect(
     () => () => {

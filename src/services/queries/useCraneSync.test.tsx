@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { testLogins } from '../../../dev/testLogins';
 import { renderApp } from '../../../test/support/renderApp';
 import { logCheckIntervalMs } from './useCraneSync';
 
@@ -105,5 +106,30 @@ describe('the retry of a failed first read', () => {
     await advanceTime(6000);
 
     expect(screen.getByText('DC bus voltage')).toBeOnTheScreen();
+  });
+});
+
+describe('the run log of a saved crane', () => {
+  async function reachAccessCode() {
+    const app = await openCrane({ runCount: 3 });
+    await app.restartApp();
+    app.crane.recordRun({ durationS: 5 });
+    await app.press(/Bay 2 main hoist/);
+    const getCachedRuns = () =>
+      app.phone.app.queryClient.getQueryData([app.serial, 'runLog']).value.entries;
+    return { ...app, getCachedRuns };
+  }
+
+  it('is read from its copy before the access code is entered', async () => {
+    const { getCachedRuns } = await reachAccessCode();
+    expect(getCachedRuns()).toHaveLength(3);
+  });
+
+  it('is updated from the module after the access code', async () => {
+    const { enterCode, getCachedRuns } = await reachAccessCode();
+
+    await enterCode(testLogins.operatorCode);
+
+    expect(getCachedRuns()).toHaveLength(4);
   });
 });

@@ -48,6 +48,18 @@ function listChangedResources(previous: DriveStatus, current: DriveStatus): AnyR
   return [...(hasFaultChanged ? faultResources : []), ...(hasRunEnded ? runResources : [])];
 }
 
+/** Reads a crane's log copies into the cache, so that opening it does not wait for their validation. */
+export function useLogPreload(moduleSerial: string | undefined): void {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    if (moduleSerial === undefined) return;
+    for (const log of allLogs) {
+      void queryClient.prefetchQuery(createCopiedQueryOptions(services, moduleSerial, log));
+    }
+  }, [moduleSerial, queryClient, services]);
+}
+
 /**
  * Keeps the open crane's copies current whether or not their screens were opened, because a
  * technician locks out the power before reading them.
