@@ -11,7 +11,7 @@ async function openLogTab(page: Page, name: string) {
   await expect.poll(async () => (await dateFilter.boundingBox())?.x).toBe(16);
 }
 
-/** Runs in the page. Writes invalid JSON to `path` in the preview's file store. */
+/** Runs in the page. Writes one byte, invalid as JSON and as samples, to `path` in the file store. */
 async function writeCorruptFile(path: string) {
   const request = indexedDB.open('hoistline-files');
   await new Promise((resolve) => (request.onsuccess = resolve));
@@ -99,6 +99,13 @@ test('a technician filters, ranks and exports full logs', async ({
   crane.raiseFault('oC');
   await expect(page.getByRole('button', { name: /\d\d:\d\d Active/ })).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('status').getByText(/overwritten/)).toBeInViewport();
+
+  // The fault log is polled while a fault is active.
+  await user.press(/\d\d:\d\d Active/);
+  await user.expectText('At the moment of the fault');
+  crane.resetLog('faults');
+  await user.expectText(/^The module has overwritten this fault/);
+  await inspect('history-entry-overwritten');
 });
 
 test('a long log scrolls to its oldest entry and keeps its position', async ({
@@ -169,11 +176,17 @@ test('History and Usage show their empty and offline states', async ({
   await user.openTab('History');
   await user.expectText('No faults logged');
   await inspect('history-empty');
+  await openLogTab(page, 'Trends');
+  await user.press(/^Run 899/);
+  await expect(page.getByRole('img', { name: /^Trend from/ })).toBeVisible();
+  await user.press('Back');
+  const downloadedTrend = crane.getTrendLog().entries.find(({ runIndex }) => runIndex === 899)!;
 
   await user.openTab('More');
   await user.press('Disconnect');
   crane.powerOff();
   await page.evaluate(writeCorruptFile, `modules/${crane.serial}/trends/1.json`);
+  await page.evaluate(writeCorruptFile, `modules/${crane.serial}/trends/${downloadedTrend.id}.bin`);
   await user.press(/Bay 2 main hoist/);
   await user.press('Open without connecting');
   await user.openTab('History');
@@ -190,6 +203,10 @@ test('History and Usage show their empty and offline states', async ({
   await user.press(/^Run 900/);
   await user.expectText('Not available offline');
   await inspect('trend-offline');
+  await user.press('Back');
+  await user.press(/^Run 899/);
+  await user.expectText('Could not open the trend');
+  await inspect('trend-damaged-copy');
   await user.press('Back');
 
   await user.openTab('More');

@@ -1,4 +1,5 @@
-import { test } from './support/fixtures';
+import { maxPinnedSignalCount } from '../../src/utils/crane/savedModule';
+import { expect, test } from './support/fixtures';
 
 test('three banners leave room for the screen', async ({ openApp, user, inspect }) => {
   const incompleteWrite = {
@@ -19,6 +20,7 @@ test('three banners leave room for the screen', async ({ openApp, user, inspect 
 });
 
 test('the live monitor pauses, and shows the signals that the user pins', async ({
+  page,
   openApp,
   user,
   inspect,
@@ -38,4 +40,15 @@ test('the live monitor pauses, and shows the signals that the user pins', async 
   await user.press('Pause');
   await user.expectText(/These values are not live/);
   await inspect('monitor-paused');
+
+  await user.press('Resume');
+  await user.press(/^Signals/);
+  const pinnedRows = page.getByRole('checkbox', { checked: true });
+  for (let pinnedCount = maxPinnedSignalCount; pinnedCount > 0; pinnedCount -= 1) {
+    await expect(pinnedRows).toHaveCount(pinnedCount);
+    await pinnedRows.first().click();
+  }
+  await user.press('Done');
+  await user.expectText('No signals pinned');
+  await inspect('monitor-no-signals');
 });

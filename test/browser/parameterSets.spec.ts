@@ -164,7 +164,8 @@ test('a set write that is blocked or stores another value says so', async ({
   inspect,
 }) => {
   const { crane } = await openApp({ role: 'technician' });
-  crane.saveSet(createSet(crane, { 'B01-02': 35, 'B05-01': 40 }, { name: 'Edited by hand' }));
+  const invalidSet = createSet(crane, { 'B01-02': 35, 'B05-01': 40 }, { name: 'Edited by hand' });
+  crane.saveSet(invalidSet);
   crane.saveSet(createSet(crane, { 'B01-02': 35, 'C08-11': 0.9 }));
   await user.openTab('Parameters');
   await user.press(/Parameter sets/);
@@ -172,6 +173,11 @@ test('a set write that is blocked or stores another value says so', async ({
   await user.press('Write to drive…');
   await user.expectText('This set cannot be written');
   await inspect('sets-write-invalid');
+  await user.press('Back');
+  crane.deleteSet(invalidSet.id);
+  await user.press('Write to drive…');
+  await user.expectText('Set not found');
+  await inspect('sets-not-found');
   await user.press('Back');
   await user.press('Back');
 

@@ -114,3 +114,31 @@ test('an operator reviews what changed, and looks a parameter up', async ({
   await user.press('Back');
   await inspect('all-parameters-offline');
 });
+
+test('a drive that lacks quick settings or a linked parameter says so', async ({
+  page,
+  openApp,
+  user,
+  inspect,
+}) => {
+  const missingCode = 'B05-02';
+  const { crane } = await openApp({ cranes: [{ activeFault: { code: 'oV' } }] });
+  const parameters = crane
+    .getParameters()
+    .filter(({ code }) => code !== missingCode)
+    .map((parameter) => ({ ...parameter, quickSettingGroup: null }));
+  await page.route('**/module/params', (route) => route.fulfill({ json: { parameters } }));
+  await user.connect(crane, 'technician');
+
+  await user.press(/Active fault/);
+  await user.press(missingCode);
+  await user.expectText('Not on this drive');
+  await inspect('parameter-detail-missing');
+  await user.press('Back');
+  await user.press('Back');
+
+  await user.openTab('Parameters');
+  await user.press(/^Quick settings/);
+  await user.expectText('No quick settings');
+  await inspect('quick-settings-empty');
+});
