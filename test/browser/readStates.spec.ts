@@ -1,7 +1,6 @@
-import type { Page, Route } from '@playwright/test';
-
 import { createSet } from '../support/parameterSets';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
+import { holdRequests } from './support/holdRequests';
 
 const screens = [
   { name: 'monitor', tab: 'Monitor', rows: [] },
@@ -17,39 +16,47 @@ const screens = [
   { name: 'usage', tab: 'More', rows: [/^Usage/] },
 ];
 
-const screenPathPattern =
-  /^\/module\/(signals|fault|fault\/catalog|params|keypad|sets\/unreadable|log\/faults|usage)$/;
+const screenPathnames = [
+  '/module/signals',
+  '/module/fault',
+  '/module/fault/catalog',
+  '/module/params',
+  '/module/keypad',
+  '/module/sets/unreadable',
+  '/module/log/faults',
+  '/module/usage',
+];
 
-const readStates = [
-  { state: 'loading', handleRoute: () => undefined, expectedText: null },
+// These are reachable only while the sets and the fault reference can be read.
+const parameterScreens = [
   {
-    state: 'read-error',
-    handleRoute: (route: Route) => route.fulfill({ json: {} }),
-    expectedText: /^Could not read/,
+    name: 'sets-comparison',
+    tab: 'Parameters',
+    rows: [/^Parameter sets/, /^Hoist A/, /^Compare$/, /^The drive/],
+    loadingLabel: 'Reading the drive',
+  },
+  {
+    name: 'parameter-detail',
+    tab: 'More',
+    rows: [/^Faults & alarms/, /^Fault reference/, /DC bus overvoltage/, /^B05-02$/],
+    loadingLabel: 'Reading the parameters',
+  },
+  {
+    name: 'sets-incomplete',
+    tab: 'More',
+    rows: [/A parameter write has not finished/],
+    loadingLabel: 'Comparing the drive with the backup',
   },
 ];
 
-/** Runs in the page. The request timeout and the retry, both 5 s, would end a state mid-audit. */
-function disableLongTimers() {
-  const startTimer = window.setTimeout;
-  Object.assign(window, {
-    setTimeout: (callback: () => void, delayMs = 0) =>
-      delayMs < 5000 ? startTimer(callback, delayMs) : 0,
-  });
-}
+const errorTitlePattern = /^Could not read/;
 
-async function interceptReads(
-  page: Page,
-  pathPattern: RegExp,
-  handleRoute: (route: Route) => unknown,
-) {
-  await page.addInitScript(disableLongTimers);
-  await page.route((url) => pathPattern.test(url.pathname), handleRoute);
-}
+for (const state of ['loading', 'read-error']) {
+  const isFailing = state === 'read-error';
 
-for (const { state, handleRoute, expectedText } of readStates) {
   test(`each screen shows its ${state} state`, async ({ page, openApp, user, inspect }) => {
-    await interceptReads(page, screenPathPattern, handleRoute);
+    const { failRequests } = await holdRequests(page, screenPathnames);
+    if (isFailing) failRequests();
     const { crane } = await openApp({ role: 'technician' });
     crane.saveSet(createSet(crane));
     crane.saveSet(createSet(crane, {}, { id: 'unreadable', name: 'Unreadable' }));
@@ -57,25 +64,53 @@ for (const { state, handleRoute, expectedText } of readStates) {
     for (const { name, tab, rows } of screens) {
       await user.openTab(tab);
       for (const row of rows) await user.press(row);
-      if (expectedText) await user.expectText(expectedText);
+      if (isFailing) await user.expectText(errorTitlePattern);
       await inspect(`${name}-${state}`);
       for (let depth = rows.length; depth > 0; depth -= 1) await user.press('Back');
     }
   });
 
-  test(`the module's set list shows its ${state} state`, async ({
+  test(`each screen that needs the drive's values shows its ${state} state`, async ({
     page,
     openApp,
     user,
     inspect,
   }) => {
-    await interceptReads(page, /^\/module\/sets$/, handleRoute);
-    await openApp({ role: 'technician' });
-    await user.openTab('Parameters');
-    await user.press(/^Parameter sets/);
-    await user.press('Module', 'radio');
+    const { failRequests } = await holdRequests(page, ['/module/params']);
+    if (isFailing) failRequests();
+    const { crane } = await openApp();
+    const backup = createSet(crane);
+    crane.saveSet(backup);
+    crane.updateSettings({
+      incompleteWrite: { setName: 'Winter', backupSetId: backup.id, startedAt: backup.createdAt },
+    });
+    await user.connect(crane, 'technician');
 
-    if (expectedText) await user.expectText(expectedText);
-    await inspect(`sets-list-${state}`);
+    for (const { name, tab, rows, loadingLabel } of parameterScreens) {
+      await user.openTab(tab);
+      for (const row of rows) await user.press(row);
+      if (isFailing) await user.expectText(errorTitlePattern);
+      else await expect(page.getByRole('progressbar', { name: loadingLabel })).toBeVisible();
+      await inspect(`${name}-${state}`);
+      for (let depth = rows.length; depth > 0; depth -= 1) await user.press('Back');
+    }
   });
 }
+
+test("the module's set list shows a slow and then invalid response", async ({
+  page,
+  openApp,
+  user,
+  inspect,
+}) => {
+  const { failRequests } = await holdRequests(page, ['/module/sets']);
+  await openApp({ role: 'technician' });
+  await user.openTab('Parameters');
+  await user.press(/^Parameter sets/);
+  await user.press('Module', 'radio');
+  await inspect('sets-list-loading');
+
+  failRequests();
+  await user.expectText(errorTitlePattern);
+  await inspect('sets-list-read-error');
+});

@@ -93,6 +93,7 @@ test('the service life recovers from a slow and then invalid response', async ({
   await inspect('service-life-read-error');
 
   await restoreRequests();
+  await user.press('Try again');
   await user.expectText('Run time by load');
 });
 
