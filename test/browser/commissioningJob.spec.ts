@@ -7,7 +7,11 @@ test('an installer commissions a module on a ten-year-old hoist', async ({
   user,
   inspect,
 }) => {
-  const { crane } = await openApp({ cranes: [cranePresets.uncommissioned], role: 'operator' });
+  const { uncommissioned, working } = cranePresets;
+  const { crane } = await openApp({
+    cranes: [{ ...uncommissioned, parameterValues: working.parameterValues }],
+    role: 'operator',
+  });
   await user.expectText('Setting it up needs the technician code.');
   await inspect('setup-operator');
   await user.press('Set up later');

@@ -98,6 +98,8 @@ test('a technician restores a replacement drive behind a new module', async ({
   crane.powerOff();
 
   await user.connect(replacement, 'technician');
+  await user.expectText(/^If it replaces another drive/);
+  await inspect('setup-factory-defaults');
   await completeSetupWizard(user);
   await user.openTab('Parameters');
   await user.press('Choose a set');

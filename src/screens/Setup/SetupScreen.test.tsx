@@ -98,6 +98,20 @@ describe('the steps', () => {
     expect(screen.getByText(/^This module has not been set up/)).toBeOnTheScreen();
   });
 
+  it.each([
+    { parameterValues: {}, noticeCount: 1 },
+    { parameterValues: { 'B01-02': 35 }, noticeCount: 0 },
+  ])(
+    'advises writing the old set first only at factory defaults: $parameterValues',
+    async ({ parameterValues, noticeCount }) => {
+      const crane = { ...cranePresets.uncommissioned, parameterValues };
+      await renderApp({ role: 'technician', crane });
+
+      expect(screen.getByText('Step 1 of 4')).toBeOnTheScreen();
+      expect(screen.queryAllByText(/^If it replaces another drive/)).toHaveLength(noticeCount);
+    },
+  );
+
   it('asks an operator for the technician code', async () => {
     const { press, enterCode, advanceTime } = await renderWizard('operator');
     await press('Enter technician code');

@@ -13,6 +13,7 @@ import { outcomeFailureTexts } from '../../utils/crane/credentialChange';
 import { setupSteps, type SetupStep } from '../../utils/crane/setupForm';
 import { describeError } from '../../utils/errorText';
 import { formatCount } from '../../utils/format/numberFormat';
+import { FactoryDefaultsNotice } from './FactoryDefaultsNotice';
 import { SetupFields } from './SetupFields';
 import type { Setup } from './useSetup';
 
@@ -76,6 +77,7 @@ export function SetupWizard({ form, change, step, stepIndex, openPreviousStep }:
           </Text>
         </Stack>
         <WriteAccessNotice crane={crane} onUnlock={() => navigation.navigate('Unlock')} />
+        {stepIndex === 0 && <FactoryDefaultsNotice moduleSerial={crane.serial} />}
         <SetupFields
           step={step}
           values={form.values}
