@@ -29,6 +29,9 @@ const contactLinks = [
 
 const noInternetNote = 'The module’s Wi-Fi has no internet. Disconnect to send an email.';
 
+/** A zero-width space lets an email address wrap after its "@" instead of inside a word. */
+const insertBreakOpportunity = (text: string) => text.replace('@', '@\u200B');
+
 /** The contact fields that the app's configuration sets. */
 export function SupportContacts({ isConnected }: { isConnected: boolean }) {
   const { config, system } = useServices().adapters;
@@ -39,7 +42,15 @@ export function SupportContacts({ isConnected }: { isConnected: boolean }) {
     const text = support[field];
     if (!text) return [];
     const openLink = () => opening.mutate(createUrl(text));
-    return <ListRow key={field} {...rowProps} tone="accent" subtitle={text} onPress={openLink} />;
+    return (
+      <ListRow
+        key={field}
+        {...rowProps}
+        tone="accent"
+        subtitle={insertBreakOpportunity(text)}
+        onPress={openLink}
+      />
+    );
   });
 
   if (linkRows.length === 0 && !support.hours) {

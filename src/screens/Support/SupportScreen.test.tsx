@@ -12,7 +12,7 @@ async function openSupport() {
 it('shows the configured contact fields, and hides an unset one', async () => {
   await openSupport();
 
-  expect(screen.getByText('service@example.com')).toBeOnTheScreen();
+  expect(screen.getByText('service@\u200Bexample.com')).toBeOnTheScreen();
   expect(screen.queryByText('Website')).toBeNull();
 });
 
@@ -21,6 +21,13 @@ it('dials the support number without its spaces', async () => {
   await press(/Call/);
 
   expect(phone.device.openedUrls).toEqual(['tel:+12025550142']);
+});
+
+it('opens the email address without the zero-width space that it is shown with', async () => {
+  const { phone, press } = await openSupport();
+  await press(/Email/);
+
+  expect(phone.device.openedUrls).toEqual(['mailto:service@example.com']);
 });
 
 it('copies a summary of the crane’s identity and state', async () => {
