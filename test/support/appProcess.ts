@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { PhoneLink } from '../../dev/simulator';
 import { createFilesStandIn } from '../../dev/standIns/files';
 import { createStorageStandIn, type BackingStore } from '../../dev/standIns/storage';
@@ -48,6 +50,7 @@ export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: Ap
     };
   }
 
+  const files = createFilesStandIn(createStore(device.files), catalogHttp);
   const adapters: DeviceAdapters = {
     ...createSystemStandIns(device),
     config: {
@@ -66,7 +69,14 @@ export function startAppProcess({ clock, link, device, wifi, catalogOrigin }: Ap
     catalogHttp,
     keyValueStorage: createStorageStandIn(createStore(device.records)),
     secureStorage: createStorageStandIn(createStore(device.secrets)),
-    files: createFilesStandIn(createStore(device.files), catalogHttp),
+    files: {
+      ...files,
+      // Web Crypto hashes on another thread, for which `waitUntilIdle` would not wait.
+      calculateSha256: async (path) =>
+        createHash('sha256')
+          .update(await files.readBytes(path))
+          .digest('hex'),
+    },
   };
 
   const runtime = createRuntime(adapters);
