@@ -77,14 +77,14 @@ export function createWifiLink(
   }
 
   function promoteCandidate(credentials: WifiCredentials) {
-    // The old pair can work just before the module restarts its network, so the new one stays.
-    const fallbacks =
-      credentials === candidates[0] ? [] : candidates.filter((other) => other !== credentials);
     // iOS tries no password while it is on the SSID, which the system settings may have kept joined.
     const isPasswordUntested =
       wifi.discovery === 'prefixJoin' &&
       credentials === candidates[0] &&
       credentials.ssid === candidates[1]?.ssid;
+    // The old pair can work just before the module restarts its network, so the new one stays.
+    const isFinal = credentials === candidates[0] && !isPasswordUntested;
+    const fallbacks = isFinal ? [] : candidates.filter((other) => other !== credentials);
     candidates = [credentials, ...fallbacks];
     verifiedCredentials = isPasswordUntested ? null : credentials;
   }

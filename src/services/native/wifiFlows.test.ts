@@ -151,15 +151,25 @@ describe('on iOS', () => {
     expect(fake.phone.joinRequests).toHaveLength(1);
   });
 
-  it('does not report a lost password change as applied on a network of the system settings', async () => {
-    const { phone, fake, connect, changeWifi } = await startPhone('ios');
-    fake.joinInSystemSettings(oldWifi);
-    // Removing the app's configuration leaves the phone on a network that the user has saved.
-    fake.library.disconnectFromSSID = async () => undefined;
-    await connect();
-    phone.link.resetNextConnection({ pathPrefix: '/wifi' });
+  /** Loses the request of a password change, on a network that the user saved in the settings. */
+  async function losePasswordChange() {
+    const site = await startPhone('ios');
+    site.fake.joinInSystemSettings(oldWifi);
+    // Removing the app's configuration leaves the phone on such a network.
+    site.fake.library.disconnectFromSSID = async () => undefined;
+    await site.connect();
+    site.phone.link.resetNextConnection({ pathPrefix: '/wifi' });
+    return { ...site, outcome: await site.changeWifi(passwordOnlyWifi) };
+  }
 
-    expect(await changeWifi(passwordOnlyWifi)).toBe('unconfirmed');
+  it('does not report an untested password as applied', async () => {
+    const { outcome } = await losePasswordChange();
+    expect(outcome).toBe('unconfirmed');
+  });
+
+  it('keeps the old password beside an untested one', async () => {
+    const { phone, serial } = await losePasswordChange();
+    expect(await phone.app.services.credentials.load(serial)).toEqual([passwordOnlyWifi, oldWifi]);
   });
 
   it('replaces the prefix configuration with that of the new pair', async () => {
