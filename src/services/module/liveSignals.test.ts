@@ -71,6 +71,14 @@ describe('the live signals', () => {
     expect(Object.keys(liveSignals.getSnapshot().values)).toHaveLength(64);
   });
 
+  it('publish a tick that has more signals than the limit', () => {
+    const { liveSignals, sendTick } = openStream();
+
+    sendTick(Object.fromEntries(Array.from({ length: 500 }, (_, index) => [`signal${index}`, 1])));
+
+    expect(liveSignals.getSnapshot().values).toMatchObject({ signal0: 1, status: 0 });
+  });
+
   it('record ticks that never arrived as a gap', () => {
     const { clock, sendTick, readHistory } = openStream();
 
@@ -111,9 +119,9 @@ describe('the live signals', () => {
     expect(liveSignals.getSnapshot().values).toEqual({});
   });
 
-  it('drop the samples of a stream that is a second late from its start', () => {
+  it.each([0, 100])('drop a late first tick that was sampled %i ms before the status', (ageMs) => {
     const { clock, liveSignals, sendTick } = openStream();
-    const sampledAtMs = clock.now();
+    const sampledAtMs = clock.now() - ageMs;
     clock.advanceBy(1000);
 
     sendTick({ load: 20 }, sampledAtMs);

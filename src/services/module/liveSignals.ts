@@ -93,9 +93,11 @@ export function createLiveSignals(clock: Clock) {
 
     /** `status` is the last signal of a tick, so it publishes the tick. */
     addSample(sample: LiveSample) {
-      if (latestSamples.size >= maxSignalCount && !latestSamples.has(sample.signal)) return;
-      latestSamples.set(sample.signal, sample);
-      if (sample.signal !== 'status') return;
+      const isStatus = sample.signal === 'status';
+      if (isStatus || latestSamples.has(sample.signal) || latestSamples.size < maxSignalCount) {
+        latestSamples.set(sample.signal, sample);
+      }
+      if (!isStatus) return;
       appendTick(sample);
       publishSnapshot();
     },

@@ -28,7 +28,8 @@ const sampleSchema: Schema<components['schemas']['MonitorSample']> = v.pipe(
  */
 function createTimestampMapper(statusTs: number, statusReceivedAtMs: number) {
   let offsetMs = statusReceivedAtMs - statusTs;
-  let previousTs = statusTs;
+  // The first tick can be slightly older than the status without a step of the clock.
+  let previousTs = statusTs - staleAfterMs;
   return (ts: number, receivedAtMs: number): number => {
     const hasModuleClockSteppedBack = ts < previousTs;
     offsetMs = Math.min(hasModuleClockSteppedBack ? Infinity : offsetMs, receivedAtMs - ts);

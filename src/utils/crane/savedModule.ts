@@ -27,7 +27,14 @@ const identityEntries = {
   ),
 };
 
-export const moduleStatusSchema = v.object({ ...identityEntries, clock: timestampSchema });
+export const moduleStatusSchema = v.object({
+  ...identityEntries,
+  // The age of each sample is derived from it, and ISO 8601 has forms that `Date` rejects.
+  clock: v.pipe(
+    timestampSchema,
+    v.check((clock) => !Number.isNaN(Date.parse(clock))),
+  ),
+});
 
 export type ModuleStatus = v.InferOutput<typeof moduleStatusSchema>;
 
