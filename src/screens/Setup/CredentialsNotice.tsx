@@ -1,17 +1,22 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { Notice } from '../../components/Notice';
 import { Section } from '../../components/Section';
 import { Sheet } from '../../components/Sheet';
 import { ValueRow } from '../../components/ValueRow';
+import { useServices } from '../../services/ServicesContext';
 import { parseWifiForm } from '../../utils/crane/credentialForm';
 import type { SetupFormValues } from '../../utils/crane/setupForm';
 
 /** Shows the new credentials only on request, because bystanders can see the screen. */
 export function CredentialsNotice({ values }: { values: SetupFormValues }) {
+  const { system } = useServices().adapters;
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const { ssid, password } = parseWifiForm(values);
+
+  // Whoever next opens the app must not find them on screen.
+  useEffect(() => system.subscribeToForeground(() => setIsSheetVisible(false)), [system]);
 
   return (
     <>

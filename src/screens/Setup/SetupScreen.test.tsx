@@ -69,6 +69,15 @@ describe('the steps', () => {
     for (const secret of secrets) expect(screen.getByText(secret)).toBeOnTheScreen();
   });
 
+  it('hides the new credentials when the app goes to the background', async () => {
+    const { phone, press } = await renderConfirmation();
+    await press('Show');
+
+    await phone.setForeground(false);
+
+    expect(screen.queryByText('Write these down')).not.toBeOnTheScreen();
+  });
+
   it('warns before finishing when the earlier use exceeds the design life', async () => {
     const { press, type } = await renderConfirmation();
     await press('Back');
