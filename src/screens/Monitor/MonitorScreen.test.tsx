@@ -39,7 +39,7 @@ describe('the live monitor', () => {
     crane.powerOff();
     await advanceTime(1000);
 
-    expect(screen.getByLabelText(/^Load: no reading/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Load: no reading, Not live')).toBeOnTheScreen();
     expect(screen.getByLabelText('Up: no reading')).toBeOnTheScreen();
     expect(screen.getByText('Last reading at 14:30:00')).toBeOnTheScreen();
   });

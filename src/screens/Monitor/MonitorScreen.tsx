@@ -1,14 +1,12 @@
 import { useFocusEffect } from '@react-navigation/native';
 import Pause from 'lucide-react-native/icons/pause';
 import Pin from 'lucide-react-native/icons/pin';
-import Play from 'lucide-react-native/icons/play';
 import { useCallback, useState } from 'react';
 
 import { Chip } from '../../components/Chip';
 import { DriveStatusBadge } from '../../components/DriveStatusBadge';
 import { Footnote } from '../../components/Footnote';
 import { useFormatter } from '../../components/FormatterContext';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { QueryErrorView } from '../../components/QueryErrorView';
 import { Screen } from '../../components/Screen';
@@ -63,10 +61,9 @@ export function MonitorScreen() {
       <Stack direction="row" gap="xs" justify="space-between" isWrapping>
         <DriveStatusBadge status={driveStatus} />
         <Stack direction="row" gap="xs">
-          <IconButton
+          {/* Without its word, the control could be taken for one that stops the hoist. */}
+          <Chip
             label={pausedSnapshot ? 'Resume' : 'Pause'}
-            icon={pausedSnapshot ? Play : Pause}
-            variant="plain"
             disabled={!pausedSnapshot && !driveStatus}
             onPress={() => setPausedSnapshot(pausedSnapshot ? null : liveSignals.getSnapshot())}
           />

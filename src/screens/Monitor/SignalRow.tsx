@@ -33,7 +33,11 @@ function SignalReading({ signal, heldSnapshot }: SignalProps) {
       figure={value === undefined ? null : formatFigure(value)}
       unit={convertUnit(signal.unit)}
       color={value === undefined || heldSnapshot ? 'textMuted' : 'text'}
-      caption={range ? `${formatFigure(range.min)} to ${formatFigure(range.max)}` : undefined}
+      caption={
+        value !== undefined && range
+          ? `${formatFigure(range.min)} to ${formatFigure(range.max)}`
+          : 'Not live'
+      }
     />
   );
 }
