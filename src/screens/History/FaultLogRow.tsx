@@ -9,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { spacing } from '../../components/theme/metrics';
 import type { FaultLogEntry } from '../../utils/drive/faults';
 import { formatTime } from '../../utils/format/dateFormat';
+import { preventLineBreaks } from '../../utils/format/lineBreaks';
 import { formatDuration } from '../../utils/format/numberFormat';
 import { getFaultDurationS } from '../../utils/history/faultRanking';
 import { formatRunTitle } from '../../utils/history/runText';
@@ -29,8 +30,7 @@ function describeTimes({ entry, isLogCurrent }: FaultLogRowProps): string {
   if (entry.clearedAt === null) return isLogCurrent ? timeText : `${timeText} · Not cleared`;
   const durationS = getFaultDurationS(entry);
   if (durationS === null) return timeText;
-  // Non-breaking spaces keep the duration on one line.
-  return `${timeText} · ${formatDuration(durationS).replaceAll(' ', '\u00a0')}`;
+  return `${timeText} · ${preventLineBreaks(formatDuration(durationS))}`;
 }
 
 export function FaultLogRow(props: FaultLogRowProps) {

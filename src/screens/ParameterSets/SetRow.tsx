@@ -4,6 +4,7 @@ import FileSliders from 'lucide-react-native/icons/file-sliders';
 
 import { useFormatter } from '../../components/FormatterContext';
 import { ListRow } from '../../components/ListRow';
+import { preventLineBreaks } from '../../utils/format/lineBreaks';
 import type { SetSummary } from '../../utils/parameterSets/parameterSet';
 import { kindLabels } from './setText';
 
@@ -11,8 +12,7 @@ export const kindIcons = { user: FileSliders, backup: Archive, commissioning: Ba
 
 export function SetRow({ set, onPress }: { set: SetSummary; onPress(): void }) {
   const { formatDateTime } = useFormatter();
-  // Non-breaking spaces keep the date on one line.
-  const createdText = formatDateTime(set.createdAt).replaceAll(' ', '\u00a0');
+  const createdText = preventLineBreaks(formatDateTime(set.createdAt));
   const details = [kindLabels[set.kind], set.driveModel, createdText];
   return (
     <ListRow

@@ -15,7 +15,11 @@ import { useOpenCrane } from '../../redux/hooks';
 import { useParameters } from '../../services/queries/parameters';
 import { describeError } from '../../utils/errorText';
 import { formatCount, formatNumber } from '../../utils/format/numberFormat';
-import { isChangedFromDefault, type Parameter } from '../../utils/parameters/parameter';
+import {
+  areAllAtDefault,
+  isChangedFromDefault,
+  type Parameter,
+} from '../../utils/parameters/parameter';
 import { VisitChanges } from './VisitChanges';
 
 function describeParameters(parameters: readonly Parameter[] | undefined): string {
@@ -30,7 +34,7 @@ export function ParametersScreen() {
   const { query, reading, isCurrent } = useParameters(serial);
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  const isAtFactoryDefaults = isCurrent && !reading?.parameters.some(isChangedFromDefault);
+  const isAtFactoryDefaults = isCurrent && reading && areAllAtDefault(reading.parameters);
 
   async function refreshValues() {
     setIsRefreshing(true);

@@ -1,11 +1,11 @@
 import { Notice } from '../../components/Notice';
 import { useParameters } from '../../services/queries/parameters';
-import { isChangedFromDefault } from '../../utils/parameters/parameter';
+import { areAllAtDefault } from '../../utils/parameters/parameter';
 
 /** The wizard saves the drive's values as the commissioning set, which reports compare against. */
 export function FactoryDefaultsNotice({ moduleSerial }: { moduleSerial: string }) {
   const { reading, isCurrent } = useParameters(moduleSerial);
-  if (!isCurrent || reading?.parameters.some(isChangedFromDefault)) return null;
+  if (!isCurrent || !reading || !areAllAtDefault(reading.parameters)) return null;
 
   return (
     <Notice

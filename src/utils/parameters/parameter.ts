@@ -39,6 +39,10 @@ export function isChangedFromDefault(parameter: Parameter): boolean {
   return !isSameValue(parameter, parameter.value, parameter.default);
 }
 
+export function areAllAtDefault(parameters: readonly Parameter[]): boolean {
+  return !parameters.some(isChangedFromDefault);
+}
+
 /** Removes floating-point error from a valid value. */
 export function roundValue({ decimals }: Pick<Parameter, 'decimals'>, value: number): number {
   return Number(formatPlainNumber(value, decimals));

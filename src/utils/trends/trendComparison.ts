@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '../format/lineBreaks';
 import { formatDuration, formatPercent } from '../format/numberFormat';
 import type { RunLogEntry } from '../history/eventLog';
 import { directionLabels } from '../history/runText';
@@ -27,8 +28,10 @@ export function describeTrendRun({ entry, run }: TrendRun): string {
     run && `${formatPercent(run.maxLoadPct)} load`,
     formatDuration(getRunDurationS(entry)),
   ];
-  // No-break spaces keep a figure on the line of its unit.
-  return parts.flatMap((part) => part?.replaceAll(' ', '\u00A0') ?? []).join(' · ');
+  return parts
+    .filter((part) => part !== undefined)
+    .map(preventLineBreaks)
+    .join(' · ');
 }
 
 /** Runs without a trip, in the same direction and with a like load, closest in duration first. */
